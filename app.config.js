@@ -1,0 +1,28 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+// AsyncStorage's default of 6 MB would fill during a long offline evening.
+const ANDROID_STORAGE_LIMIT_MB = 500;
+
+function withAndroidStorageLimit(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ANDROID_STORAGE_LIMIT_MB),
+    );
+    return gradleConfig;
+  });
+}
+
+/** Adds the settings that differ between builds to app.json. */
+module.exports = ({ config }) => {
+  const { FOYER_SERVER_URL: serverUrl, FOYER_BUILD_PROFILE, EAS_BUILD } = process.env;
+  const isHttpAllowed = FOYER_BUILD_PROFILE === 'development';
+  if (EAS_BUILD && !isHttpAllowed && !serverUrl?.startsWith('https://')) {
+    throw new Error(`FOYER_SERVER_URL must start with https://, but is "${serverUrl ?? ''}"`);
+  }
+  return withAndroidStorageLimit({
+    ...config,
+    extra: { ...config.extra, serverUrl, isHttpAllowed },
+  });
+};

@@ -1,0 +1,59 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+// Packages that ship untranspiled or ESM-only code, besides those that the preset lists.
+const ESM_PACKAGES = [
+  '@noble',
+  '@point-of-sale',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'color',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+].join('|');
+
+const ignoredPaths = ['/node_modules/', '/dist/'];
+
+/** Tests of the native component tree (`*.test.tsx`), compiled as for the phone. */
+function createAppProject(platform, testMatch) {
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  const [presetAllowlist, ...otherPatterns] = iosPreset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testPathIgnorePatterns: ignoredPaths,
+    testEnvironment: '<rootDir>/tests/support/app-environment.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/app-setup.js'],
+    transform: { [SOURCE_PATTERN]: ['babel-jest', { caller }] },
+    transformIgnorePatterns: [
+      presetAllowlist.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ...otherPatterns,
+    ],
+    // The build for React Native needs XMLHttpRequest, which Jest lacks.
+    moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  // Each worker runs a server with its own connection pool.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ignoredPaths,
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      transform: { [SOURCE_PATTERN]: '<rootDir>/tests/support/esbuild-transformer.js' },
+      transformIgnorePatterns: ['/node_modules/(?!@noble|@point-of-sale)'],
+    },
+    createAppProject('ios', ['<rootDir>/**/*.test.tsx']),
+    // The acceptance checks run once; every other component test runs on both platforms.
+    createAppProject('android', ['<rootDir>/**/*.test.tsx', '!**/tests/acceptance/**']),
+  ],
+};

@@ -1,0 +1,41 @@
+import { accounts } from './accounts';
+import { cashBook } from './cash-book';
+import { catalogue } from './catalogue';
+import { checkIn } from './check-in';
+import { common } from './common';
+import { documents } from './documents';
+import { fiscal } from './fiscal';
+import { orders } from './orders';
+import { printing } from './printing';
+import { sale } from './sale';
+import { seats } from './seats';
+import { sync } from './sync';
+
+export const de = {
+  accounts,
+  cashBook,
+  catalogue,
+  checkIn,
+  common,
+  documents,
+  fiscal,
+  orders,
+  printing,
+  sale,
+  seats,
+  sync,
+  errors: {
+    ...accounts.errors,
+    ...cashBook.errors,
+    ...catalogue.errors,
+    ...checkIn.errors,
+    ...common.errors,
+    ...documents.errors,
+    ...fiscal.errors,
+    ...orders.errors,
+    ...printing.errors,
+    ...sale.errors,
+    ...seats.errors,
+    ...sync.errors,
+  },
+};

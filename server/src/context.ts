@@ -1,0 +1,51 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { Agent, type Dispatcher } from 'undici';
+import type { ServerConfig } from './config';
+import { type AdvisoryLocks, createAdvisoryLocks } from './database/advisory-locks';
+import { connectPool, createDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import type { Database } from './database/schema';
+import { type BackgroundWork, createBackgroundWork } from './jobs/background-work';
+import { createLogger } from './logger';
+import { createSecretCipher, type SecretCipher } from './secret-cipher';
+
+/** What services share within one server instance. */
+export interface ServerContext {
+  config: ServerConfig;
+  logger: Logger;
+  pool: Pool;
+  database: Database;
+  advisoryLocks: AdvisoryLocks;
+  backgroundWork: BackgroundWork;
+  secretCipher: SecretCipher;
+  /** The connection pool for calls to outside services. */
+  httpDispatcher: Dispatcher;
+}
+
+/** Connects to the database and migrates it. */
+export async function openContext(
+  config: ServerConfig,
+  logger: Logger = createLogger(config.LOG_LEVEL),
+): Promise<ServerContext> {
+  const pool = await connectPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const database = createDatabase(pool);
+  await migrateDatabase(database, pool);
+  return {
+    config,
+    logger,
+    pool,
+    database,
+    advisoryLocks: createAdvisoryLocks(config.DATABASE_URL, logger),
+    backgroundWork: createBackgroundWork(logger),
+    secretCipher: createSecretCipher(config.SECRET_KEY),
+    httpDispatcher: new Agent(),
+  };
+}
+
+export async function closeContext(context: ServerContext): Promise<void> {
+  await context.backgroundWork.stop();
+  await context.httpDispatcher.close();
+  await context.advisoryLocks.close();
+  await context.database.destroy();
+}

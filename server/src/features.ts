@@ -1,0 +1,28 @@
+import { accountsFeature } from './accounts';
+import { cashBookFeature } from './cash-book';
+import { catalogueFeature } from './catalogue';
+import { checkInFeature } from './check-in';
+import { fiscalFeature } from './fiscal';
+import { onlineOrdersFeature } from './online-orders';
+import { ordersFeature } from './orders';
+import { printersFeature } from './printers';
+import { searchFeature } from './search';
+import { seatsFeature } from './seats';
+import { shopOrdersFeature } from './shop-orders';
+import type { ServerFeature } from './feature';
+import { healthFeature } from './health';
+
+export const FEATURES: ServerFeature[] = [
+  healthFeature,
+  accountsFeature,
+  cashBookFeature,
+  catalogueFeature,
+  checkInFeature,
+  fiscalFeature,
+  onlineOrdersFeature,
+  ordersFeature,
+  printersFeature,
+  searchFeature,
+  seatsFeature,
+  shopOrdersFeature,
+];

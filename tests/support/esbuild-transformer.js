@@ -1,0 +1,15 @@
+// Compiles Node tests with esbuild, like `tsx` and the server's build.
+const { transformSync } = require('esbuild');
+
+module.exports = {
+  process(sourceText, sourcePath) {
+    return transformSync(sourceText, {
+      loader: sourcePath.endsWith('.ts') ? 'ts' : 'js',
+      format: 'cjs',
+      target: 'node20',
+      supported: { 'dynamic-import': false },
+      sourcefile: sourcePath,
+      sourcemap: 'both',
+    });
+  },
+};
