@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+import { spacing, TABLET_MIN_WIDTH } from '@/theme/layout';
+
+const NARROW_MAX_WIDTH = 360;
+
+export interface Layout {
+  isTablet: boolean;
+  /** A small phone, or a regular one with enlarged text. */
+  isNarrow: boolean;
+  /** The padding between a screen's edge and its content. */
+  gutter: number;
+}
+
+export function useLayout(): Layout {
+  const { width, fontScale } = useWindowDimensions();
+  const isTablet = width >= TABLET_MIN_WIDTH;
+  return {
+    isTablet,
+    isNarrow: width / fontScale < NARROW_MAX_WIDTH,
+    gutter: isTablet ? spacing.lg + spacing.xs : spacing.lg,
+  };
+}
