@@ -1,0 +1,32 @@
+import type { Session } from '@/domain/api/accounts';
+import type { Database } from '../database/schema';
+import { getLastRecordNumber } from '../fiscal/records';
+import type { Principal, PrincipalBinding } from '../http/principal';
+import { listCashiers } from './cashiers';
+import { getOrganisation } from './organisations';
+import { getRegister } from './registers';
+
+async function getBoundRegister(
+  database: Database,
+  organisationId: string,
+  { id, registerId, numberPrefix }: PrincipalBinding,
+): Promise<Pick<Session, 'register' | 'binding'>> {
+  const [register, lastRecordNumber] = await Promise.all([
+    getRegister(database, organisationId, registerId),
+    getLastRecordNumber(database, id),
+  ]);
+  return { register, binding: { id, numberPrefix, lastRecordNumber } };
+}
+
+/** Everything about the organisation that a device needs in order to work offline. */
+export async function getSession(
+  database: Database,
+  { organisationId, binding }: Principal,
+): Promise<Session> {
+  const [organisation, cashiers, boundRegister] = await Promise.all([
+    getOrganisation(database, organisationId),
+    listCashiers(database, organisationId),
+    binding && getBoundRegister(database, organisationId, binding),
+  ]);
+  return { organisation, cashiers, register: null, binding: null, ...boundRegister };
+}
