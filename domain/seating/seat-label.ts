@@ -1,0 +1,31 @@
+import { MAX_TEXT_LENGTH } from '@/domain/limits';
+import type { PlanSeat, PreparedPlan } from './prepared-plan';
+import type { PlanRow } from './seat-plan';
+
+/** The wording for plans that bring none. As in the shop, `%s` stands for the number. */
+export interface SeatWording {
+  row: string;
+  seat: string;
+}
+
+const SEPARATOR = ' · ';
+
+/** Some plans repeat the row in the seat number, as in "12-6". */
+export function getShortSeatNumber({ number, row }: PlanSeat): string {
+  const prefix = `${row.number}-`;
+  return (number.startsWith(prefix) && number.slice(prefix.length)) || number;
+}
+
+/** Names the zone only if the plan has seats in several, because row numbers repeat across zones. */
+export function formatRowLabel(plan: PreparedPlan, row: PlanRow, wording: SeatWording): string {
+  const hasSeveralZones = plan.rows[0]?.zoneIndex !== plan.rows.at(-1)?.zoneIndex;
+  const zoneName = hasSeveralZones ? plan.zoneNames[row.zoneIndex] : '';
+  const rowName = (row.rowLabel ?? wording.row).split('%s').join(row.number);
+  return zoneName ? zoneName + SEPARATOR + rowName : rowName;
+}
+
+/** Such as "Stalls · Row D · Seat 11". */
+export function formatSeatLabel(plan: PreparedPlan, seat: PlanSeat, wording: SeatWording): string {
+  const seatName = (seat.row.seatLabel ?? wording.seat).split('%s').join(getShortSeatNumber(seat));
+  return (formatRowLabel(plan, seat.row, wording) + SEPARATOR + seatName).slice(-MAX_TEXT_LENGTH);
+}
