@@ -1,0 +1,85 @@
+/** One key per entry, because Android cannot read a value of more than 2 MB. */
+import type { KeyValueStorage } from '@/services/storage/storage';
+import type { OutboxEntry } from './entry';
+
+const ENTRY_KEY_PREFIX = 'outbox.entry.';
+const COUNTER_KEY_PREFIX = 'outbox.last-record-number.';
+
+export type StorageItem = [key: string, value: string];
+
+export interface StoredOutbox {
+  /** In ascending order of `sequenceNumber`. */
+  entries: OutboxEntry[];
+  /** Entries whose stored value is damaged. They stay in the storage. */
+  unreadableCount: number;
+  lastSequenceNumber: number;
+  /** By binding id. */
+  lastRecordNumbers: Record<string, number>;
+}
+
+export function getEntryKey({ sequenceNumber }: OutboxEntry): string {
+  return `${ENTRY_KEY_PREFIX}${sequenceNumber}`;
+}
+
+export function toEntryItem(entry: OutboxEntry): StorageItem {
+  return [getEntryKey(entry), JSON.stringify(entry)];
+}
+
+export function toCounterItem(bindingId: string, lastRecordNumber: number): StorageItem {
+  return [`${COUNTER_KEY_PREFIX}${bindingId}`, String(lastRecordNumber)];
+}
+
+/** Returns null if `value` is missing or damaged. */
+export function parseStoredValue<Value>(value: string | null): Value | null {
+  try {
+    return JSON.parse(value ?? 'null') as Value | null;
+  } catch (error) {
+    if (error instanceof SyntaxError) return null;
+    throw error;
+  }
+}
+
+/** Reads every key that starts with `prefix`, and returns the rest of each key with its value. */
+export async function readByPrefix<Value>(
+  storage: KeyValueStorage,
+  prefix: string,
+): Promise<{ suffix: string; value: Value | null }[]> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const items = keys.length === 0 ? [] : await storage.multiGet(keys);
+  return items.map(([key, value]) => ({
+    suffix: key.slice(prefix.length),
+    value: parseStoredValue<Value>(value),
+  }));
+}
+
+/** Raises the counters that a crash left behind their entries: `multiSet` is not atomic on iOS. */
+async function recoverRecordNumbers(
+  storage: KeyValueStorage,
+  entries: readonly OutboxEntry[],
+): Promise<Record<string, number>> {
+  const counters = await readByPrefix<number>(storage, COUNTER_KEY_PREFIX);
+  const recordNumbers = Object.fromEntries(
+    counters.map(({ suffix, value }) => [suffix, value ?? 0]),
+  );
+  for (const { origin } of entries) {
+    if (origin && origin.recordNumber > (recordNumbers[origin.bindingId] ?? 0)) {
+      recordNumbers[origin.bindingId] = origin.recordNumber;
+      await storage
+        .setItem(...toCounterItem(origin.bindingId, origin.recordNumber))
+        .catch((error: unknown) => console.warn('Writing the recovered counter failed', error));
+    }
+  }
+  return recordNumbers;
+}
+
+export async function loadOutbox(storage: KeyValueStorage): Promise<StoredOutbox> {
+  const items = await readByPrefix<OutboxEntry>(storage, ENTRY_KEY_PREFIX);
+  items.sort((first, second) => Number(first.suffix) - Number(second.suffix));
+  const entries = items.flatMap(({ value }) => value ?? []);
+  return {
+    entries,
+    unreadableCount: items.length - entries.length,
+    lastSequenceNumber: Number(items.at(-1)?.suffix ?? 0),
+    lastRecordNumbers: await recoverRecordNumbers(storage, entries),
+  };
+}
