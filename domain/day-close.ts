@@ -1,0 +1,45 @@
+import { addDays } from 'date-fns/addDays';
+import { toIsoDate, toZonedDate } from './dates';
+import { sumCents } from './money';
+
+export const NOTE_VALUES_CENTS = [50_000, 20_000, 10_000, 5000, 2000, 1000, 500] as const;
+export const COIN_VALUES_CENTS = [200, 100, 50, 20, 10, 5, 2, 1] as const;
+export const MAX_DENOMINATION_COUNT = 999;
+
+export interface DenominationCount {
+  valueCents: number;
+  count: number;
+}
+
+export function calculateCountedCents(denominations: readonly DenominationCount[]): number {
+  return sumCents(denominations.map(({ valueCents, count }) => valueCents * count));
+}
+
+/** Negative for a shortage. */
+export function calculateDifferenceCents(countedCents: number, expectedCents: number): number {
+  return countedCents - expectedCents;
+}
+
+export type ClosingType = 'daily_closing' | 'monthly_closing' | 'yearly_closing';
+
+function getNextIsoDate(isoDate: string): string {
+  return toIsoDate(addDays(toZonedDate(`${isoDate}T00:00:00Z`, 'UTC'), 1), 'UTC');
+}
+
+/**
+ * The closings to sign for `businessDate`, in the order that the middleware requires. A month or
+ * year is closed with its last day, or with the first day close after it.
+ */
+export function getDueClosings(
+  businessDate: string,
+  previousBusinessDate: string | null,
+): ClosingType[] {
+  const firstUnclosedDate = previousBusinessDate
+    ? getNextIsoDate(previousBusinessDate)
+    : businessDate;
+  const nextDate = getNextIsoDate(businessDate);
+  const closings: ClosingType[] = ['daily_closing'];
+  if (nextDate.slice(0, 7) > firstUnclosedDate.slice(0, 7)) closings.push('monthly_closing');
+  if (nextDate.slice(0, 4) > firstUnclosedDate.slice(0, 4)) closings.push('yearly_closing');
+  return closings;
+}

@@ -1,0 +1,3 @@
+import type { ServerFeature } from '@/server/src/feature';
+
+export const cashBookFeature: ServerFeature = {};

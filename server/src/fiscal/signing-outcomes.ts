@@ -1,0 +1,125 @@
+/** Stores what the middleware answered to one request. */
+import { randomUUID } from 'node:crypto';
+import type { Insertable } from 'kysely';
+import type { TseSignature } from '@/domain/api/fiscal';
+import type { Database } from '../database/schema';
+import { appendControlRecord } from './control-records';
+import type { BookedOutcome, TseInfo } from './middleware/responses';
+import { addOutageRecord, endOutage, startOutage } from './outages';
+import { findLastZeroReceipt, type QueuedRequest, type SigningState } from './signing-state';
+import type { FiscalTables } from './tables';
+
+/** Ends a record's signing: removes its requests from the queue and appends its result. */
+export async function insertResult(
+  database: Database,
+  result: Insertable<FiscalTables['fiscalResults']>,
+): Promise<void> {
+  await database
+    .with('dequeued', (creator) =>
+      creator.deleteFrom('signingQueue').where('recordId', '=', result.recordId),
+    )
+    .insertInto('fiscalResults')
+    .values(result)
+    .execute();
+}
+
+async function dequeueBooked(
+  database: Database,
+  { id, isStart, recordId }: QueuedRequest,
+  { signature, middlewareState, notice }: BookedOutcome,
+): Promise<void> {
+  if (isStart) {
+    await database.deleteFrom('signingQueue').where('id', '=', id).execute();
+  } else if (signature) {
+    const result = { recordId, middlewareState, signature: JSON.stringify(signature) };
+    await insertResult(database, { ...result, state: 'signed' });
+  } else {
+    const result = { recordId, middlewareState, failureReason: notice };
+    await insertResult(database, { ...result, state: 'failed' });
+  }
+}
+
+async function insertTseDevice(
+  database: Database,
+  registerId: string,
+  signature: TseSignature,
+  tseInfo: TseInfo | null,
+): Promise<void> {
+  await database
+    .insertInto('tseDevices')
+    .values({
+      registerId,
+      serialNumber: signature.tseSerialNumber,
+      registerSerialNumber: signature.registerSerialNumber,
+      algorithm: signature.algorithm,
+      logTimeFormat: signature.logTimeFormat,
+      publicKey: signature.publicKey,
+      certificates: JSON.stringify(tseInfo?.CertificatesBase64 ?? []),
+      certificationId: tseInfo?.CertificationIdentification ?? signature.certificationId,
+      activatedAt: signature.startTime,
+    })
+    .execute();
+}
+
+/** Returns whether `state` has changed in more than its queue. */
+export async function storeBookedOutcome(
+  database: Database,
+  state: SigningState,
+  request: QueuedRequest,
+  outcome: BookedOutcome,
+): Promise<boolean> {
+  const { cashbox, tseOutage } = state;
+  const { registerId } = cashbox;
+  const { signature } = outcome;
+  const isTseFailed = !signature && (outcome.isTseFailed || !request.isStart);
+  const isTseUnknown = !!signature && !state.tseSerialNumbers.includes(signature.tseSerialNumber);
+  const isZeroReceipt = request.recordType === 'zero_receipt';
+  const hasTseInfo = isZeroReceipt || request.recordType === 'initial_operation';
+
+  if (!isTseFailed && !isTseUnknown && !hasTseInfo && !outcome.isZeroReceiptDue) {
+    await dequeueBooked(database, request, outcome);
+    return false;
+  }
+
+  await database.transaction().execute(async (transaction) => {
+    await dequeueBooked(transaction, request, outcome);
+    if (isTseFailed) {
+      const start = { kind: 'tse_failure', cause: outcome.notice, startedAt: new Date() } as const;
+      const outage = tseOutage ?? (await startOutage(transaction, cashbox, start));
+      if (!request.isStart) await addOutageRecord(transaction, outage.id, request.recordId);
+    } else if (signature && hasTseInfo) {
+      if (isTseUnknown) await insertTseDevice(transaction, registerId, signature, outcome.tseInfo);
+      if (isZeroReceipt && tseOutage) await endOutage(transaction, tseOutage.id, request.recordId);
+    } else if (!(await findLastZeroReceipt(transaction, registerId))?.request) {
+      // A zero receipt fetches the middleware's message, or the certificate of a replaced TSE.
+      await appendControlRecord(transaction, { registerId, type: 'zero_receipt' });
+    }
+  });
+  return true;
+}
+
+/** A refused record stays pending, out of the way of later ones, until a manager resolves it. */
+export async function storeRefusal(
+  database: Database,
+  { recordId, recordType }: QueuedRequest,
+  reason: string,
+): Promise<void> {
+  if (recordType === 'zero_receipt') {
+    await insertResult(database, { recordId, state: 'failed', failureReason: reason });
+    return;
+  }
+  await database
+    .updateTable('signingQueue')
+    .set({ refusal: reason })
+    .where('recordId', '=', recordId)
+    .execute();
+}
+
+/** The middleware would answer the old operation id with the stored refusal. */
+export async function renewOperationId(database: Database, request: QueuedRequest): Promise<void> {
+  await database
+    .updateTable('signingQueue')
+    .set({ operationId: randomUUID() })
+    .where('id', '=', request.id)
+    .execute();
+}
