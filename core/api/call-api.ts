@@ -1,7 +1,7 @@
 import { selectCaller } from '@/core/session/selectors';
 import type { AppThunk } from '@/core/thunk';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
-import { toApiFailure } from '@/domain/api/errors';
+import { ApiError, toApiFailure } from '@/domain/api/errors';
 import type { CallOptions } from '@/services/api/api';
 import { apiCallFailed } from './call-events';
 import { type Caller, getTokenKey } from './tokens';
@@ -22,6 +22,9 @@ export function callApi<E extends Endpoint>(
     const { caller = selectCaller(getState()), ...callOptions } = options;
     const tokenKey = caller && access !== 'public' ? getTokenKey(caller, access) : null;
     const token = tokenKey && (await secureStorage.getItem(tokenKey));
+    if (caller?.cashierId && tokenKey && !token && access !== 'device') {
+      throw new ApiError('cashier_signed_out', `No token is stored for ${caller.cashierId}`);
+    }
     try {
       return await api.call(endpoint, input, { ...callOptions, token: token ?? undefined });
     } catch (error) {
