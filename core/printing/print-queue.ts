@@ -1,0 +1,67 @@
+import { getServerTimestamp } from '@/core/connection/server-time';
+import { selectRegister } from '@/core/session/selectors';
+import type { AppThunk } from '@/core/thunk';
+import { saveJobs } from './job-storage';
+import {
+  finishJob,
+  matchesFilter,
+  type NewPrintJob,
+  type PendingPrintJob,
+  type PrintGroup,
+  type PrintJobFilter,
+} from './print-job';
+import { runPrintQueue } from './run-queue';
+import { selectPendingJobs } from './selectors';
+
+function saveAndPrintJobs(jobs: PendingPrintJob[]): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    const saved = dispatch(saveJobs(jobs));
+    // Connecting overlaps with the write. No job is sent before its own "sent" state is stored.
+    void dispatch(runPrintQueue());
+    return saved;
+  };
+}
+
+/**
+ * Resolves when the jobs are stored, without waiting for a printer. Ignores a job whose id is
+ * pending or among the recently finished.
+ */
+export function enqueuePrintJobs(group: PrintGroup, jobs: NewPrintJob[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const register = selectRegister(getState());
+    if (!register) throw new Error(`Cannot print groupId ${group.groupId} without a register`);
+    const { pendingJobs, finishedJobs, nextSequenceNumber } = getState().printing;
+    const knownIds = new Set([...pendingJobs, ...finishedJobs].map(({ id }) => id));
+    const createdAt = dispatch(getServerTimestamp());
+    const newJobs = jobs
+      .filter(({ id }) => !knownIds.has(id))
+      .map((job, index): PendingPrintJob => ({
+        ...job,
+        ...group,
+        registerId: register.id,
+        sequenceNumber: nextSequenceNumber + index,
+        createdAt,
+        state: 'not_sent',
+        fault: null,
+      }));
+    await dispatch(saveAndPrintJobs(newJobs));
+  };
+}
+
+/** Sends failed jobs again. Confirmed jobs are finished, and the drawer pulse is no job. */
+export function retryPrintJobs(filter: PrintJobFilter = {}): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const failedJobs = selectPendingJobs(getState()).filter(
+      (job) => job.fault !== null && matchesFilter(job, filter),
+    );
+    return dispatch(saveAndPrintJobs(failedJobs.map((job) => ({ ...job, fault: null }))));
+  };
+}
+
+/** Drops pending jobs with their documents. */
+export function discardPrintJobs(filter: PrintJobFilter): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const jobs = selectPendingJobs(getState()).filter((job) => matchesFilter(job, filter));
+    return dispatch(saveJobs(jobs.map((job) => finishJob(job, 'discarded'))));
+  };
+}

@@ -1,0 +1,3 @@
+import type { printing as source } from '../en/printing';
+
+export const printing: typeof source = { errors: {} };
