@@ -8,7 +8,7 @@ export const seatErrorStatuses = {
   /** Details: `seatTakenDetailsSchema`. */
   seat_taken: 409,
   seat_category_sold_out: 409,
-  seat_price_mismatch: 409,
+  seat_not_on_sale: 409,
   seat_plan_unusable: 422,
   seat_hold_unavailable: 503,
 } as const;

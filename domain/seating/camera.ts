@@ -16,9 +16,14 @@ export interface CameraLimits {
   bounds: Bounds;
   /** Shows the whole plan. */
   minScale: number;
+  /** Below this, seats are too small to aim at, and a tap zooms to `selectionScale`. */
+  minTapScale: number;
+  selectionScale: number;
   maxScale: number;
 }
 
+const MIN_TAP_SEAT_RADIUS_DP = 8;
+const SELECTION_SEAT_RADIUS_DP = 17;
 const MAX_FITTED_SEAT_RADIUS_DP = 22;
 const MAX_SEAT_RADIUS_DP = 32;
 // The drawing extends this share of the viewport beyond each edge, so that panning shows no gap.
@@ -32,7 +37,14 @@ export function getCameraLimits(bounds: Bounds, seatRadius: number, viewport: Si
     viewport.height / (bounds.bottom - bounds.top),
     MAX_FITTED_SEAT_RADIUS_DP / seatRadius,
   );
-  return { viewport, bounds, minScale, maxScale: MAX_SEAT_RADIUS_DP / seatRadius };
+  return {
+    viewport,
+    bounds,
+    minScale,
+    minTapScale: MIN_TAP_SEAT_RADIUS_DP / seatRadius,
+    selectionScale: SELECTION_SEAT_RADIUS_DP / seatRadius,
+    maxScale: MAX_SEAT_RADIUS_DP / seatRadius,
+  };
 }
 
 /** The offsets at which the plan covers the viewport on one axis, or the one that centres it. */

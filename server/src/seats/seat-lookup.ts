@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { parseSeatId } from '@/domain/seating/seat-id';
 import { lockInTransaction } from '../database/advisory-locks';
 import type { Database, DatabaseTransaction } from '../database/schema';
@@ -17,26 +18,16 @@ export async function resolveSeats(
     const reference = parseSeatId(seatId);
     return reference ? [{ seatId, ...reference }] : [];
   });
-  const seats = new Map<string, ResolvedSeat>();
-  if (references.length === 0) return seats;
-
-  const rows = await database
-    .selectFrom('planSeats')
-    .select(['planVersion', 'seatIndex', 'seatGuid', 'categoryName'])
-    .where('organisationId', '=', organisationId)
-    .where('planVersion', 'in', [...new Set(references.map(({ planVersion }) => planVersion))])
-    .where(
-      'seatIndex',
-      'in',
-      references.map(({ seatIndex }) => seatIndex),
-    )
-    .execute();
-  for (const { seatId, timeSlotId, planVersion, seatIndex } of references) {
-    const row = rows.find((r) => r.planVersion === planVersion && r.seatIndex === seatIndex);
-    if (row)
-      seats.set(seatId, { timeSlotId, seatGuid: row.seatGuid, categoryName: row.categoryName });
-  }
-  return seats;
+  const { rows } = await sql<ResolvedSeat & { seatId: string }>`
+    select reference."seatId", slot.id as time_slot_id, seat.seat_guid, seat.category_name
+    from json_to_recordset(${JSON.stringify(references)})
+      as reference ("seatId" text, "timeSlotId" uuid, "planVersion" text, "seatIndex" integer)
+    join time_slots slot on slot.id = reference."timeSlotId"
+    join plan_seats seat
+      on (seat.organisation_id, seat.plan_version, seat.seat_index)
+        = (slot.organisation_id, reference."planVersion", reference."seatIndex")
+    where slot.organisation_id = ${organisationId}`.execute(database);
+  return new Map(rows.map(({ seatId, ...seat }) => [seatId, seat]));
 }
 
 /** Serialises holds and claims per time slot. Locks in id order to prevent deadlocks. */

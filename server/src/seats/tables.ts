@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 import type { SeatPlan } from '@/domain/seating/seat-plan';
 import type { SeatState } from '@/domain/seating/seat-states';
-import type { GeneratedTimestamp, Json, NullableTimestamp, Timestamp } from '../database/columns';
+import type { Json, NullableTimestamp, Timestamp } from '../database/columns';
 
 /** Identifies a seat across versions of its plan. */
 export interface SeatKey {
@@ -24,12 +24,10 @@ export type SeatTables = {
     seatGuid: string;
     categoryName: string;
   };
-  shopSeatStates: SeatKey & { state: SeatState; observedAt: GeneratedTimestamp };
+  shopSeatStates: SeatKey & { state: SeatState; observedAt: Timestamp };
   seatSyncs: {
     timeSlotId: string;
-    organisationId: string;
-    polledAt: GeneratedTimestamp;
-    dueAt: GeneratedTimestamp;
+    dueAt: Timestamp;
     blockedSeatsReadAt: NullableTimestamp;
     isInSync: Generated<boolean>;
   };
@@ -41,6 +39,7 @@ export type SeatTables = {
     expiresAt: Timestamp;
     shopPositionId: number | null;
     releasedAt: NullableTimestamp;
+    removedFromShopAt: NullableTimestamp;
   };
   seatClaims: SeatKey & { orderId: string; ticketId: string; releasedAt: NullableTimestamp };
 };
