@@ -11,6 +11,8 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconName;
+  /** A marker before the label, hidden while selected. */
+  dotColor?: string;
   isDisabled?: boolean;
 }
 
@@ -20,6 +22,7 @@ export function Chip({
   onPress,
   isSelected = false,
   icon,
+  dotColor,
   isDisabled,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
@@ -36,6 +39,9 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.pill, surfaceStyle]}>
+        {dotColor && !isSelected ? (
+          <View style={[styles.dot, { backgroundColor: dotColor }]} />
+        ) : null}
         {icon && <Icon name={icon} color={color} size={15} />}
         <Text
           variant="caption"
@@ -63,5 +69,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
   label: { flexShrink: 1 },
 });

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     // The toast container clips its children, so the margins leave room for the shadow.
     marginTop: spacing.xs,
-    marginBottom: spacing.xxl,
+    marginBottom: spacing.xl,
     padding: spacing.sm,
     paddingLeft: spacing.md,
     boxShadow: shadows.floating,

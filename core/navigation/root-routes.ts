@@ -9,3 +9,8 @@ export type TabParamList = {
   CashBookTab: StackParams;
   MoreTab: StackParams;
 };
+
+export type RootStackParamList = {
+  Auth: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
