@@ -20,25 +20,25 @@ export function calculateDifferenceCents(countedCents: number, expectedCents: nu
   return countedCents - expectedCents;
 }
 
-export type ClosingType = 'daily_closing' | 'monthly_closing' | 'yearly_closing';
+export type PeriodClosing = 'monthly_closing' | 'yearly_closing';
 
 function getNextIsoDate(isoDate: string): string {
   return toIsoDate(addDays(toZonedDate(`${isoDate}T00:00:00Z`, 'UTC'), 1), 'UTC');
 }
 
 /**
- * The closings to sign for `businessDate`, in the order that the middleware requires. A month or
- * year is closed with its last day, or with the first day close after it.
+ * The closings that follow the daily closing of `businessDate`. A month or year is closed with its
+ * last day, or with the first day close after it.
  */
-export function getDueClosings(
+export function getDuePeriodClosings(
   businessDate: string,
   previousBusinessDate: string | null,
-): ClosingType[] {
+): PeriodClosing[] {
   const firstUnclosedDate = previousBusinessDate
     ? getNextIsoDate(previousBusinessDate)
     : businessDate;
   const nextDate = getNextIsoDate(businessDate);
-  const closings: ClosingType[] = ['daily_closing'];
+  const closings: PeriodClosing[] = [];
   if (nextDate.slice(0, 7) > firstUnclosedDate.slice(0, 7)) closings.push('monthly_closing');
   if (nextDate.slice(0, 4) > firstUnclosedDate.slice(0, 4)) closings.push('yearly_closing');
   return closings;
