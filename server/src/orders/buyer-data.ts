@@ -1,0 +1,68 @@
+/** A buyer's rights under the GDPR. Both are audited by order number, without the data itself. */
+import type { BuyerData } from '@/domain/api/order-search';
+import type { Language } from '@/domain/language';
+import { writeAuditEntry } from '../accounts/audit-log';
+import type { ServerContext } from '../context';
+import type { Database, DatabaseTransaction } from '../database/schema';
+import type { CashierPrincipal } from '../http/principal';
+import { eraseOnlineBuyerData } from '../online-orders/erase-buyer-data';
+import { getOrderDetail, getOrderSummary } from '../search/order-detail';
+import { deleteSearchTerms } from '../search/search-terms';
+import { syncShopOrder } from '../shop-orders/sync';
+import { queuePaidShopOrder } from '../shop-orders/targets';
+import { lockPaidOrder } from './order-state';
+import { deleteTicketHolders } from './ticket-holders';
+
+export async function exportBuyerData(
+  database: Database,
+  principal: CashierPrincipal,
+  orderId: string,
+  language: Language,
+): Promise<BuyerData> {
+  const order = await getOrderDetail(database, principal.organisationId, orderId, language);
+  const { number, eventTitle, orderedAt, totalCents, buyerName, buyerEmail } = order;
+  await writeAuditEntry(database, principal, 'buyer_data_exported', { orderId, name: number });
+  const tickets = order.tickets.map(
+    ({ slotStartsAt, priceCategoryName, seatLabel, scannedAt, holderName, holderEmail }) => ({
+      slotStartsAt,
+      priceCategoryName,
+      seatLabel,
+      scannedAt,
+      holderName,
+      holderEmail,
+    }),
+  );
+  return { orderNumber: number, eventTitle, orderedAt, totalCents, buyerName, buyerEmail, tickets };
+}
+
+async function eraseTicketHolders(
+  transaction: DatabaseTransaction,
+  organisationId: string,
+  orderId: string,
+): Promise<void> {
+  await lockPaidOrder(transaction, organisationId, orderId);
+  await deleteTicketHolders(transaction, orderId);
+  await transaction
+    .insertInto('buyerDataErasures')
+    .values({ orderId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await queuePaidShopOrder(transaction, orderId);
+}
+
+/** Also clears a shop order that we created. The shop's own orders are erased there. */
+export async function eraseBuyerData(
+  context: ServerContext,
+  principal: CashierPrincipal,
+  orderId: string,
+): Promise<void> {
+  const { organisationId } = principal;
+  const { source, number } = await getOrderSummary(context.database, organisationId, orderId);
+  await context.database.transaction().execute(async (transaction) => {
+    if (source === 'online') await eraseOnlineBuyerData(transaction, orderId);
+    else await eraseTicketHolders(transaction, organisationId, orderId);
+    await deleteSearchTerms(transaction, [orderId]);
+    await writeAuditEntry(transaction, principal, 'buyer_data_erased', { orderId, name: number });
+  });
+  if (source === 'box_office') await syncShopOrder(context, orderId);
+}

@@ -1,0 +1,11 @@
+import type { Timestamp } from '../database/columns';
+
+export interface SearchTables {
+  searchTerms: {
+    organisationId: string;
+    orderId: string;
+    orderedAt: Timestamp;
+    term: string;
+    words: string;
+  };
+}
