@@ -1,7 +1,8 @@
 /** Stands between the preview and the server, in place of the venue's network. */
 import cors from '@fastify/cors';
 import replyFrom from '@fastify/reply-from';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify from 'fastify';
+import { attachRelay } from '@/dev/transport/relay-server';
 
 /** `refused` closes each connection at once; `silent` never answers, like a network that drops packets. */
 export type NetworkState = 'connected' | 'refused' | 'silent';
@@ -17,18 +18,13 @@ export interface Gateway {
 
 export interface GatewayOptions {
   serverUrl: string;
-  port?: number;
-  /** Adds routes, such as the console's, before the gateway listens. */
-  extend?: (app: FastifyInstance) => void | Promise<void>;
+  /** The simulators' TCP ports, which the preview reaches over a WebSocket. */
+  relayedPorts: number[];
 }
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
-export async function startGateway({
-  serverUrl,
-  port = 0,
-  extend,
-}: GatewayOptions): Promise<Gateway> {
+export async function startGateway({ serverUrl, relayedPorts }: GatewayOptions): Promise<Gateway> {
   let networkState: NetworkState = 'connected';
   const app = fastify({ forceCloseConnections: true });
   await app.register(cors, {
@@ -47,14 +43,17 @@ export async function startGateway({
       return reply.hijack();
     });
   });
-  await extend?.(app);
+  const closeRelay = attachRelay(app.server, relayedPorts);
 
-  const url = await app.listen({ host: '127.0.0.1', port });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
   return {
     url,
     apiUrl: `${url}/api`,
     getNetworkState: () => networkState,
     setNetworkState: (state) => void (networkState = state),
-    stop: () => app.close(),
+    async stop() {
+      closeRelay();
+      await app.close();
+    },
   };
 }
