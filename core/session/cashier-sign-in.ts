@@ -8,7 +8,7 @@ import {
   createFirstManagerEndpoint,
   pinSignInEndpoint,
 } from '@/domain/api/accounts';
-import { ApiError, isTransientFailure, toApiFailure } from '@/domain/api/errors';
+import { ApiError, isTransientFailure } from '@/domain/api/errors';
 import { copyServerLockout, storeVerifier, verifyPinOffline } from './offline-verifier';
 import { selectCaller } from './selectors';
 import { cashierReceived, cashierSignedIn, registerLocked } from './slice';
@@ -19,7 +19,7 @@ function requireAccountId(state: RootState): string {
   return caller.accountId;
 }
 
-function storeCredentials(
+function completeOnlineSignIn(
   accountId: string,
   { token, cashier }: CashierSignIn,
   pin: string,
@@ -28,6 +28,7 @@ function storeCredentials(
     await secureStorage.setItem(getCashierTokenKey(accountId, cashier.id), token);
     await dispatch(storeVerifier(accountId, cashier, pin));
     dispatch(cashierReceived({ accountId, cashier }));
+    dispatch(cashierSignedIn({ accountId, cashierId: cashier.id }));
   };
 }
 
@@ -40,15 +41,16 @@ export function signInCashier(attempt: {
     const owner = { accountId: requireAccountId(getState()), cashierId: attempt.cashierId };
     try {
       const signIn = await dispatch(callWhileOnline(pinSignInEndpoint, { body: attempt }));
-      await dispatch(storeCredentials(owner.accountId, signIn, attempt.pin));
+      await dispatch(completeOnlineSignIn(owner.accountId, signIn, attempt.pin));
     } catch (error) {
-      if (!isTransientFailure(toApiFailure(error))) {
+      const isServerUnavailable = error instanceof ApiError && isTransientFailure(error);
+      if (!isServerUnavailable) {
         await dispatch(copyServerLockout(owner, error));
         throw error;
       }
       await dispatch(verifyPinOffline(owner, attempt.pin));
+      dispatch(cashierSignedIn(owner));
     }
-    dispatch(cashierSignedIn(owner));
     await dispatch(flushPersistedState());
   };
 }
@@ -60,8 +62,7 @@ export function createFirstManager(manager: {
   return async (dispatch, getState) => {
     const accountId = requireAccountId(getState());
     const signIn = await dispatch(callApi(createFirstManagerEndpoint, { body: manager }));
-    await dispatch(storeCredentials(accountId, signIn, manager.pin));
-    dispatch(cashierSignedIn({ accountId, cashierId: signIn.cashier.id }));
+    await dispatch(completeOnlineSignIn(accountId, signIn, manager.pin));
   };
 }
 

@@ -9,7 +9,7 @@ interface State {
 }
 
 /** What the user has to do next before selling. */
-export type SessionStep = 'account' | 'pin' | 'checklist' | 'register' | 'ready';
+export type SessionStep = 'login' | 'accounts' | 'pin' | 'checklist' | 'register' | 'ready';
 
 const NO_CASHIERS: Cashier[] = [];
 
@@ -73,7 +73,9 @@ export function selectHasRight(state: State, right: Right): boolean {
 
 export function selectSessionStep(state: State): SessionStep {
   const account = selectActiveAccount(state);
-  if (!account?.isSignedIn) return 'account';
+  if (selectAccounts(state).length === 0) return 'login';
+  if (!account || state.session.isChoosingAccount) return 'accounts';
+  if (!account.isSignedIn) return 'login';
   if (account.session.cashiers.length === 0) return 'checklist';
   if (!selectCashier(state)) return 'pin';
   if (account.isChecklistOpen && selectHasRight(state, 'manageUsers')) return 'checklist';

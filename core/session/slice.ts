@@ -22,6 +22,7 @@ export interface SessionState {
   activeAccountId: string | null;
   /** Null while the register is locked. */
   cashierId: string | null;
+  isChoosingAccount: boolean;
 }
 
 export interface AccountCashier {
@@ -29,7 +30,12 @@ export interface AccountCashier {
   cashierId: string;
 }
 
-const initialState: SessionState = { accounts: {}, activeAccountId: null, cashierId: null };
+const initialState: SessionState = {
+  accounts: {},
+  activeAccountId: null,
+  cashierId: null,
+  isChoosingAccount: false,
+};
 
 export const sessionPersistedKeys = ['accounts', 'activeAccountId', 'cashierId'] as const;
 
@@ -53,6 +59,11 @@ export const sessionSlice = createSlice({
     activeAccountChanged(state, { payload: accountId }: PayloadAction<string | null>) {
       state.activeAccountId = accountId;
       state.cashierId = null;
+      state.isChoosingAccount = false;
+    },
+    accountListOpened(state) {
+      state.cashierId = null;
+      state.isChoosingAccount = true;
     },
     accountSignedOut(state, { payload: accountId }: PayloadAction<string>) {
       const account = state.accounts[accountId];
@@ -82,6 +93,7 @@ export const sessionSlice = createSlice({
     },
     registerLocked(state) {
       state.cashierId = null;
+      state.isChoosingAccount = false;
     },
     verifierStored(state, { payload }: PayloadAction<AccountCashier & { pinVersion: number }>) {
       const account = state.accounts[payload.accountId];
@@ -102,6 +114,7 @@ export const sessionSlice = createSlice({
 export const {
   organiserSignedIn,
   activeAccountChanged,
+  accountListOpened,
   accountSignedOut,
   accountRemoved,
   sessionReceived,

@@ -3,7 +3,16 @@ import { z } from 'zod';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { isValidPin } from '@/domain/pin';
 import { defineEndpoint } from './endpoint';
-import { emailSchema, emptyResponseSchema, idSchema, rightSchema, textSchema } from './fields';
+import {
+  emailSchema,
+  emptyResponseSchema,
+  idSchema,
+  recordOriginSchema,
+  rightSchema,
+  signedCentsSchema,
+  textSchema,
+  timestampSchema,
+} from './fields';
 
 export const accountErrorStatuses = {
   wrong_login: 401,
@@ -122,4 +131,22 @@ export const getSessionEndpoint = defineEndpoint({
   path: '/session',
   access: 'device',
   response: sessionSchema,
+});
+
+/** Audits that a manager dropped a rejected outbox entry. Idempotent by the entry's `id`. */
+export const discardOutboxEntryEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/outbox-discards',
+  access: 'manageUsers',
+  body: z.object({
+    id: idSchema,
+    kind: textSchema,
+    origin: recordOriginSchema.nullable(),
+    receiptNumber: textSchema.nullable(),
+    amountCents: signedCentsSchema.nullable(),
+    createdAt: timestampSchema,
+    rejectionCode: textSchema,
+    reason: textSchema,
+  }),
+  response: emptyResponseSchema,
 });

@@ -1,9 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Organisation } from '@/domain/api/accounts';
 import type { CompanyData } from '@/domain/api/administration';
+import { ApiError } from '@/domain/api/errors';
 import type { Database } from '../database/schema';
 import { type AuditActor, writeAuditEntry } from './audit-log';
 import { changeMasterData, getOrganisation } from './organisations';
+
+/** DSFinV-K stores master data once per closing, so it must not change within a business day. */
+async function assertAllDaysClosed(database: Database, organisationId: string): Promise<void> {
+  const openLedger = await database
+    .selectFrom('registerLedgers')
+    .select('registerId')
+    .where('organisationId', '=', organisationId)
+    .where('openBusinessDayId', 'is not', null)
+    .executeTakeFirst();
+  if (openLedger) {
+    throw new ApiError('closing_required', `Register ${openLedger.registerId} has an open day`);
+  }
+}
 
 export function updateCompany(
   database: Database,
@@ -15,6 +29,7 @@ export function updateCompany(
     const previous = await getOrganisation(transaction, organisationId);
     const organisation = { ...previous, ...company };
     if (isDeepStrictEqual(organisation, previous)) return previous;
+    await assertAllDaysClosed(transaction, organisationId);
 
     const { address, venueAddress, ...columns } = company;
     await transaction

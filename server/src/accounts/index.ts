@@ -1,3 +1,8 @@
-import type { ServerFeature } from '@/server/src/feature';
+import type { ServerFeature } from '../feature';
+import { deleteExpiredLoginAttempts } from './login-limit';
+import { administrationRoutes, signInRoutes } from './routes';
 
-export const accountsFeature: ServerFeature = {};
+export const accountsFeature: ServerFeature = {
+  routes: [...signInRoutes, ...administrationRoutes],
+  intervals: [deleteExpiredLoginAttempts],
+};

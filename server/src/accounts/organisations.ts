@@ -113,3 +113,14 @@ export async function resetLogin(
     await writeAuditEntry(transaction, { organisationId, cashier: null }, 'login_reset');
   });
 }
+
+/** For the provider only: it is not scoped to one organisation. */
+export function listOrganisations(
+  database: Database,
+): Promise<{ id: string; loginEmail: string; name: string }[]> {
+  return database
+    .selectFrom('organisations')
+    .select(['id', 'loginEmail', 'name'])
+    .orderBy('name')
+    .execute();
+}

@@ -1,5 +1,6 @@
 import { ApiError } from '@/domain/api/errors';
 import type { RecordOrigin } from '@/domain/api/fields';
+import { formatOrderNumber } from '@/domain/order';
 import type { Database } from '../database/schema';
 import type { CashierPrincipal, Principal, PrincipalBinding } from '../http/principal';
 import { writeAuditEntry } from './audit-log';
@@ -19,6 +20,27 @@ export function requireBinding({ binding, deviceId }: Principal): PrincipalBindi
   return binding;
 }
 
+/** Throws `not_found` unless binding and cashier both belong to the organisation. */
+export async function readRecordOrigin(
+  database: Database,
+  organisationId: string,
+  origin: RecordOrigin,
+): Promise<ResolvedOrigin> {
+  const { bindingId, cashierId } = origin;
+  const row = await database
+    .selectFrom('registerBindings as binding')
+    .innerJoin('cashiers', 'cashiers.organisationId', 'binding.organisationId')
+    .select(['registerId', 'bindingIndex', 'numberPrefix', 'cashiers.name as cashierName'])
+    .where('binding.organisationId', '=', organisationId)
+    .where('binding.id', '=', bindingId)
+    .where('cashiers.id', '=', cashierId)
+    .executeTakeFirst();
+  if (!row) {
+    throw new ApiError('not_found', `bindingId ${bindingId} or cashierId ${cashierId} is unknown`);
+  }
+  return { ...origin, ...row };
+}
+
 /**
  * Returns the register and cashier that a device's record belongs to. Only a manager may submit a
  * record of another cashier or binding, such as a rejected outbox entry, and that is audited.
@@ -34,21 +56,11 @@ export async function resolveRecordOrigin(
     return { ...origin, registerId, bindingIndex, numberPrefix, cashierName: cashier.name };
   }
 
-  const description = `bindingId ${origin.bindingId} with cashierId ${origin.cashierId}`;
   if (!cashier.rights.includes('manageUsers')) {
-    throw new ApiError('foreign_origin', `${description} is not the caller's origin`);
+    throw new ApiError('foreign_origin', 'origin names another binding or cashier than the token');
   }
-  const row = await database
-    .selectFrom('registerBindings as binding')
-    .innerJoin('cashiers', 'cashiers.organisationId', 'binding.organisationId')
-    .select(['registerId', 'bindingIndex', 'numberPrefix', 'cashiers.name as cashierName'])
-    .where('binding.organisationId', '=', organisationId)
-    .where('binding.id', '=', origin.bindingId)
-    .where('cashiers.id', '=', origin.cashierId)
-    .executeTakeFirst();
-  if (!row) throw new ApiError('not_found', `${description} does not exist`);
-
-  const resolvedOrigin = { ...origin, ...row };
-  await writeAuditEntry(database, principal, 'record_booked', resolvedOrigin);
+  const resolvedOrigin = await readRecordOrigin(database, organisationId, origin);
+  const name = formatOrderNumber(resolvedOrigin.numberPrefix, origin.recordNumber);
+  await writeAuditEntry(database, principal, 'record_booked', { ...resolvedOrigin, name });
   return resolvedOrigin;
 }

@@ -1,5 +1,6 @@
 import {
   createFirstManagerEndpoint,
+  discardOutboxEntryEndpoint,
   getSessionEndpoint,
   loginEndpoint,
   logoutEndpoint,
@@ -23,6 +24,7 @@ import { createFirstManager, signInWithPin } from './cashier-sign-in';
 import { createCashier, updateCashier } from './cashiers';
 import { updateCompany } from './company';
 import { signInDevice, signOutDevice } from './organiser-sign-in';
+import { discardOutboxEntry } from './outbox-discards';
 import { createRegister, listRegisters, renameRegister } from './registers';
 import { getSession } from './session';
 
@@ -70,6 +72,10 @@ export const administrationRoutes = [
   }),
   defineRoute(endBindingEndpoint, async ({ context, principal, params }) => {
     await endBinding(context.database, principal, params.id);
+    return {};
+  }),
+  defineRoute(discardOutboxEntryEndpoint, async ({ context, principal, body }) => {
+    await discardOutboxEntry(context.database, principal, body);
     return {};
   }),
   defineRoute(listAuditEntriesEndpoint, ({ context, principal, query }) =>

@@ -1,6 +1,6 @@
 import type { Session } from '@/domain/api/accounts';
 import type { Database } from '../database/schema';
-import { getLastRecordNumber } from '../fiscal/records';
+import { getLastRecordNumber } from '../fiscal/record-numbers';
 import type { Principal, PrincipalBinding } from '../http/principal';
 import { listCashiers } from './cashiers';
 import { getOrganisation } from './organisations';

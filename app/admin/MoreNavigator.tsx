@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { MoreStackParamList } from '@/core/navigation/more-routes';
+import { selectHasRight } from '@/core/session/selectors';
+import { useAppSelector } from '@/hooks/use-store';
+import { AuditLogScreen } from './audit-log/AuditLogScreen';
+import { MoreScreen } from './MoreScreen';
+import { RegistersScreen } from './registers/RegistersScreen';
+import { CompanyScreen } from './settings/CompanyScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+import { CashierScreen } from './users/CashierScreen';
+import { UsersScreen } from './users/UsersScreen';
+
+const Stack = createNativeStackNavigator<MoreStackParamList>();
+
+/** A screen exists only while the cashier has its right, so a withdrawn right closes it. */
+export function MoreNavigator(): ReactElement {
+  const canManage = useAppSelector((state) => selectHasRight(state, 'manageUsers'));
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="More" component={MoreScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      {canManage && (
+        <Stack.Group>
+          <Stack.Screen name="Users" component={UsersScreen} />
+          <Stack.Screen name="Cashier" component={CashierScreen} />
+          <Stack.Screen name="Registers" component={RegistersScreen} />
+          <Stack.Screen name="Company" component={CompanyScreen} />
+          <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { selectIsOnline } from '@/core/connection/selectors';
+import { useAppSelector } from '@/hooks/use-store';
+
+export function OfflineEditBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  if (isOnline) return null;
+  return (
+    <Banner
+      isFullWidth
+      icon="cloud-offline-outline"
+      title={t('common.noConnection')}
+      message={t('accounts.offlineEdit')}
+    />
+  );
+}

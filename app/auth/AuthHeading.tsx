@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BrandMark } from '@/components/BrandMark';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/layout';
+
+// Below this height, the PIN keypad needs the space of the brand mark.
+const BRAND_MARK_MIN_HEIGHT = 740;
+
+export function AuthHeading({
+  title,
+  subtitle,
+}: {
+  title: string;
+  subtitle: string;
+}): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.heading}>
+      {height >= BRAND_MARK_MIN_HEIGHT && (
+        <View style={styles.mark}>
+          <BrandMark />
+        </View>
+      )}
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="muted" align="center">
+        {subtitle}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: 2, marginBottom: spacing.sm },
+  mark: { marginVertical: spacing.sm },
+});

@@ -1,0 +1,12 @@
+export type AuthStackParamList = {
+  Login: undefined;
+  Accounts: undefined;
+  AccountLogin: { email?: string };
+  CashierPin: undefined;
+  Checklist: undefined;
+  FirstManager: undefined;
+  Company: undefined;
+  ChecklistRegister: undefined;
+  PrinterWizard: undefined;
+  ChooseRegister: undefined;
+};

@@ -1,0 +1,13 @@
+export type MoreStackParamList = {
+  More: undefined;
+  Settings: undefined;
+  FiscalStatus: undefined;
+  SyncStatus: undefined;
+  Printers: undefined;
+  PrinterWizard: undefined;
+  Users: undefined;
+  Cashier: { cashierId: string };
+  Registers: undefined;
+  Company: undefined;
+  AuditLog: undefined;
+};
