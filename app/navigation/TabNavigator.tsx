@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePrintToasts } from '@/app/admin/printers/use-print-toasts';
 import type { TabParamList } from '@/core/navigation/root-routes';
 import { selectCashier } from '@/core/session/selectors';
 import { useLayout } from '@/hooks/use-layout';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
   const rights = useAppSelector((state) => selectCashier(state)?.rights);
   const tabs = listPermittedTabs(rights ?? []);
   useKeepAwake('register', { suppressDeactivateWarnings: true });
+  usePrintToasts();
 
   return (
     <Tabs.Navigator

@@ -11,16 +11,8 @@ import {
   type PrintJobFilter,
 } from './print-job';
 import { runPrintQueue } from './run-queue';
-import { selectPendingJobs } from './selectors';
-
-function saveAndPrintJobs(jobs: PendingPrintJob[]): AppThunk<Promise<void>> {
-  return (dispatch) => {
-    const saved = dispatch(saveJobs(jobs));
-    // Connecting overlaps with the write. No job is sent before its own "sent" state is stored.
-    void dispatch(runPrintQueue());
-    return saved;
-  };
-}
+import { selectFailedJobs, selectPendingJobs } from './selectors';
+import { printJobsChanged } from './slice';
 
 /**
  * Resolves when the jobs are stored, without waiting for a printer. Ignores a job whose id is
@@ -44,17 +36,20 @@ export function enqueuePrintJobs(group: PrintGroup, jobs: NewPrintJob[]): AppThu
         state: 'not_sent',
         fault: null,
       }));
-    await dispatch(saveAndPrintJobs(newJobs));
+    const saved = dispatch(saveJobs(newJobs));
+    // Connecting overlaps with the write. No job is sent before its own "sent" state is stored.
+    void dispatch(runPrintQueue());
+    await saved;
   };
 }
 
 /** Sends failed jobs again. Confirmed jobs are finished, and the drawer pulse is no job. */
 export function retryPrintJobs(filter: PrintJobFilter = {}): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const failedJobs = selectPendingJobs(getState()).filter(
-      (job) => job.fault !== null && matchesFilter(job, filter),
-    );
-    return dispatch(saveAndPrintJobs(failedJobs.map((job) => ({ ...job, fault: null }))));
+    const jobs = selectFailedJobs(getState(), filter).map((job) => ({ ...job, fault: null }));
+    // Retry changes only the state. If the app ends first, the stored jobs still wait for Retry.
+    dispatch(printJobsChanged(jobs));
+    return dispatch(runPrintQueue());
   };
 }
 

@@ -60,3 +60,12 @@ export function checkPrinters(): AppThunk<Promise<void>> {
     );
   };
 }
+
+/** Loads the list, and checks the printers even if the server is unreachable. */
+export function refreshPrinters(): PrinterListThunk {
+  return async (dispatch) => {
+    const failure = await dispatch(loadPrinters());
+    void dispatch(checkPrinters());
+    return failure;
+  };
+}

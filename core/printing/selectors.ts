@@ -2,7 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectRegister } from '@/core/session/selectors';
 import type { RootState } from '@/core/thunk';
 import type { PrinterConfig, PrinterKind } from '@/domain/api/printers';
-import { matchesFilter, type PendingPrintJob, type PrintFault } from './print-job';
+import {
+  matchesFilter,
+  type PendingPrintJob,
+  type PrintFault,
+  type PrintGroup,
+  type PrintJobFilter,
+} from './print-job';
 import type { DrawerResult, PrinterHealth } from './slice';
 
 const NO_PRINTERS: PrinterConfig[] = [];
@@ -39,19 +45,28 @@ export function selectPrinterHealth(state: RootState, printerId: string): Printe
   return state.printing.healthByPrinterId[printerId] ?? null;
 }
 
+export function selectIsPaperLow(state: RootState): boolean {
+  return Object.values(state.printing.healthByPrinterId).includes('paper_low');
+}
+
 /** The unprinted jobs of the active register, oldest first. */
 export const selectPendingJobs = createSelector(
   [(state: RootState) => state.printing.pendingJobs, selectRegisterId],
   (jobs, registerId): PendingPrintJob[] => jobs.filter((job) => job.registerId === registerId),
 );
 
+/** Returns a new array on each call. */
+export function selectFailedJobs(state: RootState, filter: PrintJobFilter): PendingPrintJob[] {
+  return selectPendingJobs(state).filter((job) => job.fault !== null && matchesFilter(job, filter));
+}
+
 export function selectFailedJobCount(state: RootState): number {
-  return selectPendingJobs(state).filter(({ fault }) => fault !== null).length;
+  return selectFailedJobs(state, {}).length;
 }
 
 /** The order's "print pending" flag. */
 export function selectIsPrintPending(state: RootState, groupId: string): boolean {
-  return selectPendingJobs(state).some((job) => job.groupId === groupId && job.fault !== null);
+  return selectFailedJobs(state, { groupId }).length > 0;
 }
 
 export interface PrintProgress {
@@ -89,3 +104,20 @@ export function selectDrawerResult(state: RootState, groupId: string): DrawerRes
   const attempt = state.printing.lastDrawerAttempt;
   return attempt?.groupId === groupId ? attempt.result : null;
 }
+
+export interface PendingPrintGroup extends PrintGroup {
+  createdAt: string;
+  jobs: PendingPrintJob[];
+}
+
+/** Newest first. */
+export const selectPendingGroups = createSelector([selectPendingJobs], (jobs) => {
+  const groupsById = new Map<string, PendingPrintGroup>();
+  for (const job of jobs) {
+    const { groupId, label, createdAt } = job;
+    const group = groupsById.get(groupId) ?? { groupId, label, createdAt, jobs: [] };
+    group.jobs.push(job);
+    groupsById.set(groupId, group);
+  }
+  return [...groupsById.values()].reverse();
+});

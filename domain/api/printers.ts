@@ -8,8 +8,8 @@ export const printerErrorStatuses = {} as const;
 export const PRINTER_KINDS = ['receipt', 'ticket', 'card'] as const;
 export const DEFAULT_PRINTER_PORT = 9100;
 
-/** Characters per line: 32 on 58 mm paper; 48 on 80 mm paper, but 42 at 180 dpi (TM-T88). */
-export const PRINTER_COLUMN_COUNTS = [32, 42, 48] as const;
+/** Characters per line: 48 on 80 mm paper, but 42 at 180 dpi (TM-T88); 32 on 58 mm paper. */
+export const PRINTER_COLUMN_COUNTS = [48, 42, 32] as const;
 
 const printerKindSchema = z.enum(PRINTER_KINDS);
 
