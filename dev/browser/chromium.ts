@@ -5,7 +5,7 @@ import { chromium, type Browser } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 function findExecutablePath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>
@@ -20,7 +20,12 @@ function findExecutablePath(): string {
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findExecutablePath(),
-    // Text gets its unhinted width, as on a phone.
-    args: ['--font-render-hinting=none'],
+    args: [
+      // Text gets its unhinted width, as on a phone.
+      '--font-render-hinting=none',
+      '--use-fake-device-for-media-stream',
+      // Pages reach loopback only.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    ],
   });
 }
