@@ -1,0 +1,132 @@
+/** Follows the shop's order feed: online orders, entrance scans, and the seats and quotas they use. */
+import { sql } from 'kysely';
+import { refreshExistingSlotQuotas } from '../catalogue/refresh-quotas';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/schema';
+import { applyShopSeatChanges, type ShopSeatChange } from '../seats/shop-seat-states';
+import { getShopClient } from '../shop/connection';
+import type { ShopOrder } from '../shop/order-schemas';
+import { getEventId, getTimeSlotId } from '../shop/shop-ids';
+import { runShopSync, type ShopSession, type ShopSync, toModifiedSince } from '../shop/sync-runs';
+import { storeCheckIns } from './store-check-ins';
+import { storeOnlineOrders } from './store-online-orders';
+
+const FEED_PERIOD_MS = 10_000;
+
+interface SlotUse {
+  timeSlotId: string;
+  seatGuid: string | null;
+  isTaken: boolean;
+}
+
+function listSlotUses(organisationId: string, order: ShopOrder): SlotUse[] {
+  const eventId = getEventId(organisationId, order.event);
+  return order.positions.map((position) => ({
+    timeSlotId: getTimeSlotId(eventId, position.subevent),
+    seatGuid: position.seat?.seat_guid ?? null,
+    isTaken: !position.canceled && (order.status === 'n' || order.status === 'p'),
+  }));
+}
+
+/** A seat that one order freed and another took is sold, whichever order is older. */
+async function storeSeatChanges(
+  database: Database,
+  uses: readonly SlotUse[],
+  observedAt: Date,
+): Promise<void> {
+  const changes = uses.flatMap(({ timeSlotId, seatGuid, isTaken }): ShopSeatChange[] =>
+    seatGuid === null ? [] : [{ timeSlotId, seatGuid, state: isTaken ? 'sold' : 'free' }],
+  );
+  if (changes.length === 0) return;
+  const { rows } = await sql<{ id: string }>`
+    select id from time_slots
+    where id = any (${changes.map((change) => change.timeSlotId)}::uuid[]) and ends_at > now()
+  `.execute(database);
+  const currentSlotIds = new Set(rows.map((row) => row.id));
+  const currentChanges = changes.filter((change) => currentSlotIds.has(change.timeSlotId));
+  const freesThenSales = ['free', 'sold'].flatMap((state) =>
+    currentChanges.filter((change) => change.state === state),
+  );
+  await applyShopSeatChanges(database, freesThenSales, observedAt);
+}
+
+/** Test orders take seats and quota, but are not tickets. Our own orders only bring their scans. */
+async function storeOrders(
+  database: Database,
+  organisationId: string,
+  orders: readonly ShopOrder[],
+  readStartedAt: Date,
+): Promise<void> {
+  if (orders.length === 0) return;
+  const ownOrders = orders.filter((order) => order.api_meta.foyer_order_id);
+  const onlineOrders = orders.filter((order) => !order.api_meta.foyer_order_id && !order.testmode);
+  await database.transaction().execute(async (transaction) => {
+    const storedOrders = await storeOnlineOrders(transaction, organisationId, onlineOrders);
+    await storeCheckIns(
+      transaction,
+      organisationId,
+      [...ownOrders, ...storedOrders],
+      readStartedAt,
+    );
+  });
+}
+
+async function importFeed(session: ShopSession): Promise<void> {
+  const { context, organisationId, client } = session;
+  const { database } = context;
+  const state = await database
+    .selectFrom('shopSyncStates')
+    .select('modifiedSince')
+    .where('organisationId', '=', organisationId)
+    .where('kind', '=', 'orders')
+    .executeTakeFirstOrThrow();
+
+  const startedAt = new Date();
+  const uses: SlotUse[] = [];
+  let modifiedSince: string | null = null;
+  for await (const page of client.readOrderFeed(state.modifiedSince ?? undefined)) {
+    await storeOrders(database, organisationId, page.items, startedAt);
+    uses.push(...page.items.flatMap((order) => listSlotUses(organisationId, order)));
+    modifiedSince = toModifiedSince(page.generatedAt);
+  }
+  await storeSeatChanges(database, uses, startedAt);
+  await refreshExistingSlotQuotas(session, [...new Set(uses.map((use) => use.timeSlotId))]);
+
+  // The cursor advances last, so an interrupted run is repeated.
+  await database
+    .updateTable('shopSyncStates')
+    .set({ modifiedSince })
+    .where('organisationId', '=', organisationId)
+    .where('kind', '=', 'orders')
+    .execute();
+}
+
+export const orderFeedSync: ShopSync = {
+  kind: 'orders',
+  periodMs: FEED_PERIOD_MS,
+  run: importFeed,
+};
+
+/** Reads the feed now. Throws `ShopError`. */
+export function importOrders(context: ServerContext, organisationId: string): Promise<void> {
+  return runShopSync(context, organisationId, orderFeedSync);
+}
+
+/** Rereads one order, whose status and ticket codes can have changed. Throws `ShopError`. */
+export async function refreshOnlineOrder(
+  context: ServerContext,
+  organisationId: string,
+  onlineOrderId: string,
+): Promise<void> {
+  const stored = await context.database
+    .selectFrom('onlineOrders')
+    .select(['shopEventSlug', 'code'])
+    .where('id', '=', onlineOrderId)
+    .where('organisationId', '=', organisationId)
+    .executeTakeFirst();
+  if (!stored) return;
+  const client = await getShopClient(context, organisationId);
+  const startedAt = new Date();
+  const order = await client.getOrder(stored.shopEventSlug, stored.code);
+  if (order) await storeOrders(context.database, organisationId, [order], startedAt);
+}
