@@ -1,4 +1,4 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import { flushPersistedState } from '@/core/flush-persisted-state';
 import type { Backend } from '@/dev/backend/backend';
 import { createNodeDependencies } from '@/dev/backend/node-dependencies';
@@ -65,6 +65,23 @@ async function createStorageEntries(
   );
 }
 
+/**
+ * Sets the padding of the element that react-native-safe-area-context measures. Chromium's own
+ * emulation would also pad the toast library's empty containers, which then cover the controls.
+ */
+async function emulateSafeAreas(
+  page: Page,
+  insets: { top: number; bottom: number },
+): Promise<void> {
+  await page.addInitScript(({ top, bottom }) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(
+      `[style*="safe-area-inset"] { padding: ${top}px 0 ${bottom}px !important }`,
+    );
+    document.adoptedStyleSheets = [styleSheet];
+  }, insets);
+}
+
 /** Opens the preview in a new browser context and resolves when its first screen has rendered. */
 export async function openApp(
   environment: AppEnvironment,
@@ -82,9 +99,7 @@ export async function openApp(
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
   const page = await context.newPage();
-  const session = await context.newCDPSession(page);
-  // Older versions of Chromium lack this command and render without safe areas.
-  await Promise.allSettled([session.send('Emulation.setSafeAreaInsetsOverride', { insets })]);
+  await emulateSafeAreas(page, insets);
 
   const app = createAppDriver(page, getTranslator(language));
   await options.beforeLoad?.(app);

@@ -1,6 +1,7 @@
 /* The parts that panels are built from. */
 .controls .panel {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
   padding: 14px;
   border: 1px solid var(--border);
@@ -119,6 +120,7 @@ p {
 }
 .roll {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 12px;
   padding: 0 18px;
   filter: drop-shadow(0 2px 3px #0b122033);
@@ -156,10 +158,12 @@ p {
 
 .stack {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
 }
 .terminal-display {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 6px;
   padding: 12px;
   border-radius: 12px;

@@ -1,23 +1,20 @@
 import type { Scenes } from '@/dev/screenshots/scene';
 
 export const scenes: Scenes = {
-  async tabs({ openApp, capture }) {
+  async tabs({ backend, openApp, capture, t }) {
     const app = await openApp();
     for (const tab of ['sell', 'orders', 'entry', 'cashBook', 'more'] as const) {
       await app.selectTab(tab);
       await capture(`tab-${tab}`);
     }
+    backend.gateway.setNetworkState('refused');
+    await app.page.reload();
+    await app.waitForText(t('common.offline'));
+    await capture('offline');
   },
 
   async 'without rights'({ openApp, capture }) {
     await openApp({ role: 'usher' });
     await capture('usher');
-  },
-
-  async offline({ backend, openApp, capture, t }) {
-    const app = await openApp();
-    backend.gateway.setNetworkState('refused');
-    await app.waitForText(t('common.offline'));
-    await capture('offline');
   },
 };
