@@ -59,6 +59,13 @@ export function countTickets(lines: readonly CartLine[]): number {
   return lines.reduce((ticketCount, line) => ticketCount + line.quantity, 0);
 }
 
+/** By offer id. */
+export function countUnseatedTickets(lines: readonly CartLine[]): Record<string, number> {
+  return Object.fromEntries(
+    lines.filter(({ seat }) => seat === null).map(({ id, quantity }) => [id, quantity]),
+  );
+}
+
 export function calculateLineCents({ offer, quantity }: CartLine): number {
   return offer.priceCents * quantity;
 }

@@ -35,3 +35,7 @@ export function selectCartTotalCents(state: RootState): number {
 export const selectSeatLines = createSelector(selectCartLines, (lines) =>
   lines.filter((line) => line.seat !== null),
 );
+
+export function selectIsPersonalised(state: RootState): boolean {
+  return state.cart.lines.some(({ holders }) => holders.some(({ name, email }) => name ?? email));
+}

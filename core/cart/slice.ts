@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { activeAccountChanged } from '@/core/session/slice';
 import type { CartLine, Offer, TicketHolder } from '@/domain/cart';
 
 export interface CartState {
@@ -9,7 +10,6 @@ export interface CartState {
   /** Incremented by each edit. An open order is valid only for the revision that it copied. */
   revision: number;
   lines: CartLine[];
-  isPersonalised: boolean;
 }
 
 const initialState: CartState = {
@@ -17,7 +17,6 @@ const initialState: CartState = {
   startedAt: null,
   revision: 0,
   lines: [],
-  isPersonalised: false,
 };
 
 /** Screens edit the cart through the thunks of `edit-cart.ts`, which check limits and locks. */
@@ -43,9 +42,6 @@ export const cartSlice = createSlice({
     /** The payload maps line ids to their holders. An empty object turns personalisation off. */
     holdersSet(state, { payload }: PayloadAction<Record<string, TicketHolder[]>>) {
       for (const line of state.lines) line.holders = payload[line.id] ?? [];
-      state.isPersonalised = state.lines.some(({ holders }) =>
-        holders.some(({ name, email }) => name !== null || email !== null),
-      );
       state.revision += 1;
     },
     /** The payload maps line ids to their offers in the current catalogue. */
@@ -64,15 +60,10 @@ export const cartSlice = createSlice({
     /** The cart's tickets are paid, so its seats must not be released. */
     cartSold: () => initialState,
   },
+  extraReducers: (builder) => builder.addCase(activeAccountChanged, () => initialState),
 });
 
 export const { lineSet, linesRemoved, holdersSet, offersUpdated, seatHoldUpdated, cartSold } =
   cartSlice.actions;
 
-export const cartPersistedKeys = [
-  'id',
-  'startedAt',
-  'revision',
-  'lines',
-  'isPersonalised',
-] as const;
+export const cartPersistedKeys = ['id', 'startedAt', 'revision', 'lines'] as const;

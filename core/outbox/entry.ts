@@ -1,6 +1,6 @@
 import type { ApiFailure } from '@/domain/api/errors';
 import type { RecordOrigin } from '@/domain/api/fields';
-import type { PaidOrder } from '@/domain/api/orders';
+import type { PaidOrder, Ticket } from '@/domain/api/orders';
 import { calculateTotalCents, formatOrderNumber } from '@/domain/order';
 import type { OutboxRequest } from './requests';
 
@@ -29,6 +29,12 @@ export function getPaidOrder({ request }: OutboxEntry): PaidOrder | null {
   if (request.kind !== 'orderPayment') return null;
   const { origin, paidAt, payment, ...order } = request.input.body;
   return origin && paidAt && payment ? { ...order, origin, paidAt, payment } : null;
+}
+
+export function listPaidTickets(entries: readonly OutboxEntry[]): Ticket[] {
+  return entries.flatMap(({ request }) =>
+    request.kind === 'orderPayment' ? request.input.body.tickets : [],
+  );
 }
 
 export function isPaymentOf({ request }: OutboxEntry, orderId: string): boolean {

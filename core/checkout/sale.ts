@@ -1,0 +1,33 @@
+import type { FiscalResult } from '@/domain/api/fiscal';
+import type { PaidOrder } from '@/domain/api/orders';
+import { calculateChangeCents } from '@/domain/money';
+import { calculateTotalCents } from '@/domain/order';
+
+/** One of this device's recent sales, kept for crash recovery, signing and offline reprints. */
+export interface Sale {
+  order: PaidOrder;
+  number: string;
+  accountId: string;
+  cashierName: string;
+  cartId: string;
+  /** Null until the signature has been requested. */
+  fiscalResult: FiscalResult | null;
+  /** The next document to hand to the print queue. */
+  printStep: 'tickets' | 'receipt' | 'done';
+  /** The tickets had holders, which were dropped once the sale was printed and stored. */
+  hasDroppedHolders: boolean;
+}
+
+export function needsSignature({ fiscalResult }: Sale): boolean {
+  return fiscalResult === null || fiscalResult.state === 'pending';
+}
+
+export function hasHolders({ order }: Sale): boolean {
+  return order.tickets.some(({ holderName, holderEmail }) => holderName ?? holderEmail);
+}
+
+/** Null for a card payment. */
+export function calculateSaleChangeCents({ order: { payment, tickets } }: Sale): number | null {
+  if (payment.method !== 'cash') return null;
+  return calculateChangeCents(payment.tenderedCents, calculateTotalCents(tickets));
+}
