@@ -18,9 +18,9 @@ export function parsePort(text: string): number | null {
 }
 
 /**
- * Parses "host" or "host:port"; `port` is null if `text` names none. Accepts spaces around the
- * separators, a URL as copied from the printer's web page, the commas of a German number pad and
- * the leading zeros of a self-test page ("192.168.001.050"). Returns null for anything else.
+ * Parses "host" or "host:port"; `port` is null if `text` names none. Accepts spaces around or
+ * in place of the dots, a URL as copied from the printer's web page, the commas of a German number
+ * pad and the leading zeros of a self-test page ("192.168.001.050"). Returns null otherwise.
  */
 export function parseNetworkAddress(text: string): { host: string; port: number | null } | null {
   const addressText = text
@@ -29,6 +29,7 @@ export function parseNetworkAddress(text: string): { host: string; port: number 
     .toLowerCase()
     .replaceAll(',', '.')
     .replace(/\s*([.:])\s*/g, '$1')
+    .replace(/^(\d+) +(\d+) +(\d+) +(?=\d)/, '$1.$2.$3.')
     .replace(/^[a-z]+:\/\/|\/$/g, '');
   const [hostText = '', portText, ...extraParts] = addressText.split(':');
   // Resolvers read a number with a leading zero as octal.

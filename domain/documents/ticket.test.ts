@@ -1,0 +1,49 @@
+import { TICKET_INPUT } from '@/dev/fakes/documents';
+import { printOnPaper } from '@/tests/support/print-on-paper';
+import { buildCardDocument, buildTicketDocument } from './ticket';
+
+describe.each([
+  ['ticket', buildTicketDocument],
+  ['plastic card', buildCardDocument],
+])('a %s', (_name, buildDocument) => {
+  it('encodes the ticket code as its QR code', async () => {
+    const { qrCodes } = await printOnPaper(buildDocument(TICKET_INPUT));
+
+    expect(qrCodes).toEqual(['k7m2xq9dhv4tzr8bnw3pcj6ysf5gea2u']);
+  });
+
+  it.each(['The Magic Flute', 'Sat 16 Jan 2027 · 19:30', 'Row D · Seat 6', 'Łukasz Müller'])(
+    'shows %s',
+    async (text) => {
+      expect((await printOnPaper(buildDocument(TICKET_INPUT), 32)).text).toContain(text);
+    },
+  );
+
+  it('says Reprint only on a reprint', async () => {
+    const original = await printOnPaper(buildDocument(TICKET_INPUT));
+    const reprint = await printOnPaper(buildDocument({ ...TICKET_INPUT, isReprint: true }));
+
+    expect(original.text).not.toContain('Reprint');
+    expect(reprint.text).toContain('Reprint');
+  });
+
+  it('prints commands in the holder name and the event title as text (F17)', async () => {
+    const ticket = { ...TICKET_INPUT.ticket, holderName: '←p022' };
+    const order = { eventTitle: '\x1bp022 <script>', venue: '=1+1' };
+
+    const { eventTypes, lines } = await printOnPaper(
+      buildDocument({ ...TICKET_INPUT, ticket, order }),
+    );
+
+    expect(eventTypes).toEqual(['printout']);
+    expect(lines).toEqual(expect.arrayContaining(['<-p022', 'p022 <script>']));
+  });
+});
+
+it('truncates a long title on a plastic card', async () => {
+  const order = { eventTitle: 'Annual pass for all museums of the city of Lindenau', venue: '' };
+
+  const { lines } = await printOnPaper(buildCardDocument({ ...TICKET_INPUT, order }), 32);
+
+  expect(lines[1]).toBe('Annual pass for all museums of …');
+});
