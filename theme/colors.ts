@@ -5,7 +5,7 @@ export type Tone = 'primary' | 'success' | 'warning' | 'error' | 'neutral';
 export interface ToneColors {
   /** The tone itself, for icons, bars and fills. */
   solid: string;
-  /** `solid` at 12 % opacity. */
+  /** A translucent fill: `solid` at about 12 % opacity. */
   tint: string;
   /** A shade of `solid` with a contrast of at least 4.5:1 on `tint`, card and background. */
   text: string;
@@ -84,7 +84,11 @@ export const themes: Record<ColorScheme, Theme> = {
     tones: {
       primary: createTone(lightColors.primary, '#1d56dc'),
       success: createTone(lightColors.success, '#137135'),
-      warning: createTone(lightColors.warning, '#9f4908'),
+      // The tint of the dark amber would turn grey on the blue background.
+      warning: {
+        ...createTone(lightColors.warning, '#9f4908'),
+        tint: applyOpacity('#f59e0b', 0.16),
+      },
       error: createTone(lightColors.error, '#bd1c1c'),
       neutral: createTone(lightColors.muted, '#4f5e74'),
     },

@@ -17,4 +17,13 @@ export const scenes: Scenes = {
     await openApp({ role: 'usher' });
     await capture('usher');
   },
+
+  async crash({ openApp, capture, t }) {
+    const app = await openApp({
+      beforeLoad: ({ page }) =>
+        page.addInitScript(`Storage.prototype.key = () => { throw 'Simulated storage failure'; }`),
+    });
+    await app.waitForText(t('common.crash.title'));
+    await capture('crash');
+  },
 };
