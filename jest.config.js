@@ -50,7 +50,7 @@ module.exports = {
       testPathIgnorePatterns: ignoredPaths,
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       transform: { [SOURCE_PATTERN]: '<rootDir>/tests/support/esbuild-transformer.js' },
-      transformIgnorePatterns: ['/node_modules/(?!@noble|@point-of-sale)'],
+      transformIgnorePatterns: ['/node_modules/(?!@noble|@peculiar|@point-of-sale|asn1js)'],
     },
     createAppProject('ios', ['<rootDir>/**/*.test.tsx']),
     // The acceptance checks run once; every other component test runs on both platforms.

@@ -5,6 +5,7 @@ import { connectionSlice } from './connection/slice';
 import { catalogueSlice } from './catalogue/slice';
 import { outboxSlice } from './outbox/slice';
 import { printingSlice } from './printing/slice';
+import { cardSlice } from './card/slice';
 import { cartSlice } from './cart/slice';
 import { checkoutSlice } from './checkout/slice';
 import { seatsSlice } from './seats/slice';
@@ -18,6 +19,7 @@ export const reducers = {
   printing: printingSlice.reducer,
   cart: cartSlice.reducer,
   checkout: checkoutSlice.reducer,
+  card: cardSlice.reducer,
   seats: seatsSlice.reducer,
   cashBook: cashBookSlice.reducer,
   serverQueries: serverQueries.reducer,

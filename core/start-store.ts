@@ -6,6 +6,7 @@ import { startOutbox } from './outbox/start';
 import { startCatalogue } from './catalogue/start';
 import { startPrinting } from './printing/start';
 import { startCashBook } from './cash-book/start';
+import { startCard } from './card/start';
 import { startCart } from './cart/start';
 import { startCheckout } from './checkout/start';
 import { startSeats } from './seats/start';
@@ -23,6 +24,7 @@ const START_THUNKS = [
   startCashBook,
   startCart,
   startCheckout,
+  startCard,
   startSeats,
 ];
 
@@ -36,9 +38,17 @@ function rehydrateStore(store: AppStore): Promise<Persistor> {
 export async function startStore(store: AppStore): Promise<StopFunction> {
   const persistor = await rehydrateStore(store);
   const stopFunctions: StopFunction[] = [];
-  for (const startThunk of START_THUNKS) stopFunctions.unshift(await store.dispatch(startThunk()));
-  return () => {
+
+  function stopStore(): void {
     persistor.pause();
     stopFunctions.forEach((stop) => stop());
-  };
+  }
+
+  try {
+    for (const start of START_THUNKS) stopFunctions.unshift(await store.dispatch(start()));
+  } catch (error) {
+    stopStore();
+    throw error;
+  }
+  return stopStore;
 }

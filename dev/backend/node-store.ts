@@ -1,4 +1,6 @@
 /** The app's real store in Node, for tests and benchmarks. */
+import { loadCardSettings } from '@/core/card/settings';
+import { loadPrinters } from '@/core/printing/printers';
 import { bindRegister } from '@/core/session/register-binding';
 import { signInCashier } from '@/core/session/cashier-sign-in';
 import { signInOrganiser } from '@/core/session/organiser-sign-in';
@@ -26,4 +28,7 @@ export async function signInStore(
   await store.dispatch(signInOrganiser(login));
   await store.dispatch(signInCashier({ cashierId: cashier.id, pin: cashier.pin }));
   await store.dispatch(bindRegister(registerId));
+  // The store loads these in the background as well; callers should not have to race with that.
+  await store.dispatch(loadPrinters());
+  await store.dispatch(loadCardSettings());
 }

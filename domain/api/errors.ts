@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountErrorStatuses } from './accounts';
+import { cardTerminalErrorStatuses } from './card-terminal';
 import { cashBookErrorStatuses } from './cash-book';
 import { catalogueErrorStatuses } from './catalogue';
 import { checkInErrorStatuses } from './check-in';
@@ -24,6 +25,7 @@ const ERROR_STATUSES = {
   internal_error: 500,
   unavailable: 503,
   ...accountErrorStatuses,
+  ...cardTerminalErrorStatuses,
   ...cashBookErrorStatuses,
   ...catalogueErrorStatuses,
   ...checkInErrorStatuses,

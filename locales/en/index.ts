@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { card } from './card';
 import { cashBook } from './cash-book';
 import { catalogue } from './catalogue';
 import { checkIn } from './check-in';
@@ -13,6 +14,7 @@ import { sync } from './sync';
 
 export const en = {
   accounts,
+  card,
   cashBook,
   catalogue,
   checkIn,
@@ -26,6 +28,7 @@ export const en = {
   sync,
   errors: {
     ...accounts.errors,
+    ...card.errors,
     ...cashBook.errors,
     ...catalogue.errors,
     ...checkIn.errors,

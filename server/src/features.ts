@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts';
+import { cardTerminalFeature } from './card-terminal';
 import { cashBookFeature } from './cash-book';
 import { catalogueFeature } from './catalogue';
 import { checkInFeature } from './check-in';
@@ -6,6 +7,7 @@ import { fiscalFeature } from './fiscal';
 import { onlineOrdersFeature } from './online-orders';
 import { ordersFeature } from './orders';
 import { printersFeature } from './printers';
+import { receiptEmailsFeature } from './receipt-emails';
 import { searchFeature } from './search';
 import { seatsFeature } from './seats';
 import { shopOrdersFeature } from './shop-orders';
@@ -15,6 +17,7 @@ import { healthFeature } from './health';
 export const FEATURES: ServerFeature[] = [
   healthFeature,
   accountsFeature,
+  cardTerminalFeature,
   cashBookFeature,
   catalogueFeature,
   checkInFeature,
@@ -22,6 +25,7 @@ export const FEATURES: ServerFeature[] = [
   onlineOrdersFeature,
   ordersFeature,
   printersFeature,
+  receiptEmailsFeature,
   searchFeature,
   seatsFeature,
   shopOrdersFeature,

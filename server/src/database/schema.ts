@@ -1,12 +1,14 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { CashBookTables } from '../cash-book/tables';
+import type { CardTerminalTables } from '../card-terminal/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { CheckInTables } from '../check-in/tables';
 import type { FiscalTables } from '../fiscal/tables';
 import type { OnlineOrderTables } from '../online-orders/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PrinterTables } from '../printers/tables';
+import type { ReceiptEmailTables } from '../receipt-emails/tables';
 import type { SearchTables } from '../search/tables';
 import type { SeatTables } from '../seats/tables';
 import type { ShopTables } from '../shop/tables';
@@ -14,12 +16,14 @@ import type { ShopOrderTables } from '../shop-orders/tables';
 
 export type Tables = AccountTables &
   CashBookTables &
+  CardTerminalTables &
   CatalogueTables &
   CheckInTables &
   FiscalTables &
   OnlineOrderTables &
   OrderTables &
   PrinterTables &
+  ReceiptEmailTables &
   SearchTables &
   SeatTables &
   ShopTables &

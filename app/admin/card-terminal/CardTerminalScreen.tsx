@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineEditBanner } from '@/app/admin/OfflineEditBanner';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { ListGroup } from '@/components/ListGroup';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionLabel } from '@/components/SectionLabel';
+import { SkeletonList } from '@/components/Skeleton';
+import { SwitchRow } from '@/components/SwitchRow';
+import { selectCardSettings } from '@/core/card/selectors';
+import { loadCardSettings, updateCardSettings } from '@/core/card/settings';
+import { selectIsOnline } from '@/core/connection/selectors';
+import { selectRegister } from '@/core/session/selectors';
+import type { CardSettings } from '@/domain/api/card-terminal';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useToast } from '@/hooks/use-toast';
+import { PairedTerminalRows } from './PairedTerminalRows';
+import { PairTerminalDialog } from './PairTerminalDialog';
+
+function CardSettingsContent({ settings }: { settings: CardSettings }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [isPairing, setIsPairing] = useState(false);
+
+  function saveEmailPrompt(emailPromptAfterCard: boolean): void {
+    dispatch(updateCardSettings({ emailPromptAfterCard })).catch((error: unknown) =>
+      showError(error, { onRetry: () => saveEmailPrompt(emailPromptAfterCard) }),
+    );
+  }
+
+  return (
+    <>
+      {settings.terminal ? (
+        <PairedTerminalRows terminal={settings.terminal} onEdit={() => setIsPairing(true)} />
+      ) : (
+        <Card>
+          <EmptyState
+            icon="card-outline"
+            title={t('card.settings.emptyTitle')}
+            message={t('card.settings.emptyMessage')}
+            action={{
+              variant: 'primary',
+              label: t('card.settings.pair'),
+              isDisabled: !isOnline,
+              onPress: () => setIsPairing(true),
+            }}
+          />
+        </Card>
+      )}
+      <SectionLabel>{t('card.settings.afterPayment')}</SectionLabel>
+      <ListGroup>
+        <SwitchRow
+          icon="mail-outline"
+          title={t('card.settings.emailPrompt')}
+          caption={t('card.settings.emailPromptHint')}
+          value={settings.emailPromptAfterCard}
+          isDisabled={!isOnline}
+          onChange={saveEmailPrompt}
+        />
+      </ListGroup>
+      {isPairing && <PairTerminalDialog onClose={() => setIsPairing(false)} />}
+    </>
+  );
+}
+
+export function CardTerminalScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const registerName = useAppSelector((state) => selectRegister(state)?.name);
+  const settings = useAppSelector(selectCardSettings);
+  const [loadError, setLoadError] = useState<unknown>();
+
+  function loadSettings(): void {
+    dispatch(loadCardSettings()).catch(setLoadError);
+  }
+
+  const loadOnMount = useEffectEvent(loadSettings);
+  useEffect(() => loadOnMount(), []);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('card.settings.title')}
+          subtitle={registerName}
+          onBack={navigation.goBack}
+        />
+      }
+      banner={<OfflineEditBanner />}
+    >
+      {settings && <CardSettingsContent settings={settings} />}
+      {!settings &&
+        (loadError ? (
+          <ErrorState error={loadError} onRetry={loadSettings} />
+        ) : (
+          <SkeletonList rowCount={3} />
+        ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { unlockPayment } from '@/core/checkout/payment-lock';
+import { hasReconnected } from '@/core/connection/selectors';
+import { appForegrounded } from '@/core/lifecycle';
+import { startRecurringTask } from '@/core/recurring-task';
+import { selectCaller, selectRegister } from '@/core/session/selectors';
+import type { AppThunk, RootState, StopFunction } from '@/core/thunk';
+import { resolveCardTransaction } from './recovery';
+import { selectActiveCardTransaction } from './selectors';
+import { loadCardSettings, restoreCardSettings } from './settings';
+import { transactionStarted } from './slice';
+import { loadTransaction } from './storage';
+
+const RECOVERY_INTERVAL_MS = 3000;
+const SETTINGS_INTERVAL_MS = 5 * 60_000;
+
+function restoreTransaction(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    const transaction = await loadTransaction(storage);
+    if (transaction) dispatch(transactionStarted({ transaction, phase: 'unreachable' }));
+    // A payment is stored before the terminal is asked, so a lock without one protects nothing.
+    if (transaction?.purpose !== 'payment') await dispatch(unlockPayment());
+  };
+}
+
+function selectSignedInRegisterId(state: RootState): string | undefined {
+  return selectCaller(state) ? selectRegister(state)?.id : undefined;
+}
+
+/** While the server is unreachable, the stored settings stay in use. */
+function refreshSettings(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(restoreCardSettings());
+    if (selectSignedInRegisterId(getState()))
+      await Promise.allSettled([dispatch(loadCardSettings())]);
+  };
+}
+
+export function startCard(): AppThunk<Promise<StopFunction>> {
+  return async (dispatch) => {
+    await dispatch(restoreCardSettings());
+    await dispatch(restoreTransaction());
+    const stopFunctions = [
+      dispatch(
+        startRecurringTask({
+          run: refreshSettings,
+          selectIntervalMs: () => SETTINGS_INTERVAL_MS,
+          isTriggered: (action, state, previous) =>
+            appForegrounded.match(action) ||
+            hasReconnected(action, state, previous) ||
+            selectSignedInRegisterId(state) !== selectSignedInRegisterId(previous),
+        }),
+      ),
+      dispatch(
+        startRecurringTask({
+          run: () => resolveCardTransaction(['unreachable', 'unrecorded']),
+          selectIntervalMs: () => RECOVERY_INTERVAL_MS,
+          isTriggered: (_action, state, previous) =>
+            selectActiveCardTransaction(previous)?.phase === 'waiting' &&
+            selectActiveCardTransaction(state)?.phase === 'unreachable',
+        }),
+      ),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import type { ReceiptInput } from '@/domain/documents/receipt';
+import type { Language } from '@/domain/language';
+import { getOrganisation } from '../accounts/organisations';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/schema';
+import { defineTask } from '../jobs/task';
+import { MailError, sendMail } from '../mail/send-mail';
+import { getOrderDetail } from '../search/order-detail';
+import { buildReceiptMail } from './build-mail';
+
+/** After this time the receipt is sent with "TSE failure", as on paper. */
+const SIGNATURE_WAIT_MS = 10 * 60_000;
+const DELIVERY_TIMEOUT_MS = 24 * 3_600_000;
+
+async function loadReceipt(
+  database: Database,
+  {
+    organisationId,
+    orderId,
+    language,
+  }: { organisationId: string; orderId: string; language: Language },
+): Promise<ReceiptInput> {
+  const { sale, ...order } = await getOrderDetail(database, organisationId, orderId);
+  if (!sale) throw new Error(`Order ${orderId} is not a box-office order`);
+  return {
+    ...sale,
+    language,
+    organisation: await getOrganisation(database, organisationId),
+    orderNumber: order.number,
+    order: {
+      ...sale,
+      eventTitle: order.eventTitle,
+      paidAt: order.orderedAt,
+      tickets: order.tickets.map((ticket) => ({
+        ...ticket,
+        slotStartsAt: ticket.slotStartsAt ?? order.orderedAt,
+      })),
+    },
+  };
+}
+
+async function sendReceiptEmail(context: ServerContext, { id }: { id: string }): Promise<void> {
+  const { database, logger } = context;
+  const request = await database
+    .selectFrom('receiptEmails')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (request.email === null) return;
+
+  const ageMs = Date.now() - request.createdAt.getTime();
+  const receipt = await loadReceipt(database, request);
+  if (receipt.fiscalResult.state === 'pending' && ageMs < SIGNATURE_WAIT_MS) {
+    throw new Error(`Order ${request.orderId} is not signed yet`);
+  }
+
+  let sentAt = null;
+  try {
+    await sendMail(context, await buildReceiptMail(receipt, request.email));
+    sentAt = new Date();
+  } catch (error) {
+    const isPermanent = error instanceof MailError && error.isPermanent;
+    if (!isPermanent && ageMs < DELIVERY_TIMEOUT_MS) throw error;
+    logger.warn({ err: error, orderId: request.orderId }, 'Gave up on a receipt e-mail');
+  }
+  await database
+    .updateTable('receiptEmails')
+    .set({ email: null, sentAt })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** The payload holds no address, because the job queue keeps and logs payloads. */
+export const sendReceiptEmailTask = defineTask({
+  name: 'send-receipt-email',
+  payloadSchema: z.object({ id: z.uuid() }),
+  run: sendReceiptEmail,
+});
