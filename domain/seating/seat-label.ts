@@ -24,8 +24,12 @@ export function formatRowLabel(plan: PreparedPlan, row: PlanRow, wording: SeatWo
   return zoneName ? zoneName + SEPARATOR + rowName : rowName;
 }
 
+export function formatSeatName(seat: PlanSeat, wording: SeatWording): string {
+  return (seat.row.seatLabel ?? wording.seat).split('%s').join(getShortSeatNumber(seat));
+}
+
 /** Such as "Stalls · Row D · Seat 11". */
 export function formatSeatLabel(plan: PreparedPlan, seat: PlanSeat, wording: SeatWording): string {
-  const seatName = (seat.row.seatLabel ?? wording.seat).split('%s').join(getShortSeatNumber(seat));
-  return (formatRowLabel(plan, seat.row, wording) + SEPARATOR + seatName).slice(-MAX_TEXT_LENGTH);
+  const label = formatRowLabel(plan, seat.row, wording) + SEPARATOR + formatSeatName(seat, wording);
+  return label.slice(-MAX_TEXT_LENGTH);
 }

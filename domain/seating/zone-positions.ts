@@ -16,6 +16,8 @@ import { DEFAULT_SEAT_RADIUS, getSeatRadius, type ShopZone } from './shop-layout
 
 // Leaves room for the row numbers of both zones.
 const ZONE_GAP = 11 * DEFAULT_SEAT_RADIUS;
+// Seats that merely touch (2 radii apart) are as their author drew them.
+const COVERING_DISTANCE_IN_RADII = 1.7;
 
 interface Circle extends Point {
   radius: number;
@@ -70,7 +72,9 @@ export function separateZones(zones: readonly ShopZone[]): ShopZone[] {
   const placedSeats = createPointGrid<Circle>(2 * DEFAULT_SEAT_RADIUS);
   const placedZones: PlacedZone[] = [];
   const isCovering = (seat: Circle): boolean =>
-    placedSeats.findNear(seat, seat.radius).some((other) => getDistance(seat, other) < seat.radius);
+    placedSeats
+      .findNear(seat, 2 * seat.radius)
+      .some((other) => getDistance(seat, other) < COVERING_DISTANCE_IN_RADII * seat.radius);
 
   return zones.map((zone) => {
     let { position } = zone;
