@@ -41,6 +41,13 @@ export function toSignedCents(direction: CashDirection, amountCents: number): nu
   return direction === 'cash_in' ? amountCents : 0 - amountCents;
 }
 
+export function isCoveredByBalance(
+  { direction, amountCents }: { direction: CashDirection; amountCents: number },
+  balanceCents: number,
+): boolean {
+  return direction === 'cash_in' || amountCents <= balanceCents;
+}
+
 /** `day_close` is the removal of the counted cash. */
 export const CASH_BOOK_ENTRY_TYPES = [
   'float',

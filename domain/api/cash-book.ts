@@ -18,6 +18,8 @@ import {
 import { fiscalResultSchema } from './fiscal';
 
 export const cashBookErrorStatuses = {
+  /** Raised by the app: the server books a movement whose cash has already left the drawer. */
+  insufficient_cash: 409,
   day_not_open: 409,
   day_close_blocked: 409,
 } as const;

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import {
   calculateCountedCents,
-  COIN_VALUES_CENTS,
+  DENOMINATION_VALUES_CENTS,
   MAX_DENOMINATION_COUNT,
-  NOTE_VALUES_CENTS,
 } from '@/domain/day-close';
 import { businessDaySchema, CASH_BOOK_RIGHTS, cashTotalsSchema } from './cash-book';
 import { defineEndpoint } from './endpoint';
@@ -21,8 +20,6 @@ const denominationCountSchema = z.object({
   valueCents: z.int().positive(),
   count: z.int().min(1).max(MAX_DENOMINATION_COUNT),
 });
-
-const DENOMINATION_VALUES_CENTS = [...NOTE_VALUES_CENTS, ...COIN_VALUES_CENTS];
 
 export const dayCloseRequestSchema = z
   .object({
@@ -44,7 +41,7 @@ export const dayCloseRequestSchema = z
 
 /** `day_close_blocked` carries these as `details.blockers`. */
 export const dayCloseBlockerSchema = z.object({
-  kind: z.enum(['unsynced', 'rejected', 'pending', 'refused', 'outage']),
+  kind: z.enum(['unsynced', 'rejected', 'card_outcome', 'pending', 'refused', 'outage']),
   count: z.int(),
 });
 

@@ -9,6 +9,7 @@ import { parseSignResponse, type SignOutcome } from './responses';
 
 /** After any other status the request may have been executed. */
 const REFUSAL_STATUSES = [400, 401, 403, 409, 500];
+const ECHO_TIMEOUT_MS = 10_000;
 const JOURNAL_TIMEOUT_MS = 15 * 60_000;
 const MAX_REASON_LENGTH = 300;
 
@@ -24,6 +25,8 @@ export interface SignOperation {
 }
 
 export interface MiddlewareClient {
+  /** Rejects unless the middleware accepts the credentials. It does not contact the TSE. */
+  echo(): Promise<void>;
   /** Never rejects. */
   sign(operation: SignOperation): Promise<SignOutcome>;
   /** The TSE logs that closings stored from `from` to `to`, inclusive, as a TAR. May be empty. */
@@ -58,7 +61,23 @@ export function createMiddlewareClient(
     });
   }
 
+  async function query(
+    path: string,
+    content: object,
+    timeoutMs: number,
+  ): Promise<Dispatcher.ResponseData['body']> {
+    const operation = { operationId: randomUUID(), requestBody: stringify(content) as string };
+    const { statusCode, body } = await post(path, { ...operation, timeoutMs });
+    if (statusCode < 300) return body;
+    const reason = describeErrorResponse(statusCode, await body.text());
+    throw new Error(`The fiscal middleware refused POST ${path}: ${reason}`);
+  }
+
   return {
+    async echo() {
+      await (await query('/echo', { Message: 'Foyer' }, ECHO_TIMEOUT_MS)).dump();
+    },
+
     async sign(operation) {
       try {
         const { statusCode, body } = await post('/sign', operation);
@@ -72,16 +91,9 @@ export function createMiddlewareClient(
       }
     },
 
-    async streamTarJournal({ from, to }) {
+    streamTarJournal({ from, to }) {
       const journal = { ftJournalType: TAR_JOURNAL_TYPE, From: toTicks(from), To: toTicks(to) };
-      const { statusCode, body } = await post('/journal', {
-        operationId: randomUUID(),
-        requestBody: stringify(journal) as string,
-        timeoutMs: JOURNAL_TIMEOUT_MS,
-      });
-      if (statusCode < 300) return body;
-      const reason = describeErrorResponse(statusCode, await body.text());
-      throw new Error(`The fiscal middleware refused the journal request: ${reason}`);
+      return query('/journal', journal, JOURNAL_TIMEOUT_MS);
     },
   };
 }

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ListRow';
+import type { ClosedDay } from '@/domain/api/day-close';
+import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+
+interface ClosedDayRowProps {
+  day: ClosedDay;
+  onPress: () => void;
+}
+
+export function ClosedDayRow({ day, onPress }: ClosedDayRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { isNarrow } = useLayout();
+  const { formatBusinessDate, formatTime, formatMoney, formatSignedMoney } = useFormat();
+  const { zNumber, differenceCents } = day;
+  const isBalanced = differenceCents === 0;
+  const icon = isBalanced ? 'document-text-outline' : 'git-compare-outline';
+  return (
+    <ListRow
+      icon={isNarrow ? undefined : icon}
+      tone={isBalanced ? 'primary' : 'warning'}
+      title={formatBusinessDate(day.businessDate, 'weekdayDate')}
+      caption={t('cashBook.days.caption', {
+        zNumber,
+        from: formatTime(day.openedAt),
+        to: formatTime(day.closedAt),
+      })}
+      value={formatMoney(day.takingsCents)}
+      valueCaption={
+        isBalanced
+          ? t('cashBook.days.balanced')
+          : t('cashBook.days.difference', { amount: formatSignedMoney(differenceCents) })
+      }
+      onPress={onPress}
+    />
+  );
+}
