@@ -24,6 +24,7 @@ export function groupSlotsByDay<Slot extends SlotTimes>(
   timeSlots: readonly Slot[],
   nowMs: number,
   timeZone: string,
+  maxDayCount = Infinity,
 ): SlotDay<Slot>[] {
   const days: SlotDay<Slot>[] = [];
   let dayEndMs = -Infinity;
@@ -31,6 +32,7 @@ export function groupSlotsByDay<Slot extends SlotTimes>(
     const startsAtMs = Math.max(Date.parse(timeSlot.startsAt), nowMs);
     // Time zone conversion is slow, so it runs once per day and not once per slot.
     if (startsAtMs >= dayEndMs) {
+      if (days.length === maxDayCount) break;
       const midnight = startOfDay(toZonedDate(startsAtMs, timeZone));
       dayEndMs = addDays(midnight, 1).getTime();
       days.push({ startsAtMs: midnight.getTime(), timeSlots: [] });

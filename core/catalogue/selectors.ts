@@ -14,6 +14,7 @@ import {
 import type { OfferReference } from '@/domain/cart';
 import { listOffers, type SlotOffer } from '@/domain/cart-offers';
 import type { Language } from '@/domain/language';
+import { findCurrentSlot } from '@/domain/time-slots';
 
 const NO_SLOTS: TimeSlot[] = [];
 const NO_QUOTAS: Quota[] = [];
@@ -101,6 +102,18 @@ export function selectSlotCapacity(state: RootState, timeSlotId: string): SlotCa
   return calculateSlotCapacity(selectSlotQuotas(state, timeSlotId), [
     selectUnsyncedTicketCounts(state),
   ]);
+}
+
+export function selectCurrentSlot(
+  state: RootState,
+  daySlots: readonly TimeSlot[],
+  nowMs: number,
+): TimeSlot | undefined {
+  return findCurrentSlot(
+    daySlots,
+    nowMs,
+    ({ id }) => selectSlotCapacity(state, id).availableCount > 0,
+  );
 }
 
 /** Null until the first poll of this account has succeeded. */

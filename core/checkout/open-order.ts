@@ -3,6 +3,7 @@ import { selectAvailableCount } from '@/core/catalogue/selectors';
 import { callWhileOnline } from '@/core/connection/call-while-online';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { selectAuthor, selectIsBacklogged, selectWaitingEntries } from '@/core/outbox/selectors';
+import { waitForSeatHolds } from '@/core/seats/holds';
 import type { AppThunk, RootState } from '@/core/thunk';
 import { waitForState } from '@/core/wait-for-state';
 import { type ApiFailure, isTransientFailure, toApiFailure } from '@/domain/api/errors';
@@ -58,6 +59,7 @@ function isAbortOnItsWay(state: RootState): boolean {
 function storeNewOrder(): AppThunk<Promise<OpenOrder | null>> {
   return async (dispatch, getState, dependencies) => {
     await dispatch(waitForState((state) => !isAbortOnItsWay(state), ABORT_WAIT_TIMEOUT_MS));
+    if (!(await dispatch(waitForSeatHolds()))) return null;
     const { id: cartId, revision: cartRevision, startedAt, lines } = selectCart(getState());
     const author = selectAuthor(getState());
     if (!cartId || !startedAt || !author) return null;

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isPaymentOf, type OutboxEntry } from '@/core/outbox/entry';
 import { selectAllEntries } from '@/core/outbox/selectors';
+import { selectDrawerResult, selectIsPrintPending } from '@/core/printing/selectors';
 import { selectActiveAccountId } from '@/core/session/selectors';
 import type { RootState } from '@/core/thunk';
 import type { ApiFailure } from '@/domain/api/errors';
@@ -66,4 +67,18 @@ export function selectLastSale(state: RootState): Sale | undefined {
 /** Undefined once the server has stored the sale. Recent sales are at the end of the queue. */
 export function selectPaymentEntry(state: RootState, orderId: string): OutboxEntry | undefined {
   return selectAllEntries(state).findLast((entry) => isPaymentOf(entry, orderId));
+}
+
+/** A missing signature does not count: the cashier cannot help it, and it resolves itself. */
+export function selectNeedsAttention(state: RootState, orderId: string): boolean {
+  return (
+    selectIsPrintPending(state, orderId) ||
+    selectDrawerResult(state, orderId) === 'failed' ||
+    Boolean(selectPaymentEntry(state, orderId)?.rejection)
+  );
+}
+
+export function selectIsLastReceiptUnsigned(state: RootState): boolean {
+  const sale = selectRecentSales(state).find(({ printStep }) => printStep === 'done');
+  return sale !== undefined && sale.fiscalResult?.state !== 'signed';
 }

@@ -118,6 +118,10 @@ export const checkoutSlice = createSlice({
       const isUnchanged = sale?.fiscalResult?.state === payload.fiscalResult.state;
       if (sale && !isFinal && !isUnchanged) sale.fiscalResult = payload.fiscalResult;
     },
+    /** After a cancellation or an erasure, so that the sale cannot be reprinted offline. */
+    saleForgotten(state, { payload: orderId }: PayloadAction<string>) {
+      state.sales = state.sales.filter(({ order }) => order.id !== orderId);
+    },
     holdersDropped(state, { payload: orderId }: PayloadAction<string>) {
       const sale = findSale(state, orderId);
       if (!sale) return;
@@ -146,5 +150,6 @@ export const {
   saleCommitted,
   printStepReached,
   fiscalResultReceived,
+  saleForgotten,
   holdersDropped,
 } = checkoutSlice.actions;

@@ -7,4 +7,5 @@ export type SaleStackParamList = {
   CardPayment: undefined;
   SaleResult: { orderId: string };
   OpeningFloat: undefined;
+  SyncStatus: undefined;
 };

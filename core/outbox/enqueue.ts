@@ -73,6 +73,9 @@ export function enqueueRecord(
 }
 
 /** Stores a request that creates no fiscal record. Rejects if the write fails. */
-export function enqueueRequest(request: OutboxRequest): AppThunk<Promise<OutboxEntry>> {
-  return writeEntry(() => ({ origin: null, request }), {});
+export function enqueueRequest(
+  request: OutboxRequest,
+  options: EnqueueOptions = {},
+): AppThunk<Promise<OutboxEntry>> {
+  return writeEntry(() => ({ origin: null, request }), options);
 }

@@ -25,6 +25,11 @@ export interface OutboxEntry extends Author {
   rejection: ApiFailure | null;
 }
 
+/** Whether the entry was refused only because its cashier has to sign in again. */
+export function isTokenFailure(rejection: ApiFailure | null): boolean {
+  return rejection?.code === 'unauthenticated' || rejection?.code === 'cashier_signed_out';
+}
+
 export function getPaidOrder({ request }: OutboxEntry): PaidOrder | null {
   if (request.kind !== 'orderPayment') return null;
   const { origin, paidAt, payment, ...order } = request.input.body;

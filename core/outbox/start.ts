@@ -4,6 +4,7 @@ import { appForegrounded } from '@/core/lifecycle';
 import { startRecurringTask } from '@/core/recurring-task';
 import { cashierSignedIn, organiserSignedIn } from '@/core/session/slice';
 import { addAppListener, type AppThunk, type StopFunction } from '@/core/thunk';
+import { isTokenFailure } from './entry';
 import { retryEntries } from './resolve';
 import { selectRejectedEntries } from './selectors';
 import { flushOutbox } from './send';
@@ -28,8 +29,7 @@ export function startOutbox(): AppThunk<Promise<StopFunction>> {
         actionCreator: cashierSignedIn,
         effect: ({ payload: { cashierId } }) => {
           const entries = selectRejectedEntries(getState()).filter(
-            ({ caller, rejection }) =>
-              caller.cashierId === cashierId && rejection?.code === 'unauthenticated',
+            ({ caller, rejection }) => caller.cashierId === cashierId && isTokenFailure(rejection),
           );
           return dispatch(retryEntries(entries));
         },

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { selectOffers } from '@/core/catalogue/selectors';
+import type { TimeSlot } from '@/domain/api/catalogue';
+import { useLanguage } from '@/hooks/use-language';
+import { useLayout } from '@/hooks/use-layout';
+import { useAppSelector } from '@/hooks/use-store';
+import { WIDE_WINDOW_WIDTH } from '../cart/CartPanel';
+import { splitIntoRows } from '../split-into-rows';
+import { useSaleNavigation } from '../use-sale-navigation';
+import { OfferTile } from './OfferTile';
+
+interface OfferGridProps {
+  timeSlot: TimeSlot;
+  nowMs: number;
+}
+
+/** Below this window width, the rail and the cart panel leave room for one column only. */
+const TWO_COLUMN_TABLET_WIDTH = 810;
+
+function useColumnCount(): number {
+  const { isNarrow, isTablet } = useLayout();
+  const { width } = useWindowDimensions();
+  if (isNarrow || (isTablet && width < TWO_COLUMN_TABLET_WIDTH)) return 1;
+  return width >= WIDE_WINDOW_WIDTH ? 3 : 2;
+}
+
+export function OfferGrid({ timeSlot, nowMs }: OfferGridProps): ReactElement {
+  const { id: timeSlotId, eventId, seatingPlanId } = timeSlot;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useSaleNavigation();
+  const columnCount = useColumnCount();
+  const offers = useAppSelector((state) => selectOffers(state, timeSlotId, language, nowMs));
+  const openSeatPlan = (): void => navigation.navigate('SeatPlan', { eventId, timeSlotId });
+
+  if (offers.length === 0) {
+    return (
+      <EmptyState
+        icon="ticket-outline"
+        title={t('sale.tiles.emptyTitle')}
+        message={t('sale.tiles.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <View style={styles.grid}>
+      {seatingPlanId !== null && (
+        <Button icon="grid-outline" label={t('sale.tiles.seatPlan')} onPress={openSeatPlan} />
+      )}
+      {splitIntoRows(offers, columnCount).map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((offer, columnIndex) => (
+            <View key={offer?.priceCategoryId ?? columnIndex} style={styles.cell}>
+              {offer && <OfferTile offer={offer} onChooseSeat={openSeatPlan} />}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: 10 },
+  row: { flexDirection: 'row', gap: 10 },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,171 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { changeQuantity } from '@/core/cart/edit-cart';
+import { selectCartLine } from '@/core/cart/selectors';
+import { selectAvailableCount } from '@/core/catalogue/selectors';
+import { getOfferId } from '@/domain/cart';
+import type { SlotOffer } from '@/domain/cart-offers';
+import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import { useAppSelector } from '@/hooks/use-store';
+import { useTheme } from '@/hooks/use-theme';
+import { getCategoryColor } from '@/theme/colors';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/layout';
+import { QuantityDialog } from '../cart/QuantityDialog';
+import { useCartEdit } from '../cart/use-cart-edit';
+
+interface OfferTileProps {
+  offer: SlotOffer;
+  onChooseSeat: () => void;
+}
+
+/** Reads its own quantity from the store, so that a tap re-renders no other tile. */
+export function OfferTile({ offer, onChooseSeat }: OfferTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { isTablet, isNarrow } = useLayout();
+  const editCart = useCartEdit();
+  const offerId = getOfferId(offer);
+  const quantity = useAppSelector((state) => selectCartLine(state, offerId)?.quantity ?? 0);
+  const isAvailable = useAppSelector((state) => selectAvailableCount(state, offer) > 0);
+  const [isTyping, setIsTyping] = useState(false);
+
+  const isInCart = quantity > 0;
+  const isSoldOut = !isAvailable && !isInCart;
+  const name = offer.categoryName;
+  const price = formatMoney(offer.priceCents);
+  const describeOffer = (): { text: string; icon?: IconName } => {
+    if (isSoldOut) return { text: t('sale.capacity.soldOut') };
+    if (offer.requiresSeat) return { text: t('sale.tiles.chooseSeat'), icon: 'grid-outline' };
+    if (offer.requiresName) return { text: t('sale.tiles.nameRequired'), icon: 'person-outline' };
+    return { text: offer.description };
+  };
+  const caption = describeOffer();
+
+  return (
+    <>
+      <Card
+        isSelected={isInCart}
+        isDisabled={isSoldOut}
+        accessibilityLabel={
+          isSoldOut || offer.requiresSeat
+            ? `${name}, ${price}, ${caption.text}`
+            : t('sale.tiles.add', { name, price })
+        }
+        onPress={() => (offer.requiresSeat ? onChooseSeat() : editCart(changeQuantity(offer, 1)))}
+        style={[styles.tile, !isNarrow && { minHeight: isTablet ? 140 : 116 }]}
+      >
+        <View style={styles.texts}>
+          <View style={styles.row}>
+            <View
+              style={[styles.dot, { backgroundColor: getCategoryColor(offer.categoryIndex) }]}
+            />
+            <Text variant="subheading" numberOfLines={2} style={styles.fill}>
+              {name}
+            </Text>
+          </View>
+          <View style={styles.captionRow}>
+            {caption.icon && <Icon name={caption.icon} size={13} color="muted" />}
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+              {caption.text}
+            </Text>
+          </View>
+        </View>
+        <Text
+          variant="price"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isInCart && styles.priceBesideControls}
+        >
+          {price}
+        </Text>
+      </Card>
+      {isInCart && (
+        <TileControls
+          name={name}
+          quantity={quantity}
+          onRemove={() => editCart(changeQuantity(offer, -1))}
+          onType={() => setIsTyping(true)}
+        />
+      )}
+      {isTyping && (
+        <QuantityDialog
+          offer={offer}
+          initialQuantity={quantity}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface TileControlsProps {
+  name: string;
+  quantity: number;
+  onRemove: () => void;
+  onType: () => void;
+}
+
+function TileControls({ name, quantity, onRemove, onType }: TileControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.controls}>
+      <Touchable
+        aria-label={t('sale.tiles.removeOne', { name })}
+        onPress={onRemove}
+        style={[styles.control, styles.removeControl]}
+      >
+        <View style={[styles.circle, { backgroundColor: colors.card, borderColor: colors.border }]}>
+          <Icon name="remove" size={18} />
+        </View>
+      </Touchable>
+      <Touchable
+        aria-label={t('sale.tiles.quantity', { name, quantity })}
+        onPress={onType}
+        style={styles.control}
+      >
+        <View
+          style={[styles.circle, { backgroundColor: colors.primary, borderColor: colors.primary }]}
+        >
+          <Text variant="bodyStrong" color="onPrimary" isTabular maxFontSizeMultiplier={1.1}>
+            {quantity}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const CIRCLE_SIZE = 32;
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: 14 },
+  texts: { gap: 2 },
+  row: { flexDirection: 'row', gap: 7 },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  fill: { flex: 1 },
+  dot: { width: 9, height: 9, marginTop: 6, borderRadius: radii.pill },
+  priceBesideControls: { marginRight: 2 * CIRCLE_SIZE + 2 },
+  controls: { position: 'absolute', right: spacing.xs, bottom: 6, flexDirection: 'row' },
+  control: {
+    width: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  removeControl: { alignItems: 'flex-end' },
+  circle: {
+    minWidth: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radii.pill,
+  },
+});
