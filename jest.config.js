@@ -3,7 +3,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 // Packages that ship untranspiled or ESM-only code, besides those that the preset lists.
-const ESM_PACKAGES = [
+const APP_ESM_PACKAGES = [
   '@noble',
   '@point-of-sale',
   '@reduxjs/toolkit',
@@ -12,6 +12,16 @@ const ESM_PACKAGES = [
   'immer',
   'react-error-boundary',
   'react-redux',
+].join('|');
+
+// Node can require ESM-only packages, but Jest cannot.
+const NODE_ESM_PACKAGES = [
+  '@noble',
+  '@peculiar',
+  '@point-of-sale',
+  'asn1js',
+  // Dependencies of pdfkit.
+  'brotli|dfa|fontkit|linebreak|unicode-',
 ].join('|');
 
 const ignoredPaths = ['/node_modules/', '/dist/'];
@@ -29,7 +39,7 @@ function createAppProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/tests/support/app-setup.js'],
     transform: { [SOURCE_PATTERN]: ['babel-jest', { caller }] },
     transformIgnorePatterns: [
-      presetAllowlist.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      presetAllowlist.replace('(?!(', `(?!(${APP_ESM_PACKAGES}|`),
       ...otherPatterns,
     ],
     // The build for React Native needs XMLHttpRequest, which Jest lacks.
@@ -50,7 +60,7 @@ module.exports = {
       testPathIgnorePatterns: ignoredPaths,
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       transform: { [SOURCE_PATTERN]: '<rootDir>/tests/support/esbuild-transformer.js' },
-      transformIgnorePatterns: ['/node_modules/(?!@noble|@peculiar|@point-of-sale|asn1js)'],
+      transformIgnorePatterns: [`/node_modules/(?!${NODE_ESM_PACKAGES})`],
     },
     createAppProject('ios', ['<rootDir>/**/*.test.tsx']),
     // The acceptance checks run once; every other component test runs on both platforms.

@@ -2,6 +2,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { startServerQueries } from './api/start';
 import { startSession } from './session/start';
 import { startConnection } from './connection/start';
+import { startOrders } from './orders/start';
 import { startOutbox } from './outbox/start';
 import { startCatalogue } from './catalogue/start';
 import { startPrinting } from './printing/start';
@@ -25,6 +26,7 @@ const START_THUNKS = [
   startCart,
   startCheckout,
   startCard,
+  startOrders,
   startSeats,
 ];
 

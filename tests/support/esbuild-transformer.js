@@ -1,4 +1,5 @@
 // Compiles Node tests with esbuild, like `tsx` and the server's build.
+const { pathToFileURL } = require('node:url');
 const { transformSync } = require('esbuild');
 
 module.exports = {
@@ -8,6 +9,7 @@ module.exports = {
       format: 'cjs',
       target: 'node20',
       supported: { 'dynamic-import': false },
+      define: { 'import.meta.url': JSON.stringify(pathToFileURL(sourcePath).href) },
       sourcefile: sourcePath,
       sourcemap: 'both',
     });
