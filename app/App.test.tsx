@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as keepAwake from 'expo-keep-awake';
 import { Dimensions } from 'react-native';
 import { createNodeDependencies } from '@/dev/backend/node-dependencies';
 import { createScriptedApi } from '@/dev/fakes/scripted-api';
+import { fillCart } from '@/dev/seed/cart';
 import { renderApp, renderSignedInApp, startAppTestBackend } from '@/tests/support/render-app';
 import type { TestBackend } from '@/tests/support/test-backend';
 
@@ -60,5 +62,16 @@ describe('crash recovery', () => {
     renderApp(dependencies);
     fireEvent.press(await screen.findByRole('button', { name: 'Restart Foyer' }));
     expect(await screen.findByText('Welcome to Foyer')).toBeOnTheScreen();
+  });
+
+  it('keeps the cart after a rendering error', async () => {
+    const failingHook = jest.spyOn(keepAwake, 'useKeepAwake').mockImplementation(() => {
+      throw new TypeError('Simulated rendering error');
+    });
+    await renderSignedInApp(backend, { prepare: (store) => fillCart(store, 3) });
+    const restartButton = await screen.findByRole('button', { name: 'Restart Foyer' });
+    failingHook.mockRestore();
+    fireEvent.press(restartButton);
+    expect(await screen.findByText('€37.50')).toBeOnTheScreen();
   });
 });

@@ -16,7 +16,7 @@ export type SeededBackend = Backend & { organisation: SeededOrganisation };
 
 export interface AppEnvironment {
   browser: Browser;
-  backend: SeededBackend;
+  backend: Backend & { organisation?: SeededOrganisation };
   previewUrl: string;
   device?: DeviceName;
   language?: Language;
@@ -44,11 +44,12 @@ async function createStorageEntries(
   { backend, language = 'en' }: AppEnvironment,
   { role = 'manager', registerId, prepare }: OpenAppOptions,
 ): Promise<{ name: string; value: string }[]> {
-  const { login, cashiers, addRegister } = backend.organisation;
   const dependencies = createNodeDependencies(createHttpApi(backend.gateway.apiUrl), { language });
   const store = await startNodeStore(dependencies);
   try {
     if (role) {
+      if (!backend.organisation) throw new Error(`role "${role}" needs a seeded organisation`);
+      const { login, cashiers, addRegister } = backend.organisation;
       await signInStore(store, {
         login,
         cashier: cashiers[role],

@@ -1,5 +1,6 @@
 import type { ActionFields, ConsolePanel } from '@/dev/console/panel';
 import type { ShopSimulator } from '@/dev/simulators/shop';
+import type { SeatState } from '@/dev/simulators/shop/inventory';
 import type { EventRecord } from '@/dev/simulators/shop/records';
 import type { SlotReference } from '@/dev/simulators/shop/sale-controls';
 import { formatInstant } from '@/domain/dates';
@@ -30,27 +31,37 @@ function parseSlot({ slot = '' }: ActionFields): SlotReference {
   return JSON.parse(slot) as SlotReference;
 }
 
+function isFree({ blocked, orderposition, cartposition }: SeatState): boolean {
+  return !blocked && orderposition === null && cartposition === null;
+}
+
 /** `seatName` is a row and a seat number, such as "A5". */
-function findSeatGuid(shop: ShopSimulator, slot: SlotReference, seatName: string): string {
+function findSeatGuid(seats: SeatState[], seatName: string): string {
   const expectedName = seatName.replace(/\s/g, '').toUpperCase();
-  const seat = shop
-    .listSeats(slot)
-    .find(
-      ({ row_name, seat_number, orderposition }) =>
-        `${row_name}${seat_number}`.toUpperCase() === expectedName && orderposition === null,
-    );
-  if (!seat) throw new Error(`This time slot has no unsold seat "${seatName}".`);
+  const seat = seats.find(
+    ({ row_name, seat_number }) => `${row_name}${seat_number}`.toUpperCase() === expectedName,
+  );
+  if (!seat) throw new Error(`This time slot has no free seat "${seatName}".`);
   return seat.seat_guid;
 }
 
 function sellOnline(shop: ShopSimulator, fields: ActionFields): string {
   const slot = parseSlot(fields);
+  const seats = shop.listSeats(slot);
+  const freeSeats = seats.filter(isFree);
+  const freeSeatGuids = seats.length > 0 ? freeSeats.map((seat) => seat.seat_guid) : undefined;
+  if (freeSeatGuids?.length === 0) throw new Error('This time slot has no free seat.');
+
   if (fields.sale === 'slot') {
-    shop.fillSlotOnline(slot);
+    if (freeSeatGuids)
+      freeSeatGuids.forEach((guid) => shop.sellOnline({ ...slot, seatGuids: [guid] }));
+    else shop.fillSlotOnline(slot);
     return 'The time slot is sold out.';
   }
   const seatGuids =
-    fields.sale === 'seat' ? [findSeatGuid(shop, slot, fields.seatName ?? '')] : undefined;
+    fields.sale === 'seat'
+      ? [findSeatGuid(freeSeats, fields.seatName ?? '')]
+      : freeSeatGuids?.slice(0, 1);
   const { code } = shop.sellOnline({ ...slot, ...BUYER, seatGuids });
   return `${BUYER.buyerName} placed order ${code}.`;
 }

@@ -20,7 +20,7 @@ function fitDeviceFrame() {
     width: `${width}px`,
     height: `${height}px`,
     borderWidth: `${BEZEL_WIDTH}px`,
-    scale,
+    transform: `translate(-50%, -50%) scale(${scale})`,
   });
 }
 

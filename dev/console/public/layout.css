@@ -115,7 +115,6 @@ main {
   border-radius: 34px;
   background: var(--background);
   box-shadow: 0 16px 40px #0b122040;
-  translate: -50% -50%;
 }
 #device iframe {
   display: block;
