@@ -39,7 +39,12 @@ const orderPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
+/** A cursor is the time and the id of a page's last order. */
 export const CURSOR_SEPARATOR = '_';
+
+function isCursor(text: string): boolean {
+  return z.tuple([timestampSchema, idSchema]).safeParse(text.split(CURSOR_SEPARATOR)).success;
+}
 
 /** The language of an online order's event title and category names. */
 const languageQuerySchema = z.object({ language: languageSchema.default('en') });
@@ -52,7 +57,10 @@ export const searchOrdersEndpoint = defineEndpoint({
   query: languageQuerySchema.extend({
     q: z.string().trim().max(MAX_SEARCH_LENGTH).default(''),
     /** The previous page's `nextCursor`. */
-    cursor: z.templateLiteral([timestampSchema, CURSOR_SEPARATOR, z.guid()]).optional(),
+    cursor: z
+      .string()
+      .refine(isCursor, 'cursor must be a nextCursor of an earlier page')
+      .optional(),
   }),
   response: orderPageSchema,
 });
@@ -100,6 +108,15 @@ export const getOrderEndpoint = defineEndpoint({
   access: ORDER_SEARCH_RIGHTS,
   params: idParamsSchema,
   query: languageQuerySchema,
+  response: orderDetailSchema,
+});
+
+/** The order that the reversal `:id` refers to. */
+export const getReversedOrderEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/reversals/:id/order',
+  access: ORDER_SEARCH_RIGHTS,
+  params: idParamsSchema,
   response: orderDetailSchema,
 });
 

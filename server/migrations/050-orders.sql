@@ -98,8 +98,9 @@ create table reversals (
   reason text not null,
   total_cents integer not null check (total_cents <= 0),
   created_at timestamptz not null,
-  unique (order_id, number)
+  unique (organisation_id, number)
 );
+create index reversals_order on reversals (order_id);
 
 -- The primary key allows one refund per ticket.
 create table cancelled_tickets (

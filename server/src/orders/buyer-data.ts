@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/schema';
 import type { CashierPrincipal } from '../http/principal';
 import { eraseOnlineBuyerData } from '../online-orders/erase-buyer-data';
+import { dropReceiptEmailAddresses } from '../receipt-emails/addresses';
 import { getOrderDetail, getOrderSummary } from '../search/order-detail';
 import { deleteSearchTerms } from '../search/search-terms';
 import { syncShopOrder } from '../shop-orders/sync';
@@ -35,13 +36,14 @@ export async function exportBuyerData(
   return { orderNumber: number, eventTitle, orderedAt, totalCents, buyerName, buyerEmail, tickets };
 }
 
-async function eraseTicketHolders(
+async function eraseBoxOfficeBuyerData(
   transaction: DatabaseTransaction,
   organisationId: string,
   orderId: string,
 ): Promise<void> {
   await lockPaidOrder(transaction, organisationId, orderId);
   await deleteTicketHolders(transaction, orderId);
+  await dropReceiptEmailAddresses(transaction, orderId);
   await transaction
     .insertInto('buyerDataErasures')
     .values({ orderId })
@@ -60,7 +62,7 @@ export async function eraseBuyerData(
   const { source, number } = await getOrderSummary(context.database, organisationId, orderId);
   await context.database.transaction().execute(async (transaction) => {
     if (source === 'online') await eraseOnlineBuyerData(transaction, orderId);
-    else await eraseTicketHolders(transaction, organisationId, orderId);
+    else await eraseBoxOfficeBuyerData(transaction, organisationId, orderId);
     await deleteSearchTerms(transaction, [orderId]);
     await writeAuditEntry(transaction, principal, 'buyer_data_erased', { orderId, name: number });
   });

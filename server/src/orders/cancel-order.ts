@@ -15,7 +15,7 @@ import { releaseSeats } from '../seats/claims';
 import { syncShopOrder } from '../shop-orders/sync';
 import { queuePaidShopOrder } from '../shop-orders/targets';
 import { lockPaidOrder } from './order-state';
-import { listReversals } from './reversals';
+import { findReversedOrderId, listReversals } from './reversals';
 import type { OrderTables } from './tables';
 
 async function assertCancellable(
@@ -23,13 +23,9 @@ async function assertCancellable(
   organisationId: string,
   orderId: string,
 ): Promise<void> {
-  const reversal = await database
-    .selectFrom('reversals')
-    .select('id')
-    .where('id', '=', orderId)
-    .where('organisationId', '=', organisationId)
-    .executeTakeFirst();
-  if (reversal) throw new ApiError('order_not_cancellable', `Order ${orderId} is a reversal`);
+  if (await findReversedOrderId(database, organisationId, orderId)) {
+    throw new ApiError('order_not_cancellable', `Order ${orderId} is a reversal`);
+  }
   const { source } = await getOrderSummary(database, organisationId, orderId);
   if (source === 'online') {
     throw new ApiError('order_not_cancellable', `Online order ${orderId} is refunded in the shop`);

@@ -4,6 +4,7 @@ import type { Order } from '@/domain/api/orders';
 import { calculateTotalCents } from '@/domain/order';
 import { requireBinding } from '../accounts/record-origin';
 import { reserveQuotas } from '../catalogue/quota-reservations';
+import { refreshQuotas } from '../catalogue/refresh-quotas';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/schema';
 import type { CashierPrincipal } from '../http/principal';
@@ -135,5 +136,11 @@ export async function openOrder(
     .execute((transaction) => withdrawOpenOrder(transaction, principal.organisationId, order));
   if (!error) return;
   void syncShopOrder(context, order.id);
+  if (error.code === 'sold_out') {
+    const timeSlotIds = order.tickets.map(({ timeSlotId }) => timeSlotId);
+    void context.backgroundWork.start('refresh-quotas', () =>
+      refreshQuotas(context, principal.organisationId, timeSlotIds),
+    );
+  }
   throw error;
 }

@@ -3,6 +3,21 @@ import type { Reversal } from '@/domain/api/order-cancellation';
 import type { Database } from '../database/schema';
 import { toFiscalResult } from '../fiscal/results';
 
+/** Returns null unless `reversalId` names a reversal of the organisation. */
+export async function findReversedOrderId(
+  database: Database,
+  organisationId: string,
+  reversalId: string,
+): Promise<string | null> {
+  const reversal = await database
+    .selectFrom('reversals')
+    .select('orderId')
+    .where('id', '=', reversalId)
+    .where('organisationId', '=', organisationId)
+    .executeTakeFirst();
+  return reversal?.orderId ?? null;
+}
+
 /** Oldest first. The caller has checked that the order belongs to its organisation. */
 export async function listReversals(database: Database, orderId: string): Promise<Reversal[]> {
   const rows = await database

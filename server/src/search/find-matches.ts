@@ -1,6 +1,7 @@
 /** Finds the ids of matching orders. Each reading of a query is one range scan of an index. */
 import { type RawBuilder, sql } from 'kysely';
 import { formatOrderNumber } from '@/domain/order';
+import type { TypedOrderNumber } from '@/domain/order-number';
 import type { Database } from '../database/schema';
 import type { ParsedQuery } from './parse-query';
 
@@ -50,12 +51,18 @@ function selectByName(
 
 function selectByOrderNumber(
   organisationId: string,
-  { numberPrefix, recordNumber }: NonNullable<ParsedQuery['orderNumber']>,
+  { numberPrefix, recordNumber }: TypedOrderNumber,
 ): MatchSource {
   return sql`
     select id as order_id, paid_at as ordered_at from orders
     where organisation_id = ${organisationId} and record_number = ${recordNumber}
       ${numberPrefix ? sql`and number = ${formatOrderNumber(numberPrefix, recordNumber)}` : sql``}`;
+}
+
+function selectByReversalNumber(organisationId: string, reversalNumber: string): MatchSource {
+  return sql`
+    select order_id, paid_at as ordered_at from reversals join orders on orders.id = order_id
+    where reversals.organisation_id = ${organisationId} and reversals.number = ${reversalNumber}`;
 }
 
 function selectByShopCode(organisationId: string, shopCode: string): MatchSource {
@@ -75,7 +82,7 @@ function selectByTicketCode(organisationId: string, codePrefix: string): MatchSo
     select online_order_id, created_at
     from online_tickets join online_orders on online_orders.id = online_order_id
     where online_tickets.organisation_id = ${organisationId}
-      and starts_with(online_tickets.code, ${codePrefix})`;
+      and ${matchPrefix('online_tickets.code', codePrefix)}`;
 }
 
 async function findNewest(
@@ -101,7 +108,14 @@ async function findNewest(
 export function findMatches(
   database: Database,
   organisationId: string,
-  { nameWords, emailPrefix, orderNumber, shopCode, ticketCodePrefixes }: ParsedQuery,
+  {
+    nameWords,
+    emailPrefix,
+    orderNumber,
+    reversalNumber,
+    shopCode,
+    ticketCodePrefixes,
+  }: ParsedQuery,
   window: MatchWindow,
 ): Promise<Match[]> {
   const sources = [
@@ -110,6 +124,7 @@ export function findMatches(
   ];
   if (emailPrefix) sources.push(selectByTerm(organisationId, [matchPrefix('term', emailPrefix)]));
   if (orderNumber) sources.push(selectByOrderNumber(organisationId, orderNumber));
+  if (reversalNumber) sources.push(selectByReversalNumber(organisationId, reversalNumber));
   if (shopCode) sources.push(selectByShopCode(organisationId, shopCode));
   return findNewest(database, sources, window);
 }

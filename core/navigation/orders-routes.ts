@@ -1,0 +1,4 @@
+export type OrdersStackParamList = {
+  CustomerSearch: undefined;
+  OrderDetail: { orderId: string };
+};
