@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { Keypad } from '@/components/Keypad';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { recordOpeningFloat } from '@/core/cash-book/movements';
 import { selectStoredCashBook } from '@/core/cash-book/selectors';
 import { selectRegister } from '@/core/session/selectors';
+import { applyTenderInput, EMPTY_TENDER } from '@/domain/tender-entry';
 import { useFormat } from '@/hooks/use-format';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
-import { AmountKeypad } from './AmountKeypad';
 import { useSingleSave } from './use-single-save';
 
 const COMMON_FLOATS_CENTS = [10_000, 20_000, 30_000];
@@ -26,7 +27,7 @@ export function OpeningFloatScreen(): ReactElement {
   const { formatMoney, formatCompactMoney } = useFormat();
   const registerName = useAppSelector((state) => selectRegister(state)?.name);
   const lastFloatCents = useAppSelector((state) => selectStoredCashBook(state).lastFloatCents);
-  const [amountCents, setAmountCents] = useState(0);
+  const [{ amountCents }, enter] = useReducer(applyTenderInput, EMPTY_TENDER);
   const { saveState, save } = useSingleSave();
   const suggestionsCents = [
     ...new Set(lastFloatCents ? [lastFloatCents, ...COMMON_FLOATS_CENTS] : COMMON_FLOATS_CENTS),
@@ -76,11 +77,17 @@ export function OpeningFloatScreen(): ReactElement {
             label={formatCompactMoney(suggestionCents)}
             icon={suggestionCents === lastFloatCents ? 'time-outline' : undefined}
             isSelected={suggestionCents === amountCents}
-            onPress={() => setAmountCents(suggestionCents)}
+            onPress={() => enter({ type: 'set', amountCents: suggestionCents })}
           />
         ))}
       </View>
-      <AmountKeypad amountCents={amountCents} onChange={setAmountCents} />
+      <Keypad
+        hasDoubleZero
+        onDigits={(digits) => enter({ type: 'digits', digits })}
+        onDelete={() => enter({ type: 'delete' })}
+        onClear={() => enter({ type: 'set', amountCents: 0 })}
+        style={styles.keypad}
+      />
     </Screen>
   );
 }
@@ -93,6 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  keypad: { marginTop: 'auto' },
   suggestions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

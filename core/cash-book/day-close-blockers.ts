@@ -1,17 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { selectIsPaymentLocked } from '@/core/checkout/selectors';
+import { selectIsCardOutcomeOpen } from '@/core/card/selectors';
 import { selectRejectedCount, selectWaitingCount } from '@/core/outbox/selectors';
 import { type DayCloseBlocker, dayCloseBlockerSchema } from '@/domain/api/day-close';
 
 /** What prevents a day close and only this device knows. The server adds its own blockers. */
 export const selectDeviceBlockers = createSelector(
-  [selectWaitingCount, selectRejectedCount, selectIsPaymentLocked],
-  (waitingCount, rejectedCount, isPaymentLocked): DayCloseBlocker[] => {
+  [selectWaitingCount, selectRejectedCount, selectIsCardOutcomeOpen],
+  (waitingCount, rejectedCount, isCardOutcomeOpen): DayCloseBlocker[] => {
     const blockers: DayCloseBlocker[] = [
       { kind: 'unsynced', count: waitingCount },
       { kind: 'rejected', count: rejectedCount },
-      { kind: 'card_outcome', count: isPaymentLocked ? 1 : 0 },
+      { kind: 'card_outcome', count: isCardOutcomeOpen ? 1 : 0 },
     ];
     return blockers.filter(({ count }) => count > 0);
   },

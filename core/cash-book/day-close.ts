@@ -1,4 +1,5 @@
 import { callApi } from '@/core/api/call-api';
+import { runTerminalEndOfDay } from '@/core/card/end-of-day';
 import { enqueueAbort } from '@/core/checkout/abort-order';
 import { runStep } from '@/core/checkout/run-step';
 import { selectIsCartLocked, selectOpenOrder } from '@/core/checkout/selectors';
@@ -13,12 +14,19 @@ import { waitForState } from '@/core/wait-for-state';
 import { closeDayEndpoint, type DayReport, getDayCloseEndpoint } from '@/domain/api/day-close';
 import { ApiError, isTransientFailure, toApiFailure } from '@/domain/api/errors';
 import { type CashCount, summariseCount } from '@/domain/day-close';
+import type { EndOfDayResult } from '@/services/card-terminal/card-terminal';
 import { selectDeviceBlockers } from './day-close-blockers';
 import { printDayReport } from './print-documents';
 import { selectDayCloseDraft } from './selectors';
 import { cashBookRefreshRequested, dayCloseDraftChanged, dayClosed } from './slice';
 
 const OUTBOX_TIMEOUT_MS = 5000;
+
+export class TerminalEndOfDayError extends Error {
+  constructor(readonly reason: Extract<EndOfDayResult, { isSuccessful: false }>['reason']) {
+    super(`The card terminal's end-of-day failed with reason ${reason}`);
+  }
+}
 
 export function updateCashCount(changes: Partial<CashCount>): AppThunk {
   return (dispatch, getState) => {
@@ -50,6 +58,13 @@ function syncDevice(): AppThunk<Promise<void>> {
   };
 }
 
+function settleTerminal(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const result = await dispatch(runTerminalEndOfDay());
+    if (result?.isSuccessful === false) throw new TerminalEndOfDayError(result.reason);
+  };
+}
+
 function finishDayClose(bindingId: string, report: DayReport): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(printDayReport(report, { isReprint: false }));
@@ -57,12 +72,16 @@ function finishDayClose(bindingId: string, report: DayReport): AppThunk<Promise<
   };
 }
 
-/** Closes the day with the draft's count, which is kept if this rejects. */
-export function closeDay(): AppThunk<Promise<DayReport>> {
+/**
+ * Closes the day with the draft's count, which is kept if this rejects. After a
+ * `TerminalEndOfDayError`, `isTerminalSkipped` closes the day without the terminal.
+ */
+export function closeDay({ isTerminalSkipped = false } = {}): AppThunk<Promise<DayReport>> {
   return async (dispatch, getState, { createUuid }) => {
     const bindingId = selectBinding(getState())?.id;
     if (!bindingId) throw new ApiError('register_not_bound', 'Day close needs a register');
     await dispatch(syncDevice());
+    if (!isTerminalSkipped) await dispatch(settleTerminal());
 
     const { count, submittedId } = selectDayCloseDraft(getState());
     const id = submittedId ?? createUuid();

@@ -136,6 +136,8 @@ export const cashBook: typeof source = {
     confirmMessage:
       'Die Zählung wird gebucht und signiert, der Z-Bericht wird gedruckt. Das lässt sich nicht rückgängig machen.',
     confirm: 'Abschließen und drucken',
+    terminalFailed: 'Der Kassenschnitt am Kartenterminal ist fehlgeschlagen.',
+    skipTerminal: 'Ohne Kassenschnitt abschließen',
     blockedTitle: 'Der Abschluss ist noch nicht möglich',
     blockedMessage: 'Ihre Zählung bleibt erhalten.',
     blockers: {

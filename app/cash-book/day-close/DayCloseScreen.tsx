@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { closeDay, updateCashCount } from '@/core/cash-book/day-close';
+import { closeDay, TerminalEndOfDayError, updateCashCount } from '@/core/cash-book/day-close';
 import { readBlockers } from '@/core/cash-book/day-close-blockers';
 import {
   selectCashBalanceCents,
@@ -26,7 +26,7 @@ import { useDayCloseBlockers } from './use-day-close-blockers';
 
 interface Confirmation {
   isBusy: boolean;
-  error?: string;
+  error?: unknown;
 }
 
 export function DayCloseScreen({ navigation }: CashBookScreenProps<'DayClose'>): ReactElement {
@@ -50,21 +50,24 @@ export function DayCloseScreen({ navigation }: CashBookScreenProps<'DayClose'>):
   }, [isDayOpen, isBusy, navigation]);
 
   function describeFailure(error: unknown): string {
+    if (error instanceof TerminalEndOfDayError) {
+      return `${t('cashBook.close.terminalFailed')} ${t(`card.reasons.${error.reason}`)}`;
+    }
     const causes = readBlockers(error).map(
       (blocker) => `${t(`cashBook.close.blockers.${blocker.kind}`, blocker)}.`,
     );
     return [...causes, getErrorText(error)].join(' ');
   }
 
-  async function confirm(): Promise<void> {
+  async function confirm(isTerminalSkipped: boolean): Promise<void> {
     setConfirmation({ isBusy: true });
     try {
-      const report = await dispatch(closeDay());
+      const report = await dispatch(closeDay({ isTerminalSkipped }));
       playSuccess();
       navigation.replace('DayReport', { dayId: report.day.id, closedReport: report });
     } catch (error) {
       playError();
-      setConfirmation({ isBusy: false, error: describeFailure(error) });
+      setConfirmation({ isBusy: false, error });
     }
   }
 
@@ -112,11 +115,18 @@ export function DayCloseScreen({ navigation }: CashBookScreenProps<'DayClose'>):
         message={t('cashBook.close.confirmMessage')}
         confirmLabel={t('cashBook.close.confirm')}
         isBusy={isBusy}
-        error={confirmation?.error}
-        onConfirm={() => void confirm()}
+        error={confirmation?.error ? describeFailure(confirmation.error) : undefined}
+        onConfirm={() => void confirm(false)}
         onCancel={() => setConfirmation(null)}
       >
         <CountComparison {...amounts} />
+        {confirmation?.error instanceof TerminalEndOfDayError && (
+          <Button
+            variant="outline"
+            label={t('cashBook.close.skipTerminal')}
+            onPress={() => void confirm(true)}
+          />
+        )}
       </ConfirmDialog>
     </Screen>
   );
