@@ -24,7 +24,7 @@ function getPastTime(hourCount: number): string {
 
 async function seedSales(backend: SeededBackend, devices: ApiDevice[]): Promise<void> {
   const catalogue = await backend.organisation.syncCatalogue();
-  const items = [{}, {}, { eventTitle: 'Jazz Night', categoryName: 'Standard' }].map((query) =>
+  const items = [{}, {}, { eventTitle: 'Jazz Night', categoryName: 'Standing' }].map((query) =>
     findCatalogueItem(catalogue, query),
   );
   const hoursAgo = SALES_PER_HOUR.flatMap((saleCount, index) =>
