@@ -4,10 +4,14 @@ import type { MoreStackParamList } from '@/core/navigation/more-routes';
 import { selectHasRight } from '@/core/session/selectors';
 import { useAppSelector } from '@/hooks/use-store';
 import { AuditLogScreen } from './audit-log/AuditLogScreen';
+import { CardTerminalScreen } from './card-terminal/CardTerminalScreen';
+import { FiscalStatusScreen } from './fiscal/FiscalStatusScreen';
 import { MoreScreen } from './MoreScreen';
+import { PrintersNavigator } from './printers/PrintersNavigator';
 import { RegistersScreen } from './registers/RegistersScreen';
 import { CompanyScreen } from './settings/CompanyScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { SyncStatusScreen } from './sync/SyncStatusScreen';
 import { CashierScreen } from './users/CashierScreen';
 import { UsersScreen } from './users/UsersScreen';
 
@@ -20,6 +24,10 @@ export function MoreNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="More" component={MoreScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="FiscalStatus" component={FiscalStatusScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="CardTerminal" component={CardTerminalScreen} />
+      <Stack.Screen name="Printers" component={PrintersNavigator} />
       {canManage && (
         <Stack.Group>
           <Stack.Screen name="Users" component={UsersScreen} />

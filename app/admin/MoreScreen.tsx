@@ -19,7 +19,7 @@ import { SignOutDialog } from './SignOutDialog';
 
 const MANAGEMENT_LINKS = [
   { route: 'Users', key: 'users', icon: 'people-outline', right: 'manageUsers' },
-  { route: 'Registers', key: 'registers', icon: 'tablet-landscape-outline', right: 'manageUsers' },
+  { route: 'Registers', key: 'registers', icon: 'calculator-outline', right: 'manageUsers' },
   { route: 'Company', key: 'company', icon: 'business-outline', right: 'manageUsers' },
   { route: 'AuditLog', key: 'auditLog', icon: 'time-outline', right: 'manageUsers' },
 ] as const satisfies { route: string; key: string; icon: IconName; right: Right }[];
@@ -51,9 +51,7 @@ export function MoreScreen({
 
       <SectionLabel>{register?.name}</SectionLabel>
       <ListGroup>
-        {cashier.rights.includes('setupPrinters') && (
-          <PrintersRow onPress={() => navigation.navigate('Printers')} />
-        )}
+        <PrintersRow onPress={() => navigation.navigate('Printers')} />
         <SyncStatusRow onPress={() => navigation.navigate('SyncStatus')} />
         <ListRow
           icon="settings-outline"

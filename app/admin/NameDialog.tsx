@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormDialog } from '@/components/FormDialog';
 import { FormTextField } from '@/components/FormTextField';
+import { useRequest } from '@/hooks/use-request';
 import { createTextSchema } from './form-schemas';
-import { useRequest } from './use-request';
 
 interface NameDialogProps {
   title: string;

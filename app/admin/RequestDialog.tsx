@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog, type ConfirmDialogProps } from '@/components/ConfirmDialog';
-import { useRequest } from './use-request';
+import { useRequest } from '@/hooks/use-request';
 
 interface RequestDialogProps extends Pick<
   ConfirmDialogProps,

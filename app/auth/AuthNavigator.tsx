@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { PrinterWizardScreen } from '@/app/admin/printers/PrinterWizardScreen';
 import { CompanyScreen } from '@/app/admin/settings/CompanyScreen';
 import type { AuthStackParamList } from '@/core/navigation/auth-routes';
 import { selectSessionStep } from '@/core/session/selectors';
@@ -33,6 +34,7 @@ export function AuthNavigator(): ReactElement | null {
           <Stack.Screen name="FirstManager" component={FirstManagerScreen} />
           <Stack.Screen name="Company" component={CompanyScreen} />
           <Stack.Screen name="ChecklistRegister" component={ChooseRegisterScreen} />
+          <Stack.Screen name="PrinterWizard" component={PrinterWizardScreen} />
         </Stack.Group>
       )}
       {step === 'register' && (

@@ -23,7 +23,7 @@ const STEPS = [
   {
     key: 'register',
     route: 'ChecklistRegister',
-    icon: 'tablet-landscape-outline',
+    icon: 'calculator-outline',
     isRepeatable: false,
   },
   { key: 'printers', route: 'PrinterWizard', icon: 'print-outline', isRepeatable: true },

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewRegisterDialog, ReplaceDeviceDialog } from '@/app/admin/registers/RegisterDialogs';
-import { useRequest } from '@/app/admin/use-request';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -14,6 +13,7 @@ import { useListRegistersQuery } from '@/core/session/administration';
 import { bindRegister } from '@/core/session/register-binding';
 import { selectHasRight, selectOrganisation } from '@/core/session/selectors';
 import type { RegisterOverview } from '@/domain/api/administration';
+import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { RegisterChoices } from './RegisterChoices';
 import { SwitchAccountButton } from './SwitchAccountButton';
@@ -74,7 +74,7 @@ export function ChooseRegisterScreen(): ReactElement {
       {error && !data && <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />}
       {data && registers.length === 0 && (
         <EmptyState
-          icon="tablet-landscape-outline"
+          icon="calculator-outline"
           title={t('accounts.chooseRegister.emptyTitle')}
           message={t(
             canManage

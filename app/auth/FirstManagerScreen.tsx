@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { createCashierSchema, EMPTY_CASHIER_VALUES } from '@/app/admin/form-schemas';
 import { OfflineEditBanner } from '@/app/admin/OfflineEditBanner';
 import { PinFields } from '@/app/admin/PinFields';
-import { useRequest } from '@/app/admin/use-request';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { createFirstManager } from '@/core/session/cashier-sign-in';
+import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch } from '@/hooks/use-store';
 
 export function FirstManagerScreen(): ReactElement {

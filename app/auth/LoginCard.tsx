@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 import { createTextSchema } from '@/app/admin/form-schemas';
-import { useRequest } from '@/app/admin/use-request';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -13,6 +12,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { Text } from '@/components/Text';
 import { signInOrganiser } from '@/core/session/organiser-sign-in';
 import { emailSchema } from '@/domain/api/fields';
+import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 

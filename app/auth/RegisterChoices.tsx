@@ -32,7 +32,7 @@ export function RegisterChoices({
           return (
             <ListRow
               key={id}
-              icon={binding ? 'lock-closed-outline' : 'tablet-landscape-outline'}
+              icon={binding ? 'lock-closed-outline' : 'calculator-outline'}
               tone={binding ? 'neutral' : 'success'}
               title={name}
               caption={

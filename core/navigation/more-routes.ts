@@ -3,8 +3,8 @@ export type MoreStackParamList = {
   Settings: undefined;
   FiscalStatus: undefined;
   SyncStatus: undefined;
+  CardTerminal: undefined;
   Printers: undefined;
-  PrinterWizard: undefined;
   Users: undefined;
   Cashier: { cashierId: string };
   Registers: undefined;

@@ -50,7 +50,7 @@ export function removeAccount(accountId: string): AppThunk<Promise<void>> {
       await dispatch(deleteCashierCredentials({ accountId, cashierId }));
     }
     if (accountId === selectActiveAccountId(getState())) dispatch(activeAccountChanged(null));
-    dispatch(accountRemoved(accountId));
+    dispatch(accountRemoved({ accountId, registerId: account.session.register?.id ?? null }));
   };
 }
 

@@ -70,8 +70,11 @@ export const sessionSlice = createSlice({
       if (account) account.isSignedIn = false;
       if (accountId === state.activeAccountId) state.cashierId = null;
     },
-    accountRemoved(state, { payload: accountId }: PayloadAction<string>) {
-      delete state.accounts[accountId];
+    accountRemoved(
+      state,
+      { payload }: PayloadAction<{ accountId: string; registerId: string | null }>,
+    ) {
+      delete state.accounts[payload.accountId];
     },
     sessionReceived(state, { payload: session }: PayloadAction<Session>) {
       const account = state.accounts[session.organisation.id];

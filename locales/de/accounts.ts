@@ -18,7 +18,7 @@ export const accounts: typeof source = {
     againSubtitle: 'Dieses Gerät ist bei {{name}} abgemeldet.',
     email: 'E-Mail',
     password: 'Passwort',
-    help: 'Kein Zugang oder Passwort vergessen? Ihr Anbieter hilft weiter.',
+    help: 'Passwort vergessen? Ihr Anbieter hilft.',
   },
   list: {
     title: 'Konto wählen',
@@ -114,7 +114,6 @@ export const accounts: typeof source = {
     device_already_bound: 'Dieses Gerät verkauft bereits an einer anderen Kasse.',
     register_not_bound: 'Dieses Gerät hat keine Kasse. Wählen Sie zuerst eine aus.',
     cashier_signed_out: 'Die Anmeldung der Kassenkraft auf diesem Gerät wurde widerrufen.',
-    offline_sign_in_unavailable:
-      'Offline. Diese Kassenkraft muss sich hier zuerst einmal online anmelden.',
+    offline_sign_in_unavailable: 'Offline. Die erste Anmeldung geht nur online.',
   },
 };

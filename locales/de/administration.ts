@@ -4,7 +4,7 @@ export const administration: typeof source = {
   more: { management: 'Verwaltung', account: 'Konto' },
   settings: {
     title: 'Einstellungen',
-    caption: 'Kasse, TSE und App',
+    caption: 'Kasse, Kartenterminal und TSE',
     register: 'Kasse',
     registerName: 'Name der Kasse',
     status: 'Status',
@@ -18,6 +18,8 @@ export const administration: typeof source = {
     synced: 'Alles ist übertragen',
     rejected_one: '{{count}} Vorgang wurde abgelehnt',
     rejected_other: '{{count}} Vorgänge wurden abgelehnt',
+    paired: 'Gekoppelt',
+    notPaired: 'Nicht gekoppelt',
     printers: 'Drucker',
     noPrinter: 'Kein Drucker eingerichtet',
     printerCount_one: '{{count}} Drucker',

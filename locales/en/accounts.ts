@@ -17,7 +17,7 @@ export const accounts = {
     againSubtitle: 'This device is signed out of {{name}}.',
     email: 'E-mail',
     password: 'Password',
-    help: 'No login, or password forgotten? Your provider can help.',
+    help: 'Forgot your password? Ask your provider.',
   },
   list: {
     title: 'Choose an account',
@@ -107,6 +107,6 @@ export const accounts = {
     device_already_bound: 'This device already sells on another register.',
     register_not_bound: 'This device has no register. Choose one first.',
     cashier_signed_out: 'The cashier’s sign-in on this device has been revoked.',
-    offline_sign_in_unavailable: 'Offline. This cashier has to sign in online on this device once.',
+    offline_sign_in_unavailable: 'Offline. This cashier must sign in online first.',
   },
 };

@@ -3,7 +3,7 @@ export const administration = {
   more: { management: 'Management', account: 'Account' },
   settings: {
     title: 'Settings',
-    caption: 'Register, TSE and app',
+    caption: 'Register, card terminal and TSE',
     register: 'Register',
     registerName: 'Register name',
     status: 'Status',
@@ -17,6 +17,8 @@ export const administration = {
     synced: 'Everything is synced',
     rejected_one: '{{count}} entry was rejected',
     rejected_other: '{{count}} entries were rejected',
+    paired: 'Paired',
+    notPaired: 'Not paired',
     printers: 'Printers',
     noPrinter: 'No printer set up',
     printerCount_one: '{{count}} printer',
@@ -42,7 +44,7 @@ export const administration = {
     vatIdInvalid: 'Use DE and 9 digits.',
     venue: 'Venue',
     isVenueAtCompany: 'Same as the company',
-    venueHint: 'Name and address of the place where you sell',
+    venueHint: 'The place where you sell',
     venueName: 'Venue name',
   },
   users: {
@@ -65,7 +67,7 @@ export const administration = {
     activate: 'Activate again',
     deactivate: 'Deactivate cashier',
     deactivateTitle: 'Deactivate {{name}}?',
-    deactivateMessage: 'This cashier can no longer sign in. Past sales keep their name.',
+    deactivateMessage: 'They will no longer be able to sign in. Past sales keep their name.',
     deactivateConfirm: 'Deactivate',
   },
   rights: {
@@ -93,8 +95,9 @@ export const administration = {
     replace: 'Replace device',
     replaceTitle: 'Replace the device of {{name}}?',
     replaceMessage:
-      '{{deviceName}} is signed out and can no longer sell. Sales it has not synced stay on it until a manager books them there.',
-    replaceOwnMessage: 'This device is signed out, and the register is free for another device.',
+      '{{deviceName}} will be signed out and can no longer sell. Sales it has not synced stay on it until a manager books them there.',
+    replaceOwnMessage:
+      'This device will be signed out, which frees the register for another device.',
     syncFirst: 'Wait until everything is synced.',
   },
   auditLog: {

@@ -24,7 +24,7 @@ export function RegisterCard({ register }: { register: RegisterOverview }): Reac
     <>
       <ListGroup>
         <ListRow
-          icon="tablet-landscape-outline"
+          icon="calculator-outline"
           tone={binding ? 'primary' : 'neutral'}
           title={name}
           caption={

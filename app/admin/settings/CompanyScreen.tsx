@@ -15,9 +15,9 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { saveMasterData } from '@/core/session/administration';
 import { selectOrganisation } from '@/core/session/selectors';
 import { updateCompanyEndpoint } from '@/domain/api/administration';
+import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { OfflineEditBanner } from '../OfflineEditBanner';
-import { useRequest } from '../use-request';
 import { AddressFields } from './AddressFields';
 import {
   type CompanyValues,

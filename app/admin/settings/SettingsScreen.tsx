@@ -16,8 +16,9 @@ import {
   selectTimeZone,
 } from '@/core/session/selectors';
 import { useAppSelector } from '@/hooks/use-store';
+import { FiscalStatusRow } from '../fiscal/FiscalStatusRow';
 import { RenameRegisterDialog } from '../registers/RegisterDialogs';
-import { PrintersRow, SyncStatusRow } from './StatusRows';
+import { CardTerminalRow, PrintersRow, SyncStatusRow } from './StatusRows';
 
 export function SettingsScreen({
   navigation,
@@ -27,7 +28,6 @@ export function SettingsScreen({
   const numberPrefix = useAppSelector((state) => selectBinding(state)?.numberPrefix ?? '');
   const timeZone = useAppSelector(selectTimeZone);
   const canManage = useAppSelector((state) => selectHasRight(state, 'manageUsers'));
-  const canSetUpPrinters = useAppSelector((state) => selectHasRight(state, 'setupPrinters'));
   const [isRenaming, setIsRenaming] = useState(false);
   if (!register) return null;
 
@@ -50,11 +50,13 @@ export function SettingsScreen({
           hasChevron={canManage}
           onPress={canManage ? () => setIsRenaming(true) : undefined}
         />
-        {canSetUpPrinters && <PrintersRow onPress={() => navigation.navigate('Printers')} />}
+        <PrintersRow onPress={() => navigation.navigate('Printers')} />
+        <CardTerminalRow onPress={() => navigation.navigate('CardTerminal')} />
       </ListGroup>
 
       <SectionLabel>{t('accounts.settings.status')}</SectionLabel>
       <ListGroup>
+        <FiscalStatusRow onPress={() => navigation.navigate('FiscalStatus')} />
         <SyncStatusRow onPress={() => navigation.navigate('SyncStatus')} />
       </ListGroup>
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
+import { selectIsTerminalPaired } from '@/core/card/selectors';
 import { selectIsOnline } from '@/core/connection/selectors';
-import { selectRejectedEntries, selectWaitingCount } from '@/core/outbox/selectors';
+import { selectRejectedCount, selectWaitingCount } from '@/core/outbox/selectors';
 import { selectFailedJobCount, selectPrinters } from '@/core/printing/selectors';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Tone } from '@/theme/colors';
@@ -20,7 +21,7 @@ function useSyncStatus(): Status {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const waitingCount = useAppSelector(selectWaitingCount);
-  const rejectedCount = useAppSelector((state) => selectRejectedEntries(state).length);
+  const rejectedCount = useAppSelector(selectRejectedCount);
   if (rejectedCount > 0) {
     return { tone: 'error', caption: t('accounts.status.rejected', { count: rejectedCount }) };
   }
@@ -54,4 +55,19 @@ export function PrintersRow({ onPress }: StatusRowProps): ReactElement {
   const status = usePrinterStatus();
   const title = t('accounts.status.printers');
   return <ListRow {...status} icon="print-outline" title={title} hasChevron onPress={onPress} />;
+}
+
+export function CardTerminalRow({ onPress }: StatusRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isPaired = useAppSelector(selectIsTerminalPaired);
+  return (
+    <ListRow
+      icon="card-outline"
+      tone={isPaired ? 'primary' : 'neutral'}
+      title={t('card.settings.title')}
+      caption={t(isPaired ? 'accounts.status.paired' : 'accounts.status.notPaired')}
+      hasChevron
+      onPress={onPress}
+    />
+  );
 }

@@ -9,11 +9,11 @@ import { Text } from '@/components/Text';
 import { saveMasterData } from '@/core/session/administration';
 import { selectCashier, selectCashiers } from '@/core/session/selectors';
 import { type CashierChanges, updateCashierEndpoint } from '@/domain/api/administration';
+import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 import { NameDialog } from '../NameDialog';
 import { RequestDialog } from '../RequestDialog';
-import { useRequest } from '../use-request';
 import { ResetPinDialog } from './ResetPinDialog';
 import { RightSwitches } from './RightSwitches';
 

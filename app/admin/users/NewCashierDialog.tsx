@@ -7,10 +7,10 @@ import { FormTextField } from '@/components/FormTextField';
 import { createEntityId, saveMasterData } from '@/core/session/administration';
 import { createCashierEndpoint } from '@/domain/api/administration';
 import type { Right } from '@/domain/rights';
+import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch } from '@/hooks/use-store';
 import { type CashierValues, createCashierSchema, EMPTY_CASHIER_VALUES } from '../form-schemas';
 import { PinFields } from '../PinFields';
-import { useRequest } from '../use-request';
 
 const INITIAL_RIGHTS: Right[] = ['sell', 'reprint', 'cashbook'];
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '@/components/FormDialog';
+import { useRequest } from '@/hooks/use-request';
 import { useToast } from '@/hooks/use-toast';
 import { createPinSchema, EMPTY_PIN_VALUES } from '../form-schemas';
 import { PinFields } from '../PinFields';
-import { useRequest } from '../use-request';
 
 interface ResetPinDialogProps {
   name: string;
