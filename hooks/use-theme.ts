@@ -1,7 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { themes, type Theme } from '@/theme/colors';
 
-/** The colors of the device's light or dark setting. */
+/** `App` provides the theme of the device's light or dark setting. */
+export const ThemeContext = createContext(themes.light);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return useContext(ThemeContext);
 }
