@@ -32,7 +32,6 @@ interface PrintJobIdentity {
 }
 
 export interface PendingPrintJob extends PrintJobIdentity, PrintGroup {
-  /** A `sent` job with a fault may have printed in part or in full. */
   state: 'not_sent' | 'sent';
   registerId: string;
   createdAt: string;
@@ -51,6 +50,11 @@ export type PrintJob = PendingPrintJob | FinishedPrintJob;
 
 export function isPendingJob(job: PrintJob): job is PendingPrintJob {
   return job.state === 'not_sent' || job.state === 'sent';
+}
+
+/** A printer keeps what it has received, and prints it after a paper change. */
+export function mayHavePrinted({ state, fault }: PendingPrintJob): boolean {
+  return state === 'sent' && fault !== null;
 }
 
 export function finishJob(

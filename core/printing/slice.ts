@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { PrinterConfig } from '@/domain/api/printers';
 import type { PrinterFault } from '@/services/printer/printer';
 import {
@@ -63,7 +63,8 @@ export const printingSlice = createSlice({
     printJobsChanged(state, { payload: jobs }: PayloadAction<PrintJob[]>) {
       const changedIds = new Set(jobs.map(({ id }) => id));
       const finishedJobs = jobs.filter((job): job is FinishedPrintJob => !isPendingJob(job));
-      state.pendingJobs = state.pendingJobs
+      // Reading through the draft would create a proxy for each job.
+      state.pendingJobs = current(state.pendingJobs)
         .filter(({ id }) => !changedIds.has(id))
         .concat(jobs.filter(isPendingJob))
         .sort(compareJobs);

@@ -2,14 +2,7 @@ import type { FiscalResult } from '@/domain/api/fiscal';
 import type { Payment, Ticket } from '@/domain/api/orders';
 import { formatInstant } from '@/domain/dates';
 import type { Language } from '@/domain/language';
-import {
-  calculateChangeCents,
-  calculateVatTotals,
-  formatCents,
-  formatDecimalCents,
-  sumCents,
-  type VatRatePercent,
-} from '@/domain/money';
+import { calculateChangeCents, calculateVatTotals, formatCents, sumCents } from '@/domain/money';
 import { getTranslator } from '@/locales';
 import type { DocumentBlock, PrintDocument } from './blocks';
 import {
@@ -19,6 +12,7 @@ import {
   type Seller,
 } from './seller-blocks';
 import { buildTseBlocks } from './tse-blocks';
+import { buildVatTable, VAT_LETTERS } from './vat-table';
 
 type ReceiptTicket = Pick<
   Ticket,
@@ -51,9 +45,6 @@ interface ReceiptLine extends ReceiptTicket {
   quantity: number;
   grossCents: number;
 }
-
-/** Marks each line with its VAT rate, as German receipts do. */
-const VAT_LETTERS: Record<VatRatePercent, string> = { 19: 'A', 7: 'B', 0: 'C' };
 
 /** One line for each slot, category and price, ordered by slot. */
 function groupTickets(tickets: readonly ReceiptTicket[], sign: 1 | -1): ReceiptLine[] {
@@ -147,18 +138,7 @@ function buildPaymentBlocks(
 function buildVatBlocks(lines: ReceiptLine[], language: Language): DocumentBlock[] {
   const t = getTranslator(language);
   const vatTotals = calculateVatTotals(lines);
-  const blocks: DocumentBlock[] = [
-    {
-      type: 'table',
-      header: (['rate', 'net', 'vat', 'gross'] as const).map((key) => t(`documents.vat.${key}`)),
-      rows: vatTotals.map(({ vatRatePercent, netCents, vatCents, grossCents }) => [
-        `${VAT_LETTERS[vatRatePercent]} ${vatRatePercent}%`,
-        ...[netCents, vatCents, grossCents].map((amountCents) =>
-          formatDecimalCents(amountCents, language === 'de' ? ',' : '.'),
-        ),
-      ]),
-    },
-  ];
+  const blocks = [buildVatTable(vatTotals, language)];
   // § 33 UStDV requires a note on the exemption.
   if (vatTotals.some(({ vatRatePercent }) => vatRatePercent === 0)) {
     blocks.push({ type: 'text', text: t('documents.vat.exempt', { letter: VAT_LETTERS[0] }) });

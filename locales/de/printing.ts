@@ -75,6 +75,7 @@ export const printing: typeof source = {
   openSettings: 'Einstellungen öffnen',
   toasts: {
     notPrinted: 'Nicht gedruckt: {{documents}}',
+    mayHavePrinted: '{{fault}}. Eines ist vielleicht schon gedruckt.',
     drawerFailed: 'Die Kassenschublade ging nicht auf',
     drawerFailedCaption: 'Öffnen Sie sie mit dem Schlüssel.',
     paperLow: 'Das Papier im Drucker geht zur Neige',
@@ -101,7 +102,7 @@ export const printing: typeof source = {
     settings: 'Drucker',
     name: 'Name',
     connection: 'Verbindung und Papier',
-    defaults: 'Diese Kasse druckt hier',
+    defaults: 'Standard an dieser Kasse für',
     replaces: 'Bisher auf {{name}}',
     drawer: 'Mit Kassenschublade',
     remove: 'Drucker entfernen',

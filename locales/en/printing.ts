@@ -69,6 +69,7 @@ export const printing = {
   openSettings: 'Open Settings',
   toasts: {
     notPrinted: 'Not printed: {{documents}}',
+    mayHavePrinted: '{{fault}}. One may have printed.',
     drawerFailed: 'The cash drawer did not open',
     drawerFailedCaption: 'Open it with its key.',
     paperLow: 'The printer is running low on paper',
@@ -94,7 +95,7 @@ export const printing = {
     settings: 'Printer',
     name: 'Name',
     connection: 'Connection and paper',
-    defaults: 'This register prints here',
+    defaults: 'Default on this register for',
     replaces: 'Now on {{name}}',
     drawer: 'Cash drawer attached',
     remove: 'Remove printer',

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { StatusPill } from '@/components/StatusPill';
+import { mayHavePrinted } from '@/core/printing/print-job';
 import { retryPrintJobs } from '@/core/printing/print-queue';
 import type { PendingPrintGroup } from '@/core/printing/selectors';
 import { useFormat } from '@/hooks/use-format';
@@ -24,7 +25,6 @@ export function PrintGroupCard({ group, onDiscard }: PrintGroupCardProps): React
   const dispatch = useAppDispatch();
   const { formatDate, formatTime } = useFormat();
   const fault = jobs.find((job) => job.fault !== null)?.fault;
-  const mayHavePrinted = jobs.some((job) => job.fault !== null && job.state === 'sent');
   return (
     <Card style={styles.card}>
       <ListRow
@@ -42,7 +42,11 @@ export function PrintGroupCard({ group, onDiscard }: PrintGroupCardProps): React
         <View style={styles.details}>
           <Banner
             title={t(`printing.faults.${fault}`)}
-            message={mayHavePrinted ? t('printing.queue.mayHavePrinted') : describeRemedy(t, fault)}
+            message={
+              jobs.some(mayHavePrinted)
+                ? t('printing.queue.mayHavePrinted')
+                : describeRemedy(t, fault)
+            }
           />
           <View style={styles.actions}>
             <Button

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import type { PrintJobFilter } from '@/core/printing/print-job';
+import { mayHavePrinted, type PrintJobFilter } from '@/core/printing/print-job';
 import { retryPrintJobs } from '@/core/printing/print-queue';
 import { printJobsFailed } from '@/core/printing/run-queue';
 import { selectFailedJobs, selectIsPaperLow } from '@/core/printing/selectors';
@@ -24,10 +24,13 @@ export function usePrintToasts(): void {
     const jobs = selectFailedJobs(store.getState(), filter);
     const fault = jobs[0]?.fault;
     if (!fault) return;
+    const faultText = t(`printing.faults.${fault}`);
     playError();
     showToast(t('printing.toasts.notPrinted', { documents: describeJobs(t, jobs) }), {
       tone: 'error',
-      caption: t(`printing.faults.${fault}`),
+      caption: jobs.some(mayHavePrinted)
+        ? t('printing.toasts.mayHavePrinted', { fault: faultText })
+        : faultText,
       onRetry: () => void dispatch(retryPrintJobs(filter)),
     });
   });

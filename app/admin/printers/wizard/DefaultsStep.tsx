@@ -36,12 +36,12 @@ export function DefaultsStep({ navigation, route }: WizardStepProps<'DefaultsSte
         </>
       }
     >
-      <FormTextField control={control} name="name" label={t('printing.wizard.defaults.name')} />
       <DefaultKindSwitches
         printer={printer}
         isDisabled={isBusy}
         onChange={(defaultKinds) => setPrinter({ ...printer, defaultKinds })}
       />
+      <FormTextField control={control} name="name" label={t('printing.wizard.defaults.name')} />
     </StepLayout>
   );
 }
