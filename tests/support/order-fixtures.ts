@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiDevice } from '@/dev/backend/api-device';
+import { startBackend } from '@/dev/backend/backend';
+import { seedOrganisation } from '@/dev/seed/organisation';
 import { buildPaidOrder, type CatalogueItem, findCatalogueItem } from '@/dev/seed/orders';
 import type { OrderRecord } from '@/dev/simulators/shop/records';
 import { type Order, type PaidOrder, type Payment, submitOrderEndpoint } from '@/domain/api/orders';
@@ -11,6 +13,13 @@ import { waitUntil } from './wait-until';
 
 export interface TestEvent extends CatalogueItem {
   eventSlug: string;
+}
+
+/** Like `startTestBackend`, with a shop that has no events, which keeps each catalogue sync short. */
+export async function startEmptyShopBackend(): Promise<TestBackend> {
+  const backend = await startBackend();
+  backend.shop.listEvents().forEach(({ slug }) => backend.shop.deleteEvent(slug));
+  return { ...backend, organisation: await seedOrganisation(backend) };
 }
 
 /** Adds an event of its own to the shop, so that a test does not share capacity with another. */

@@ -63,7 +63,7 @@ function TicketButtons({
     <View style={styles.buttons}>
       {canPrintCard && (
         <IconButton
-          icon="id-card-outline"
+          icon="card-outline"
           color="primary"
           label={t('orders.ticket.cardLabel', { position })}
           isDisabled={printing.isBusy}

@@ -83,6 +83,7 @@ export function OrderList(props: OrderListProps): ReactElement {
     hasNextPage ? 'orders.search.resultCountAtLeast' : 'orders.search.resultCount',
     { count },
   );
+  const labelText = query ? countText : t('orders.search.recentSales');
   return (
     <FlashList
       // New results start at the top.
@@ -98,7 +99,7 @@ export function OrderList(props: OrderListProps): ReactElement {
       onEndReached={search.loadNextPage}
       ListHeaderComponent={
         <SectionLabel style={styles.label}>
-          {query ? countText : t('orders.search.recentSales')}
+          {search.isSearching ? t('orders.search.searching') : labelText}
         </SectionLabel>
       }
       ListFooterComponent={<ListFooter search={search} />}

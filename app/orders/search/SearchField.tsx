@@ -37,7 +37,6 @@ export function SearchField({
       autoCorrect={false}
       autoComplete="off"
       returnKeyType="search"
-      selectTextOnFocus
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
       trailing={

@@ -16,11 +16,12 @@ import {
   getFirstSeatId,
   listFiscalRecords,
   sellOrder,
+  startEmptyShopBackend,
   submitOrder,
   type TestEvent,
   waitForShopOrders,
 } from '@/tests/support/order-fixtures';
-import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
+import type { TestBackend } from '@/tests/support/test-backend';
 
 const TERMINAL = {
   terminalId: '52500001',
@@ -37,7 +38,7 @@ let otherDevice: ApiDevice;
 let event: TestEvent;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startEmptyShopBackend();
 });
 afterAll(() => backend.stop());
 beforeEach(async () => {

@@ -15,6 +15,8 @@ export interface OrderState {
   openOrder: OpenOrder | null;
   paidOrder: { number: string; recordNumber: number; totalCents: number } | null;
   isAborted: boolean;
+  /** True for a paid order, and for the id of any other fiscal record. */
+  hasFiscalRecord: boolean;
 }
 
 /** Serialises all changes to one order id, whether or not a row exists for it yet. */
@@ -38,6 +40,7 @@ export async function lockOrder(
       exists (
         select from order_aborts where order_id = ${orderId} and organisation_id = ${organisationId}
       ) as is_aborted,
+      exists (select from fiscal_records where id = ${orderId}) as has_fiscal_record,
       exists (
         select from shop_orders where order_id = ${orderId} and organisation_id <> ${organisationId}
       ) as is_foreign`.execute(transaction);

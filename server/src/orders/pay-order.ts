@@ -87,13 +87,16 @@ export async function payOrder(
     .execute(async (transaction): Promise<BookedOrder & { registerId?: string }> => {
       const state = await lockOrder(transaction, principal.organisationId, order.id);
       const { paidOrder } = state;
-      if (!paidOrder) return bookOrder(transaction, principal, order, state);
+      if (!state.hasFiscalRecord) return bookOrder(transaction, principal, order, state);
 
       const isResend =
-        paidOrder.recordNumber === order.origin.recordNumber &&
+        paidOrder?.recordNumber === order.origin.recordNumber &&
         paidOrder.totalCents === calculateTotalCents(order.tickets);
       if (!isResend) {
-        throw new ApiError('order_conflict', `Order ${order.id} is paid with other content`);
+        throw new ApiError(
+          'order_conflict',
+          `id ${order.id} belongs to a record with other content`,
+        );
       }
       return { number: paidOrder.number, flags: await getOrderFlags(transaction, order.id) };
     });

@@ -14,18 +14,19 @@ import {
   listFiscalRecords,
   listShopOrders,
   sellOrder,
+  startEmptyShopBackend,
   submitOrder,
   type TestEvent,
   waitForShopOrders,
 } from '@/tests/support/order-fixtures';
-import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
+import type { TestBackend } from '@/tests/support/test-backend';
 
 let backend: TestBackend;
 let device: ApiDevice;
 let event: TestEvent;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startEmptyShopBackend();
 });
 afterAll(() => backend.stop());
 beforeEach(async () => {

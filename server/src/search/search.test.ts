@@ -16,11 +16,12 @@ import {
   addTestEvent,
   listFiscalRecords,
   sellOrder,
+  startEmptyShopBackend,
   submitOrder,
   type TestEvent,
   waitForShopOrders,
 } from '@/tests/support/order-fixtures';
-import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
+import type { TestBackend } from '@/tests/support/test-backend';
 import { importOrders } from '../online-orders/import-orders';
 
 let backend: TestBackend;
@@ -28,7 +29,7 @@ let device: ApiDevice;
 let event: TestEvent;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startEmptyShopBackend();
   device = await backend.organisation.signInDevice();
   event = await addTestEvent(backend, { capacity: 1000 });
 });

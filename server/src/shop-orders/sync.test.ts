@@ -15,11 +15,12 @@ import {
   getFirstSeatId,
   listShopOrders,
   sellOrder,
+  startEmptyShopBackend,
   submitOrder,
   type TestEvent,
   waitForShopOrders,
 } from '@/tests/support/order-fixtures';
-import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
+import type { TestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 
 let backend: TestBackend;
@@ -27,7 +28,7 @@ let device: ApiDevice;
 let event: TestEvent;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
+  backend = await startEmptyShopBackend();
   device = await backend.organisation.signInDevice();
 });
 afterAll(() => backend.stop());

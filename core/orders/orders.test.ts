@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { callApi } from '@/core/api/call-api';
+import { recordOpeningFloat } from '@/core/cash-book/movements';
+import { payCash } from '@/core/checkout/commit-payment';
+import { selectIsOnline } from '@/core/connection/selectors';
+import { healthCheckRequested } from '@/core/connection/slice';
+import { selectWaitingCount } from '@/core/outbox/selectors';
+import { loadPrinters } from '@/core/printing/printers';
+import { fillCart } from '@/dev/seed/cart';
+import { EVENT_SLUGS } from '@/dev/simulators/shop';
+import { getOrderEndpoint, searchOrdersEndpoint } from '@/domain/api/order-search';
+import { importOrders } from '@/server/src/online-orders/import-orders';
+import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
+import { startTestStore } from '@/tests/support/test-store';
+import { waitUntil } from '@/tests/support/wait-until';
+import { cancelOrder } from './cancel-order';
+import { filterLocalOrders, selectLocalOrders } from './local-orders';
+import { printOrder } from './print-order';
+
+let backend: TestBackend;
+let store: Awaited<ReturnType<typeof startTestStore>>;
+
+beforeAll(async () => {
+  backend = await startTestBackend();
+});
+afterAll(() => backend.stop());
+beforeEach(async () => {
+  backend.gateway.setNetworkState('connected');
+  backend.printer.clear();
+  store = await startTestStore(backend);
+  await store.dispatch(loadPrinters());
+  await store.dispatch(recordOpeningFloat(10_000));
+});
+afterEach(() => store.stop());
+
+function getOrder(id: string) {
+  return store.dispatch(callApi(getOrderEndpoint, { params: { id }, query: {} }));
+}
+
+async function waitForPrintouts(count: number) {
+  await waitUntil(() => backend.printer.getPrintouts().length >= count);
+  return backend.printer.getPrintouts();
+}
+
+/** Sells one ticket, and clears the printer once the ticket and the receipt are out. */
+async function sellTicket() {
+  await fillCart(store, 1);
+  const sale = await store.dispatch(payCash(1250));
+  await waitForPrintouts(2);
+  await waitUntil(() => selectWaitingCount(store.getState()) === 0);
+  backend.printer.clear();
+  return getOrder(sale!.order.id);
+}
+
+async function setOnline(isOnline: boolean) {
+  backend.gateway.setNetworkState(isOnline ? 'connected' : 'refused');
+  store.dispatch(healthCheckRequested());
+  await waitUntil(() => selectIsOnline(store.getState()) === isOnline);
+}
+
+function printTickets({ id, tickets }, options = {}) {
+  const ticketIds = tickets.map((ticket) => ticket.id);
+  return store.dispatch(
+    printOrder({
+      id: randomUUID(),
+      orderId: id,
+      document: 'ticket',
+      ticketIds,
+      isReprint: true,
+      ...options,
+    }),
+  );
+}
+
+it('reprints a recent sale offline and counts it after reconnecting', async () => {
+  const order = await sellTicket();
+  await setOnline(false);
+
+  await printTickets(order);
+
+  expect(await waitForPrintouts(1)).toMatchObject([{ qrCodes: [order.tickets[0]!.code] }]);
+  await setOnline(true);
+  await waitUntil(() => selectWaitingCount(store.getState()) === 0);
+  expect((await getOrder(order.id)).tickets).toMatchObject([{ printCount: 1 }]);
+});
+
+it('finds a recent sale offline by its number without zeros', async () => {
+  const { id, number } = await sellTicket();
+  await setOnline(false);
+
+  const orders = filterLocalOrders(selectLocalOrders(store.getState()), number.replace(/-0+/, ' '));
+
+  expect(orders).toMatchObject([{ id }]);
+});
+
+it('does not reprint offline a ticket that this device has cancelled (F19)', async () => {
+  const order = await sellTicket();
+  await store.dispatch(cancelOrder(order, { id: randomUUID(), reason: 'Ill' }));
+  await waitForPrintouts(1);
+  await setOnline(false);
+
+  await expect(printTickets(order)).rejects.toMatchObject({ code: 'network_error' });
+});
+
+it('reprints the receipt with its signature and without opening the drawer', async () => {
+  const { id, sale } = await sellTicket();
+
+  await store.dispatch(printOrder({ id: randomUUID(), orderId: id, document: 'receipt' }));
+
+  const [receipt] = await waitForPrintouts(1);
+  expect(receipt!.text).toContain('Reprint');
+  expect(sale!.fiscalResult).toMatchObject({ state: 'signed', qrPayload: receipt!.qrCodes[0] });
+  expect(backend.printer.getDrawerPulses()).toEqual([]);
+});
+
+it('prints a ticket in the plastic card layout', async () => {
+  const order = await sellTicket();
+
+  await printTickets(order, { document: 'plastic_card' });
+
+  const [card] = await waitForPrintouts(1);
+  expect(card!.qrCodes).toEqual([order.tickets[0]!.code]);
+  expect(card!.text).not.toContain('12.50');
+});
+
+it('prints a will-call ticket without "Reprint"', async () => {
+  const { code, positions } = backend.shop.sellOnline({ eventSlug: EVENT_SLUGS.concert });
+  await importOrders(backend.context, backend.organisation.id);
+  const { orders } = await store.dispatch(callApi(searchOrdersEndpoint, { query: { q: code } }));
+
+  await printTickets(await getOrder(orders[0]!.id), { isReprint: false });
+
+  const [ticket] = await waitForPrintouts(1);
+  expect(ticket!.qrCodes).toEqual([positions[0]!.secret]);
+  expect(ticket!.text).not.toContain('Reprint');
+});
