@@ -93,7 +93,9 @@ export function CashMovementScreen({
         control={control}
         name="reason"
         label={t('cashBook.movement.reason')}
-        placeholder={t(`cashBook.movement.placeholders.${direction}`)}
+        placeholder={t('cashBook.movement.example', {
+          text: t(`cashBook.movement.placeholders.${direction}`),
+        })}
         hint={t('cashBook.movement.reasonHint')}
         maxLength={MAX_TEXT_LENGTH}
         returnKeyType="done"

@@ -1,8 +1,10 @@
+import { selectPairedTerminal } from '@/core/card/selectors';
 import { selectWaitingCount } from '@/core/outbox/selectors';
 import { loadPrinters } from '@/core/printing/printers';
 import { waitForState } from '@/core/wait-for-state';
 import { flushPersistedState } from '@/core/flush-persisted-state';
 import { type NodeStore, startNodeStore } from '@/dev/backend/node-store';
+import { seedCardTerminal } from '@/dev/seed/card-terminal';
 import { closeDayEndpoint } from '@/domain/api/day-close';
 import { recordCashMovementEndpoint } from '@/domain/api/cash-book';
 import type { Endpoint } from '@/domain/api/endpoint';
@@ -10,7 +12,7 @@ import { ApiError } from '@/domain/api/errors';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { startTestStore } from '@/tests/support/test-store';
 import { waitUntil } from '@/tests/support/wait-until';
-import { closeDay, updateCashCount } from './day-close';
+import { closeDay, TerminalEndOfDayError, updateCashCount } from './day-close';
 import { recordCashMovement, recordOpeningFloat } from './movements';
 import { refreshCashBook } from './refresh';
 import {
@@ -171,5 +173,28 @@ describe('day close', () => {
     await expect(store.dispatch(closeDay())).rejects.toMatchObject({ code: 'timeout' });
 
     expect(await waitForPrintout('Z report 1')).toContain('Counted €90.00');
+  });
+});
+
+describe('day close with a card terminal that is unreachable', () => {
+  beforeEach(async () => {
+    const { id: registerId } = await backend.organisation.addRegister();
+    await seedCardTerminal(backend, backend.organisation.id, registerId);
+    const runEndOfDay = async () => ({ isSuccessful: false, reason: 'unreachable' });
+    const overrides = { createCardTerminal: () => ({ runEndOfDay }) };
+    store.stop();
+    store = await startTestStore(backend, { registerId, overrides });
+    await store.dispatch(recordOpeningFloat(0));
+    await waitUntil(() => selectPairedTerminal(store.getState()));
+  });
+
+  it('is refused', async () => {
+    await expect(store.dispatch(closeDay())).rejects.toBeInstanceOf(TerminalEndOfDayError);
+  });
+
+  it('succeeds when the terminal is skipped', async () => {
+    const { close } = await store.dispatch(closeDay({ isTerminalSkipped: true }));
+
+    expect(close).toMatchObject({ fiscalResult: { state: 'signed' } });
   });
 });

@@ -1,11 +1,10 @@
 import { callWhileOnline } from '@/core/connection/call-while-online';
-import { selectIsOnline } from '@/core/connection/selectors';
 import { enqueueRecord } from '@/core/outbox/enqueue';
 import type { OutboxEntry } from '@/core/outbox/entry';
-import { selectAllEntries, selectIsBacklogged } from '@/core/outbox/selectors';
+import { selectAllEntries } from '@/core/outbox/selectors';
+import { waitUntilStored } from '@/core/outbox/wait-until-stored';
 import { openDrawer } from '@/core/printing/drawer';
 import type { AppThunk, RootState } from '@/core/thunk';
-import { waitForState } from '@/core/wait-for-state';
 import { type CashMovement, signCashMovementEndpoint } from '@/domain/api/cash-book';
 import { ApiError } from '@/domain/api/errors';
 import { type FiscalResult, SIGNATURE_TIMEOUT_MS } from '@/domain/api/fiscal';
@@ -35,14 +34,10 @@ export function recordOpeningFloat(amountCents: number): AppThunk<Promise<void>>
 }
 
 function fetchSignature(outboxEntry: OutboxEntry, id: string): AppThunk<Promise<FiscalResult>> {
-  return async (dispatch, getState) => {
+  return async (dispatch) => {
     const findEntry = (state: RootState): OutboxEntry | undefined =>
       selectAllEntries(state).findLast((entry) => entry.id === outboxEntry.id);
-    const isAboutToBeStored = (state: RootState): boolean =>
-      selectIsOnline(state) && !selectIsBacklogged(state) && findEntry(state)?.rejection === null;
-
-    await dispatch(waitForState((state) => !isAboutToBeStored(state), SIGNATURE_TIMEOUT_MS));
-    if (findEntry(getState())) return PENDING_RESULT;
+    if (!(await dispatch(waitUntilStored(findEntry, SIGNATURE_TIMEOUT_MS)))) return PENDING_RESULT;
     const { caller } = outboxEntry;
     return dispatch(
       callWhileOnline(signCashMovementEndpoint, { params: { id } }, { caller }),

@@ -121,7 +121,7 @@ export const registerNotificationSchema = z.object({
 });
 
 export const fiscalStatusSchema = z.object({
-  state: z.enum(['starting', 'operational', 'middleware_unreachable', 'tse_failure']),
+  state: z.enum(['starting', 'operational', 'refused', 'middleware_unreachable', 'tse_failure']),
   /** Records that wait for the middleware, without the refused ones. */
   pendingCount: z.int(),
   lastSignature: z.object({ signedAt: timestampSchema, signatureCounter: z.int() }).nullable(),

@@ -2,12 +2,13 @@ import type { DayClose, DayReport } from '@/domain/api/day-close';
 import { formatInstant, formatIsoDate } from '@/domain/dates';
 import { listCashRows, listReceiptCounts, listTakingsGroups } from '@/domain/day-report-rows';
 import type { Language } from '@/domain/language';
-import { formatCents, formatDecimalCents, formatSignedCents } from '@/domain/money';
+import { formatCents, formatSignedCents } from '@/domain/money';
 import { getTranslator } from '@/locales';
 import type { DocumentBlock, PrintDocument } from './blocks';
 import type { RegisterDocumentContext } from './cash-movement';
 import { buildCentredBlocks, buildRowBlocks, buildSellerBlocks } from './seller-blocks';
 import { buildTseBlocks } from './tse-blocks';
+import { buildVatTable } from './vat-table';
 
 export interface DayReportDocumentInput extends RegisterDocumentContext {
   report: DayReport;
@@ -43,19 +44,6 @@ function buildHeadBlocks(input: DayReportDocumentInput): DocumentBlock[] {
       [t('cashBook.report.printedAt'), formatTime(printedAt)],
     ]),
   ];
-}
-
-function buildVatBlocks({ vatTotals }: DayReport, language: Language): DocumentBlock[] {
-  if (vatTotals.length === 0) return [];
-  const t = getTranslator(language);
-  const header = (['rate', 'net', 'vat', 'gross'] as const).map((key) => t(`documents.vat.${key}`));
-  const rows = vatTotals.map(({ vatRatePercent, netCents, vatCents, grossCents }) => [
-    `${vatRatePercent}%`,
-    ...[netCents, vatCents, grossCents].map((amountCents) =>
-      formatDecimalCents(amountCents, language === 'de' ? ',' : '.'),
-    ),
-  ]);
-  return [{ type: 'table', header, rows }];
 }
 
 function buildCloseBlocks(close: DayClose, language: Language): DocumentBlock[] {
@@ -105,7 +93,7 @@ export function buildDayReportDocument(input: DayReportDocumentInput): PrintDocu
       [t('cashBook.report.tickets'), String(report.takings.ticketCount)],
       [t('cashBook.report.reversedAmount'), formatCents(report.reversedCents, language)],
     ]),
-    ...buildVatBlocks(report, language),
+    ...(report.vatTotals.length > 0 ? [buildVatTable(report.vatTotals, language)] : []),
     ...listTakingsGroups(report, t).flatMap(({ title, rows }) =>
       buildSection(
         title,

@@ -5,12 +5,14 @@ export const fiscal: typeof source = {
   unknown: 'Ohne Server nicht abrufbar',
   states: {
     operational: 'Die TSE signiert',
+    refused: 'Belege wurden zurückgewiesen',
     starting: 'Die TSE wird gestartet',
     middleware_unreachable: 'Fiskaldienst nicht erreichbar',
     tse_failure: 'TSE ausgefallen',
   },
   stateMessages: {
     operational: 'Jeder Beleg dieser Kasse erhält eine Signatur.',
+    refused: 'Verkaufen Sie weiter. Vor dem Tagesabschluss müssen diese Belege geklärt sein.',
     starting: 'Das dauert nach dem Anlegen einer Kasse einen Moment.',
     middleware_unreachable:
       'Verkaufen Sie weiter. Belege tragen einen Ausfallvermerk und werden signiert, sobald der Dienst wieder erreichbar ist.',
@@ -42,7 +44,7 @@ export const fiscal: typeof source = {
     hint: 'Lassen Sie die Ursache von Ihrem Anbieter beheben und senden Sie erneut. Tippen Sie auf einen Beleg, um eine endgültige Zurückweisung zu dokumentieren.',
     managerHint: 'Die Kassenleitung muss diese Belege vor dem Tagesabschluss klären.',
     resend: 'Alle erneut senden',
-    resent: 'Kein Beleg ist mehr zurückgewiesen',
+    resent: 'Die Belege wurden erneut gesendet',
     refusedAgain: 'Der Fiskaldienst hat erneut zurückgewiesen',
     documentTitle: 'Zurückweisung dokumentieren',
     documentMessage:
@@ -71,8 +73,8 @@ export const fiscal: typeof source = {
     more: 'und {{count}} weitere',
   },
   notification: {
-    title: 'Mitteilung nach § 146a Abs. 4 AO',
-    hint: 'Melden Sie jede Kasse binnen eines Monats nach der Anschaffung über ELSTER an das Finanzamt.',
+    title: 'Mitteilung an das Finanzamt',
+    hint: 'Nach § 146a Abs. 4 AO melden Sie jede Kasse binnen eines Monats nach der Anschaffung über ELSTER.',
     share: 'Angaben teilen',
     notYet: 'Liegt noch nicht vor',
     taxpayer: 'Steuerpflichtiger',

@@ -3,12 +3,14 @@ export const fiscal = {
   unknown: 'Not available without the server',
   states: {
     operational: 'The TSE is signing',
+    refused: 'Receipts were refused',
     starting: 'The TSE is being started',
     middleware_unreachable: 'Fiscal service unreachable',
     tse_failure: 'TSE failure',
   },
   stateMessages: {
     operational: 'Every receipt of this register gets a signature.',
+    refused: 'Keep selling. The day can be closed once these receipts are resolved.',
     starting: 'This takes a moment after a register is created.',
     middleware_unreachable:
       'Keep selling. Receipts are marked “TSE failure” and are signed when the service is back.',
@@ -40,13 +42,13 @@ export const fiscal = {
     hint: 'Ask your provider to correct the cause, then resend. Tap a receipt to document a refusal that is final.',
     managerHint: 'A manager has to resolve these before the day can be closed.',
     resend: 'Resend all',
-    resent: 'No receipt is refused any more',
+    resent: 'The receipts were sent again',
     refusedAgain: 'The fiscal service refused again',
     documentTitle: 'Document the refusal',
     documentMessage:
       '{{name}} stays in your records without a TSE signature and is never sent again.',
     reason: 'Explanation for the tax audit',
-    document: 'Document for good',
+    document: 'Document refusal',
   },
   outages: {
     title: 'Outage log',
@@ -69,8 +71,8 @@ export const fiscal = {
     more: 'and {{count}} more',
   },
   notification: {
-    title: 'Notification under § 146a (4) AO',
-    hint: 'Report each register to the tax office through ELSTER within one month of acquiring it.',
+    title: 'Tax office notification',
+    hint: 'Under § 146a (4) AO, report each register through ELSTER within one month of acquiring it.',
     share: 'Share these details',
     notYet: 'Not available yet',
     taxpayer: 'Taxpayer',

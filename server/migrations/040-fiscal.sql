@@ -127,6 +127,7 @@ create table fiscal_outages (
   started_at timestamptz not null
 );
 create index on fiscal_outages (register_id, started_at);
+create index on fiscal_outages (register_id) where kind <> 'register_offline';
 
 create table fiscal_outage_ends (
   outage_id uuid primary key references fiscal_outages,

@@ -13,6 +13,10 @@ import { useToast } from '@/hooks/use-toast';
 import { spacing } from '@/theme/layout';
 import { STATE_BADGES } from './fiscal-states';
 
+function isUnavailable({ state }: FiscalStatus): boolean {
+  return state !== 'operational' && state !== 'refused';
+}
+
 export function FiscalStateCard({ status }: { status: FiscalStatus }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatCount } = useFormat();
@@ -23,7 +27,7 @@ export function FiscalStateCard({ status }: { status: FiscalStatus }): ReactElem
   async function check(): Promise<void> {
     const { data, error } = await checkConnection();
     if (!data) showError(error);
-    else if (data.state !== 'operational') showToast(t('fiscal.stillDown'), { tone: 'warning' });
+    else if (isUnavailable(data)) showToast(t('fiscal.stillDown'), { tone: 'warning' });
   }
 
   return (
@@ -36,7 +40,7 @@ export function FiscalStateCard({ status }: { status: FiscalStatus }): ReactElem
         <Text color="muted" align="center">
           {t(`fiscal.stateMessages.${state}`)}
         </Text>
-        {state !== 'operational' && (
+        {isUnavailable(status) && (
           <Button
             variant="tonal"
             size="small"

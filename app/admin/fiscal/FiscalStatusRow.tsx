@@ -13,10 +13,6 @@ export function FiscalStatusRow({ onPress }: { onPress: () => void }): ReactElem
     const caption = t(isError ? 'fiscal.unknown' : 'common.loading');
     return <ListRow {...rowProps} icon="shield-outline" tone="neutral" caption={caption} />;
   }
-  if (status.refusedCount > 0) {
-    const caption = t('fiscal.refused.title', { count: status.refusedCount });
-    return <ListRow {...rowProps} icon="close-circle-outline" tone="error" caption={caption} />;
-  }
   const caption = t(`fiscal.states.${status.state}`);
   return <ListRow {...rowProps} {...STATE_BADGES[status.state]} caption={caption} />;
 }

@@ -1,9 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
 import { closeDay, TerminalEndOfDayError, updateCashCount } from '@/core/cash-book/day-close';
 import { readBlockers } from '@/core/cash-book/day-close-blockers';
 import {
@@ -19,6 +21,7 @@ import { summariseCount } from '@/domain/day-close';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { spacing } from '@/theme/layout';
 import { BlockerList } from './BlockerList';
 import { CashCounter } from './CashCounter';
 import { CountComparison } from './CountComparison';
@@ -82,15 +85,20 @@ export function DayCloseScreen({ navigation }: CashBookScreenProps<'DayClose'>):
         />
       }
       footer={
-        <>
+        <View style={styles.footer}>
           <CountComparison {...amounts} isUncounted={countedCents === 0} />
+          {blockers.length > 0 && (
+            <Text variant="caption" color="warning" align="center">
+              {t('cashBook.close.blockedHint')}
+            </Text>
+          )}
           <Button
             label={t('cashBook.close.submit')}
             icon="lock-closed-outline"
             isDisabled={blockers.length > 0}
             onPress={() => setConfirmation({ isBusy: false })}
           />
-        </>
+        </View>
       }
     >
       {blockers.length > 0 && (
@@ -131,3 +139,5 @@ export function DayCloseScreen({ navigation }: CashBookScreenProps<'DayClose'>):
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.sm, paddingTop: spacing.sm } });

@@ -66,6 +66,7 @@ async function takeOutCash(app: AppDriver, { t }: SceneContext): Promise<void> {
   await app.fill(t('cashBook.movement.amount'), '2000');
   await app.fill(t('cashBook.movement.reason'), t('cashBook.movement.placeholders.cash_out'));
   await app.press(/20[.,]00/);
+  await app.press(t('common.close'));
 }
 
 async function openDayWithFloat(context: SceneContext): Promise<AppDriver> {
@@ -81,7 +82,7 @@ async function openDayWithFloat(context: SceneContext): Promise<AppDriver> {
 }
 
 export const scenes: Scenes = {
-  async 'trading day'({ backend, openApp, capture, capturePrintout, t, language, isTablet }) {
+  async 'trading day'({ backend, openApp, capture, t, language, isTablet }) {
     const app = await openApp({ registerId: await seedTrading(backend) });
     await app.selectTab('cashBook');
     await app.waitForText(t('cashBook.balance'));
@@ -95,9 +96,9 @@ export const scenes: Scenes = {
 
     await app.press(t('cashBook.close.title'));
     for (const [valueCents, count] of [
-      [5000, 9],
-      [2000, 11],
-      [500, 4],
+      [5000, 7],
+      [2000, 12],
+      [500, 5],
       [200, 12],
     ] as const) {
       const value = formatCompactCents(valueCents, language);
@@ -120,12 +121,10 @@ export const scenes: Scenes = {
     await capture('no-open-day');
     await app.press(t('cashBook.pastDays'));
     await capture('past-days');
-    for (const printout of backend.printer.getPrintouts())
-      await capturePrintout('z-report', printout);
   },
 
   async 'cash out and offline'(context) {
-    const { backend, capture, capturePrintout, t } = context;
+    const { backend, capture, t } = context;
     const app = await openDayWithFloat(context);
     await app.press(t('cashBook.entryTypes.cash_out'));
     await app.fill(t('cashBook.movement.amount'), '25000');
@@ -147,8 +146,6 @@ export const scenes: Scenes = {
     await app.press(t('cashBook.close.modes.amount'));
     await app.fill(t('cashBook.close.countedAmount'), '18000');
     await capture('day-close-blocked');
-    for (const printout of backend.printer.getPrintouts())
-      await capturePrintout('voucher', printout);
   },
 
   async 'fiscal outage'(context) {
@@ -166,6 +163,7 @@ export const scenes: Scenes = {
 
     backend.fiscal.setFaults({ refusal: null, isTseDown: true });
     await app.press(t('fiscal.refused.resend'));
+    await app.press(t('common.close'));
     await app.waitForText(t('fiscal.outages.ongoing'));
     await capture('fiscal-tse-failure');
     backend.fiscal.setFaults({ isTseDown: false });
@@ -181,10 +179,10 @@ export const scenes: Scenes = {
 
   async 'loading and error'({ openApp, capture, t }) {
     const app = await openApp();
+    await app.stallRequests('/business-days');
     await app.selectTab('cashBook');
     await app.press(t('cashBook.closed.action'));
     await app.press(t('cashBook.float.submitEmpty'));
-    await app.stallRequests('/business-days');
     await app.press(t('cashBook.pastDays'));
     await capture('past-days-loading');
     await app.press(t('common.back'));

@@ -284,6 +284,18 @@ describe('day close', () => {
     });
   });
 
+  it('does not repeat a closing that the middleware booked while its TSE failed', async () => {
+    const { device, setFaults, checkConnection, listReceipts } = await openDay(0);
+    setFaults({ isTseDown: true });
+    const { close } = await sendDayClose(device);
+
+    setFaults({ isTseDown: false });
+    await checkConnection();
+
+    expect(close.fiscalResult.state).toBe('failed');
+    expect(listReceipts().filter(({ kind }) => kind === 'daily-closing')).toHaveLength(1);
+  });
+
   it.each([{ isTseDown: true }, { isUnreachable: true }])(
     'signs one closing with the kept count after the fault %j during the close (F14)',
     async (faults) => {

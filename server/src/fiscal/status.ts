@@ -121,9 +121,13 @@ async function getNotification(
   return { ...REGISTER_SYSTEM, acquiredAt: ledger.createdAt.toISOString(), commissioning };
 }
 
-function getState(outageKinds: OutageKind[], isCommissioned: boolean): FiscalStatus['state'] {
-  if (outageKinds.includes('middleware_unreachable')) return 'middleware_unreachable';
-  if (outageKinds.includes('tse_failure')) return 'tse_failure';
+function getState(
+  { openOutageKinds, refusedCount }: OpenWork,
+  isCommissioned: boolean,
+): FiscalStatus['state'] {
+  if (openOutageKinds.includes('middleware_unreachable')) return 'middleware_unreachable';
+  if (openOutageKinds.includes('tse_failure')) return 'tse_failure';
+  if (refusedCount > 0) return 'refused';
   return isCommissioned ? 'operational' : 'starting';
 }
 
@@ -131,11 +135,12 @@ export async function getFiscalStatus(
   database: Database,
   registerId: string,
 ): Promise<FiscalStatus> {
-  const { openOutageKinds, ...counts } = await countOpenWork(database, registerId);
+  const openWork = await countOpenWork(database, registerId);
   const notification = await getNotification(database, registerId);
   return {
-    ...counts,
-    state: getState(openOutageKinds, notification.commissioning !== null),
+    pendingCount: openWork.pendingCount,
+    refusedCount: openWork.refusedCount,
+    state: getState(openWork, notification.commissioning !== null),
     lastSignature: await findLastSignature(database, registerId),
     refusedRecords: await listRefusedRecords(database, registerId),
     outages: await listOutages(database, registerId),
