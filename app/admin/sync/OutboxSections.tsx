@@ -18,8 +18,8 @@ import { selectHasRight } from '@/core/session/selectors';
 import type { ApiFailure } from '@/domain/api/errors';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useFormat } from '@/hooks/use-format';
+import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { useRequest } from '../use-request';
 import { type ItemDescription, ItemSection } from './ItemSection';
 import type { Resolutions } from './ResolutionDialog';
 

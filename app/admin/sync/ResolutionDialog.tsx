@@ -8,8 +8,8 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FormDialog } from '@/components/FormDialog';
 import { FormTextField } from '@/components/FormTextField';
+import { useRequest } from '@/hooks/use-request';
 import { createTextSchema } from '../form-schemas';
-import { useRequest } from '../use-request';
 
 /** What can be done about one listed item. Each `resolve` rejects if it fails. */
 export interface Resolutions {

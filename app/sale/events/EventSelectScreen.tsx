@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -14,6 +15,7 @@ import {
   selectSlotsByEventId,
 } from '@/core/catalogue/selectors';
 import { selectOrganisation, selectRegister, selectTimeZone } from '@/core/session/selectors';
+import { useLayout } from '@/hooks/use-layout';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useCartEdit } from '../cart/use-cart-edit';
@@ -67,6 +69,7 @@ export function EventSelectScreen(): ReactElement {
 
 function Events({ onSelect }: { onSelect: (eventId: string) => void }): ReactElement {
   const { t } = useTranslation();
+  const { gutter } = useLayout();
   const nowMs = useServerTime();
   const { refresh, isRefreshing } = useCatalogueRefresh();
   const timeZone = useAppSelector(selectTimeZone);
@@ -76,21 +79,26 @@ function Events({ onSelect }: { onSelect: (eventId: string) => void }): ReactEle
   const failure = useAppSelector((state) => (hasCatalogue ? null : selectCatalogueFailure(state)));
   const eventDays = listEventDays(events, slotsByEventId, nowMs, timeZone);
 
-  if (failure) return <ErrorState error={failure} onRetry={refresh} isRetrying={isRefreshing} />;
-  if (!hasCatalogue) return <EventListSkeleton />;
-  if (eventDays.length === 0) {
+  if (!hasCatalogue && !failure) return <EventListSkeleton />;
+  if (failure || eventDays.length === 0) {
     return (
-      <EmptyState
-        icon="calendar-outline"
-        title={t('sale.events.emptyTitle')}
-        message={t('sale.events.emptyMessage')}
-        action={{
-          label: t('sale.events.refresh'),
-          icon: 'refresh',
-          onPress: refresh,
-          isBusy: isRefreshing,
-        }}
-      />
+      <View style={{ flex: 1, padding: gutter }}>
+        {failure ? (
+          <ErrorState error={failure} onRetry={refresh} isRetrying={isRefreshing} />
+        ) : (
+          <EmptyState
+            icon="calendar-outline"
+            title={t('sale.events.emptyTitle')}
+            message={t('sale.events.emptyMessage')}
+            action={{
+              label: t('sale.events.refresh'),
+              icon: 'refresh',
+              onPress: refresh,
+              isBusy: isRefreshing,
+            }}
+          />
+        )}
+      </View>
     );
   }
   return (

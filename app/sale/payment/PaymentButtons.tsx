@@ -12,7 +12,7 @@ import { suggestTendersCents } from '@/domain/quick-tender';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
-import { DISABLED_OPACITY, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 import { CardPaymentNotice } from '../card/CardPaymentNotice';
 import { type PaymentActions, usePayment } from './use-payment';
 
@@ -89,8 +89,9 @@ function MethodRow({ totalCents, payment }: ButtonRowProps): ReactElement {
     (state) => selectIsTerminalPaired(state) && !selectIsCardOutcomeOpen(state),
   );
   const isDisabled = totalCents === 0 || isLocked;
-  // Offline, the card buttons are dimmed but still answer a tap with the reason.
+  // Offline, the card buttons look unavailable but still answer a tap with the reason.
   const cardStyle = [styles.method, !isOnline && styles.unavailable];
+  const cardIcon = isOnline ? 'card-outline' : 'cloud-offline-outline';
 
   return (
     <View style={styles.row}>
@@ -103,8 +104,8 @@ function MethodRow({ totalCents, payment }: ButtonRowProps): ReactElement {
         style={styles.method}
       />
       <Button
-        variant="tonal"
-        icon={isNarrow ? undefined : 'card-outline'}
+        variant={isOnline ? 'tonal' : 'outline'}
+        icon={isNarrow ? undefined : cardIcon}
         label={t('sale.payment.card')}
         isDisabled={isDisabled || !isTerminalReady}
         isBusy={payment.busyControl === 'card_terminal' && !isLocked}
@@ -157,5 +158,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   chip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   method: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
-  unavailable: { opacity: DISABLED_OPACITY },
+  unavailable: { borderStyle: 'dashed', opacity: 0.65 },
 });

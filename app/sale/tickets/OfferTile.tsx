@@ -62,9 +62,11 @@ export function OfferTile({ offer, onChooseSeat }: OfferTileProps): ReactElement
       >
         <View style={styles.texts}>
           <View style={styles.row}>
-            <View
-              style={[styles.dot, { backgroundColor: getCategoryColor(offer.categoryIndex) }]}
-            />
+            {!offer.requiresSeat && (
+              <View
+                style={[styles.dot, { backgroundColor: getCategoryColor(offer.categoryIndex) }]}
+              />
+            )}
             <Text variant="subheading" numberOfLines={2} style={styles.fill}>
               {name}
             </Text>
