@@ -38,6 +38,11 @@ export function restoreCardSettings(): AppThunk<Promise<void>> {
   };
 }
 
+export function deleteCardSettings(registerId: string): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { secureStorage }) =>
+    secureStorage.removeItem(getSettingsKey(registerId));
+}
+
 export function loadCardSettings(): AppThunk<Promise<void>> {
   return keepSettings(callApi(getCardSettingsEndpoint, {}));
 }

@@ -3,10 +3,11 @@ import { hasReconnected } from '@/core/connection/selectors';
 import { appForegrounded } from '@/core/lifecycle';
 import { startRecurringTask } from '@/core/recurring-task';
 import { selectCaller, selectRegister } from '@/core/session/selectors';
-import type { AppThunk, RootState, StopFunction } from '@/core/thunk';
+import { accountRemoved } from '@/core/session/slice';
+import { addAppListener, type AppThunk, type RootState, type StopFunction } from '@/core/thunk';
 import { resolveCardTransaction } from './recovery';
 import { selectActiveCardTransaction } from './selectors';
-import { loadCardSettings, restoreCardSettings } from './settings';
+import { deleteCardSettings, loadCardSettings, restoreCardSettings } from './settings';
 import { transactionStarted } from './slice';
 import { loadTransaction } from './storage';
 
@@ -40,6 +41,14 @@ export function startCard(): AppThunk<Promise<StopFunction>> {
     await dispatch(restoreCardSettings());
     await dispatch(restoreTransaction());
     const stopFunctions = [
+      dispatch(
+        addAppListener({
+          actionCreator: accountRemoved,
+          effect: async ({ payload: { registerId } }) => {
+            if (registerId) await dispatch(deleteCardSettings(registerId));
+          },
+        }),
+      ),
       dispatch(
         startRecurringTask({
           run: refreshSettings,

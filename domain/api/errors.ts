@@ -4,6 +4,7 @@ import { cardTerminalErrorStatuses } from './card-terminal';
 import { cashBookErrorStatuses } from './cash-book';
 import { catalogueErrorStatuses } from './catalogue';
 import { checkInErrorStatuses } from './check-in';
+import { exportErrorStatuses } from './exports';
 import { fiscalErrorStatuses } from './fiscal';
 import { orderSearchErrorStatuses } from './order-search';
 import { orderErrorStatuses } from './orders';
@@ -29,6 +30,7 @@ const ERROR_STATUSES = {
   ...cashBookErrorStatuses,
   ...catalogueErrorStatuses,
   ...checkInErrorStatuses,
+  ...exportErrorStatuses,
   ...fiscalErrorStatuses,
   ...orderSearchErrorStatuses,
   ...orderErrorStatuses,

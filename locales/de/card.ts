@@ -13,8 +13,6 @@ export const card: typeof source = {
     reversing: 'Das Terminal storniert',
     cancelling: 'Abbruch wird angefragt',
   },
-  ticketCount_one: '{{count}} Ticket',
-  ticketCount_other: '{{count}} Tickets',
   refund: '{{amount}} auf die Karte erstatten',
   refundNeedsTerminal:
     'Koppeln Sie eines in den Einstellungen, oder lassen Sie die Kassenleitung die Erstattung erfassen.',

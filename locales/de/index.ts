@@ -5,6 +5,7 @@ import { catalogue } from './catalogue';
 import { checkIn } from './check-in';
 import { common } from './common';
 import { documents } from './documents';
+import { exportArchive } from './exports';
 import { fiscal } from './fiscal';
 import { orders } from './orders';
 import { printing } from './printing';
@@ -20,6 +21,7 @@ export const de = {
   checkIn,
   common,
   documents,
+  exportArchive,
   fiscal,
   orders,
   printing,
@@ -34,6 +36,7 @@ export const de = {
     ...checkIn.errors,
     ...common.errors,
     ...documents.errors,
+    ...exportArchive.errors,
     ...fiscal.errors,
     ...orders.errors,
     ...printing.errors,

@@ -11,8 +11,6 @@ export const card = {
     reversing: 'The terminal is reversing',
     cancelling: 'Asking the terminal to cancel',
   },
-  ticketCount_one: '{{count}} ticket',
-  ticketCount_other: '{{count}} tickets',
   refund: 'Refund {{amount}} to the card',
   refundNeedsTerminal: 'Pair one in Settings, or ask a manager to record the refund.',
   waitingAt: 'Terminal at {{registerName}} · waiting {{duration}}',

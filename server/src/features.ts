@@ -3,6 +3,7 @@ import { cardTerminalFeature } from './card-terminal';
 import { cashBookFeature } from './cash-book';
 import { catalogueFeature } from './catalogue';
 import { checkInFeature } from './check-in';
+import { exportsFeature } from './exports';
 import { fiscalFeature } from './fiscal';
 import { onlineOrdersFeature } from './online-orders';
 import { ordersFeature } from './orders';
@@ -21,6 +22,7 @@ export const FEATURES: ServerFeature[] = [
   cashBookFeature,
   catalogueFeature,
   checkInFeature,
+  exportsFeature,
   fiscalFeature,
   onlineOrdersFeature,
   ordersFeature,

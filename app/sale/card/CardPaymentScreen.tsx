@@ -73,7 +73,7 @@ export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): React
       header={
         <ScreenHeader
           title={t(`card.title.${active.transaction.purpose}`)}
-          subtitle={ticketCount ? t('card.ticketCount', { count: ticketCount }) : undefined}
+          subtitle={ticketCount ? t('sale.ticketCount', { count: ticketCount }) : undefined}
           canSwitchCashier={!isWaiting}
         />
       }

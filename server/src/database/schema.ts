@@ -1,9 +1,11 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { ArchiveTables } from '../archive/tables';
 import type { CashBookTables } from '../cash-book/tables';
 import type { CardTerminalTables } from '../card-terminal/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { CheckInTables } from '../check-in/tables';
+import type { ExportTables } from '../exports/tables';
 import type { FiscalTables } from '../fiscal/tables';
 import type { OnlineOrderTables } from '../online-orders/tables';
 import type { OrderTables } from '../orders/tables';
@@ -15,10 +17,12 @@ import type { ShopTables } from '../shop/tables';
 import type { ShopOrderTables } from '../shop-orders/tables';
 
 export type Tables = AccountTables &
+  ArchiveTables &
   CashBookTables &
   CardTerminalTables &
   CatalogueTables &
   CheckInTables &
+  ExportTables &
   FiscalTables &
   OnlineOrderTables &
   OrderTables &

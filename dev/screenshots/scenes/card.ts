@@ -1,0 +1,89 @@
+import { pairTerminal } from '@/core/card/settings';
+import { recordOpeningFloat } from '@/core/cash-book/movements';
+import type { AppDriver } from '@/dev/browser/app-driver';
+import { fillCart } from '@/dev/seed/cart';
+import type { CardDecision } from '@/dev/simulators/card-terminal/state';
+import type { SceneContext, Scenes } from '../scene';
+
+function openCardCart({ backend, openApp }: SceneContext): Promise<AppDriver> {
+  backend.cardTerminal.setBehaviour({ decision: 'wait' });
+  return openApp({
+    async prepare(store) {
+      await store.dispatch(pairTerminal(backend.cardTerminal.settings));
+      await store.dispatch(recordOpeningFloat(20_000));
+      await fillCart(store, 2, { eventTitle: 'Jazz Night', priceCents: 2400 });
+    },
+  });
+}
+
+async function startPayment(app: AppDriver, { t }: SceneContext): Promise<void> {
+  await app.press(t('sale.payment.card'));
+  await app.waitForText(t('card.prompts.present_card'));
+}
+
+function decide({ backend }: SceneContext, decision: CardDecision): void {
+  backend.cardTerminal.getWaitingTransaction()?.decide(decision);
+}
+
+export const scenes: Scenes = {
+  async payment(context) {
+    const { backend, capture, t } = context;
+    const app = await openCardCart(context);
+    await startPayment(app, context);
+    await capture('waiting');
+    await app.press(t('card.cancel.payment'));
+    await app.waitForText(t('card.cancelled.payment'));
+    await capture('cancelled');
+
+    await startPayment(app, context);
+    decide(context, 'decline');
+    await app.waitForText(t('card.declined.payment'));
+    await capture('declined');
+
+    await startPayment(app, context);
+    backend.cardTerminal.setBehaviour({ isOffline: true, isRepeatReceiptSupported: false });
+    decide(context, 'approve_and_drop');
+    await app.waitForText(t('card.unknown.bannerHint.payment'));
+    await capture('timed-out');
+    await app.press(t('card.unknown.details'));
+    await capture('checking');
+    backend.cardTerminal.setBehaviour({ isOffline: false });
+    await app.waitForText(t('card.unknown.undecidableHint'));
+    await capture('undecidable');
+    await app.press(t('card.unknown.record'));
+    await app.press(t('card.finding.debit'));
+    await app.fill(t('card.finding.reason'), '0978');
+    await capture('manager-finding');
+    await app.press(t('common.save'));
+
+    await app.waitForText(t('card.email.prompt'));
+    await capture('approved');
+    await app.fill(t('card.email.address'), 'anna@buyer');
+    await app.press(t('card.email.send'));
+    await capture('email-invalid');
+    await app.fill(t('card.email.address'), 'anna@buyer.example');
+    await app.press(t('card.email.send'));
+    await app.waitForText(t('card.email.queued'));
+    await capture('email-queued');
+  },
+
+  async settings({ backend, openApp, capture, t }) {
+    const { host, port, password } = backend.cardTerminal.settings;
+    const app = await openApp();
+    await app.selectTab('more');
+    await app.press(new RegExp(`^${t('accounts.settings.title')}`));
+    await app.press(new RegExp(`^${t('card.settings.title')}`));
+    await app.waitForText(t('card.settings.emptyTitle'));
+    await capture('not-paired');
+    await app.press(t('card.settings.pair'));
+    await app.fill(t('printing.address.host'), ` ${host} : ${port}`);
+    await app.fill(t('card.settings.password'), '000000');
+    await app.press(t('card.settings.pairSubmit'));
+    await app.waitForText(t('card.reasons.terminal_error'));
+    await capture('pairing-refused');
+    await app.fill(t('card.settings.password'), password);
+    await app.press(t('card.settings.pairSubmit'));
+    await app.waitForText(t('card.settings.paired'));
+    await capture('paired');
+  },
+};
