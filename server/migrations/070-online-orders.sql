@@ -23,7 +23,7 @@ create table online_tickets (
   online_order_id uuid not null references online_orders,
   shop_position_id bigint not null,
   position_number integer not null,
-  code text not null,
+  code text collate "C" not null,
   time_slot_id uuid not null,
   price_category_id uuid not null,
   seat_label text,
@@ -34,7 +34,7 @@ create table online_tickets (
   holder_email text
 );
 create index on online_tickets (online_order_id);
-create index on online_tickets (organisation_id, code text_pattern_ops);
+create index on online_tickets (organisation_id, code);
 create index on online_tickets (time_slot_id);
 
 -- The first entry of a box-office ticket or an online ticket. The primary key admits a ticket once.

@@ -78,17 +78,19 @@ async function readDatabaseTime(database: Database): Promise<string> {
   return time;
 }
 
-/** Rereads the quotas of those `timeSlotIds` that are known and can still be sold. */
-export async function refreshSlotQuotas(
-  { context, organisationId, client }: ShopSession,
+interface EventSlots {
+  eventId: string;
+  shopSlug: string;
+  subeventIds: (number | null)[];
+}
+
+/** Groups those of `timeSlotIds` that are known and can still be sold. */
+async function groupSlotsByEvent(
+  { context, organisationId }: ShopSession,
   timeSlotIds: readonly string[],
-): Promise<void> {
-  if (timeSlotIds.length === 0) return;
-  const { rows: events } = await sql<{
-    eventId: string;
-    shopSlug: string;
-    subeventIds: (number | null)[];
-  }>`
+): Promise<EventSlots[]> {
+  if (timeSlotIds.length === 0) return [];
+  const { rows } = await sql<EventSlots>`
     select event_id, shop_slug, array_agg(shop_subevent_id order by starts_at) as subevent_ids
     from time_slots join events on events.id = event_id
     where time_slots.id = any (${timeSlotIds}::uuid[]) and events.organisation_id = ${organisationId}
@@ -96,34 +98,50 @@ export async function refreshSlotQuotas(
       and ends_at > now() - interval '1 hour'
     group by event_id, shop_slug
   `.execute(context.database);
+  return rows;
+}
 
-  for (const { eventId, shopSlug, subeventIds } of events) {
-    for (const chunk of splitIntoChunks(subeventIds, SLOTS_PER_REQUEST)) {
-      const startedAt = await readDatabaseTime(context.database);
-      const shopQuotas = await client.listQuotas(
-        shopSlug,
-        chunk.filter((id) => id !== null),
-      );
-      const chunkSlotIds = chunk.map((subeventId) => getTimeSlotId(eventId, subeventId));
-      const read = { organisationId, eventId, timeSlotIds: chunkSlotIds, shopQuotas, startedAt };
-      await context.database.transaction().execute((transaction) => storeQuotas(transaction, read));
-    }
+async function refreshEventQuotas(
+  { context, organisationId, client }: ShopSession,
+  { eventId, shopSlug, subeventIds }: EventSlots,
+): Promise<void> {
+  for (const chunk of splitIntoChunks(subeventIds, SLOTS_PER_REQUEST)) {
+    const startedAt = await readDatabaseTime(context.database);
+    const shopQuotas = await client.listQuotas(
+      shopSlug,
+      chunk.filter((id) => id !== null),
+    );
+    const timeSlotIds = chunk.map((subeventId) => getTimeSlotId(eventId, subeventId));
+    const read = { organisationId, eventId, timeSlotIds, shopQuotas, startedAt };
+    await context.database.transaction().execute((transaction) => storeQuotas(transaction, read));
   }
 }
 
-/** Like `refreshSlotQuotas`, but leaves a slot that the shop has deleted to the catalogue sync. */
+export async function refreshSlotQuotas(
+  session: ShopSession,
+  timeSlotIds: readonly string[],
+): Promise<void> {
+  for (const slots of await groupSlotsByEvent(session, timeSlotIds)) {
+    await refreshEventQuotas(session, slots);
+  }
+}
+
+/**
+ * Like `refreshSlotQuotas`, but skips an event if the shop has deleted it (403) or one of the slots
+ * (400), and has the next catalogue sync read that event in full.
+ */
 export async function refreshExistingSlotQuotas(
   session: ShopSession,
   timeSlotIds: readonly string[],
 ): Promise<void> {
-  try {
-    await refreshSlotQuotas(session, timeSlotIds);
-  } catch (error) {
-    if (!isShopError(error, 'rejected')) throw error;
-    await sql`
-      delete from event_sync_states
-      where event_id in (select event_id from time_slots where id = any (${timeSlotIds}::uuid[]))
-    `.execute(session.context.database);
+  const { database } = session.context;
+  for (const slots of await groupSlotsByEvent(session, timeSlotIds)) {
+    try {
+      await refreshEventQuotas(session, slots);
+    } catch (error) {
+      if (!isShopError(error, 'unauthorized', 'rejected')) throw error;
+      await database.deleteFrom('eventSyncStates').where('eventId', '=', slots.eventId).execute();
+    }
   }
 }
 
