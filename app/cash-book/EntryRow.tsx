@@ -7,6 +7,7 @@ import { selectTimeZone } from '@/core/session/selectors';
 import type { CashBookEntryType } from '@/domain/cash-book';
 import { toIsoDate } from '@/domain/dates';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Tone } from '@/theme/colors';
 
@@ -34,8 +35,10 @@ interface EntryRowProps {
 export function EntryRow({ entry, businessDate }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatSignedMoney } = useFormat();
+  const { isNarrow } = useLayout();
   const timeZone = useAppSelector(selectTimeZone);
   const { type, reason, receiptNumber, occurredAt, syncState } = entry;
+  const badge = syncState ? SYNC_BADGES[syncState] : BADGES[type];
   const typeName = t(`cashBook.entryTypes.${type}`);
   const isOrder = type === 'sale' || type === 'refund';
   const isOnBusinessDate = toIsoDate(occurredAt, timeZone) === businessDate;
@@ -47,7 +50,7 @@ export function EntryRow({ entry, businessDate }: EntryRowProps): ReactElement {
 
   return (
     <ListRow
-      {...(syncState ? SYNC_BADGES[syncState] : BADGES[type])}
+      {...(!isNarrow && badge)}
       title={reason ?? (isOrder ? `${typeName} ${receiptNumber}` : typeName)}
       caption={captionParts.filter(Boolean).join(' · ')}
       value={formatSignedMoney(entry.amountCents)}

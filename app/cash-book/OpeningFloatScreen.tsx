@@ -14,6 +14,7 @@ import { selectStoredCashBook } from '@/core/cash-book/selectors';
 import { selectRegister } from '@/core/session/selectors';
 import { applyTenderInput, EMPTY_TENDER } from '@/domain/tender-entry';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 import { useSingleSave } from './use-single-save';
@@ -25,6 +26,7 @@ export function OpeningFloatScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { formatMoney, formatCompactMoney } = useFormat();
+  const { isNarrow } = useLayout();
   const registerName = useAppSelector((state) => selectRegister(state)?.name);
   const lastFloatCents = useAppSelector((state) => selectStoredCashBook(state).lastFloatCents);
   const [{ amountCents }, enter] = useReducer(applyTenderInput, EMPTY_TENDER);
@@ -59,16 +61,18 @@ export function OpeningFloatScreen(): ReactElement {
         </Text>
         <Text
           aria-live="polite"
-          variant={amountCents < 100_000 ? 'amountLarge' : 'amount'}
+          variant={amountCents < 100_000 && !isNarrow ? 'amountLarge' : 'amount'}
           color={amountCents > 0 ? 'text' : 'muted'}
           numberOfLines={1}
           adjustsFontSizeToFit
         >
           {formatMoney(amountCents)}
         </Text>
-        <Text variant="caption" color="muted" align="center">
-          {t('cashBook.float.hint')}
-        </Text>
+        {!isNarrow && (
+          <Text variant="caption" color="muted" align="center">
+            {t('cashBook.float.hint')}
+          </Text>
+        )}
       </Card>
       <View style={styles.suggestions}>
         {suggestionsCents.map((suggestionCents) => (
@@ -96,6 +100,7 @@ const styles = StyleSheet.create({
   amount: {
     flexGrow: 1,
     maxHeight: 220,
+    paddingVertical: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

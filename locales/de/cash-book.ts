@@ -130,7 +130,7 @@ export const cashBook: typeof source = {
     countedAmount: 'Gezähltes Bargeld',
     openDrawer: 'Lade zum Zählen öffnen',
     expected: 'Soll',
-    counted: 'Gezählt',
+    counted: 'Ist',
     difference: 'Differenz',
     submit: 'Tag abschließen',
     confirmTitle: 'Tag abschließen?',

@@ -39,7 +39,7 @@ export function CountComparison({
   ];
   return (
     <Card style={styles.card}>
-      <View style={styles.half}>
+      <View style={[styles.half, isNarrow && styles.widerHalf]}>
         {amounts.map(([label, amount]) => (
           <View accessible key={label} style={styles.amount}>
             <Text variant="caption" color="muted">
@@ -76,6 +76,7 @@ export function CountComparison({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
   half: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: 14 },
+  widerHalf: { flex: 1.35 },
   amount: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import { writeAuditEntry } from '../accounts/audit-log';
 import { requireBinding } from '../accounts/record-origin';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/schema';
+import { queueClosingExports, requestExports } from '../exports/queue';
 import { appendControlRecord } from '../fiscal/control-records';
 import { lockLedger } from '../fiscal/ledger';
 import { getLastRecordNumber } from '../fiscal/record-numbers';
@@ -120,6 +121,8 @@ async function storeDayClose(
     .set({ openBusinessDayId: null })
     .where('registerId', '=', registerId)
     .execute();
+  const { businessDate } = day;
+  await queueClosingExports(transaction, { organisationId, dayCloseId: id, businessDate });
   await writeAuditEntry(transaction, principal, 'day_closed', { name: `Z ${day.zNumber}` });
   return { businessDayId: day.id, closingRecordId };
 }
@@ -149,7 +152,9 @@ export async function closeDay(
     .transaction()
     .execute((transaction) => storeDayClose(transaction, principal, request));
   requestSigning(context, registerId);
-  return getSignedReport(context, principal.organisationId, stored);
+  const report = await getSignedReport(context, principal.organisationId, stored);
+  requestExports(context, principal.organisationId);
+  return report;
 }
 
 /** Throws `not_found`. */
