@@ -21,6 +21,7 @@ export function buildTestPageDocument(input: TestPageInput): PrintDocument {
     { type: 'rule' },
     ...buildRowBlocks([[t('documents.testPage.characters'), '€ äöüß ş ł Ж']]),
     { type: 'rule' },
+    { type: 'space' },
     { type: 'qr', data: 'Foyer' },
   ];
 }

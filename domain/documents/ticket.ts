@@ -75,8 +75,10 @@ export function buildCardDocument(input: TicketInput): PrintDocument {
     buildLine([order.eventTitle], { size: 'large', isBold: true }),
     buildLine([formatSlot(input)]),
     buildLine([ticket.seatLabel, ticket.priceCategoryName]),
+    { type: 'space' },
     { type: 'qr', data: ticket.code, isCompact: true },
-    buildLine([ticket.holderName], { size: 'tall', isBold: true }),
+    { type: 'space' },
+    buildLine([ticket.holderName], { isBold: true }),
     buildLine([input.orderNumber, input.isReprint ? t('documents.reprint') : null]),
   ];
 }

@@ -115,7 +115,7 @@ export const printing: typeof source = {
     editTitle: 'Drucker ändern',
     save: 'Drucker speichern',
     kind: {
-      heading: 'Was für ein Drucker ist es?',
+      heading: 'Welche Druckerart?',
       captions: {
         receipt: 'Belege und Kassenschublade. Druckt auch Tickets.',
         ticket: 'Tickets von der Papierrolle',
@@ -139,7 +139,7 @@ export const printing: typeof source = {
       signals: { strong: 'Ganz nah', medium: 'In der Nähe', weak: 'Weit entfernt' },
     },
     test: {
-      heading: 'Drucken Sie eine Testseite',
+      heading: 'Testseite drucken',
       paperWidth: 'Papierbreite',
       columnCount: '{{count}} Zeichen pro Zeile',
       print: 'Testseite drucken',
@@ -156,7 +156,7 @@ export const printing: typeof source = {
       heading: 'Ist eine Schublade angeschlossen?',
       yes: 'Ja, an diesem Drucker',
       yesCaption: 'Sie öffnet bei Barzahlung, Einlage, Entnahme und Tagesabschluss.',
-      no: 'Keine Kassenschublade',
+      no: 'Keine Schublade',
       noCaption: 'Sie öffnen die Geldkassette von Hand.',
     },
   },

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Transport } from '@/services/transport/transport';
 import { PrinterError, type PrinterStatus } from './printer';
 
-export const STATUS_TIMEOUT_MS = 1500;
+const STATUS_TIMEOUT_MS = 1500;
 const STATUS_POLL_INTERVAL_MS = 500;
 
 /** DLE EOT 1, 2 and 4: printer, offline cause and paper sensor. They bypass the print buffer. */

@@ -82,6 +82,11 @@ export const scenes: Scenes = {
     await capture('wizard-4-defaults');
     await app.press(t('common.continue'));
     await capture('wizard-5-drawer');
+    backend.gateway.setNetworkState('refused');
+    await app.press(t('printing.wizard.save'));
+    await app.waitForText(t('errors.network_error'));
+    await capture('wizard-5-offline');
+    backend.gateway.setNetworkState('connected');
     await app.press(t('printing.wizard.save'));
     await app.waitForText(t('printing.health.ready'));
     await capture('saved');
@@ -102,6 +107,19 @@ export const scenes: Scenes = {
     }
   },
 
+  async 'first load'({ openApp, capture, t }) {
+    for (const fault of ['stallRequests', 'failRequests'] as const) {
+      const app = await openApp({
+        async beforeLoad(loadingApp) {
+          await loadingApp.page.addInitScript("localStorage.removeItem('persist:printing')");
+          await loadingApp[fault]('/printers');
+        },
+      });
+      await openPrinters(app, t);
+      await capture(fault === 'stallRequests' ? 'list-loading' : 'list-error');
+    }
+  },
+
   async queue({ backend, openApp, capture, t }) {
     let printerName = '';
     const app = await openApp({
@@ -113,7 +131,7 @@ export const scenes: Scenes = {
         await enqueueFailingSale(store, 'R1-004182');
       },
     });
-    await app.waitForText(t('printing.faults.paper_out'));
+    await app.waitForText(startingWith(t('printing.faults.paper_out')));
     await capture('failure-toast');
     await app.getControl(t('common.retry')).waitFor({ state: 'hidden' });
     await openPrinters(app, t);
@@ -121,6 +139,9 @@ export const scenes: Scenes = {
     await capture('list');
     await app.press(startingWith(printerName));
     await capture('detail');
+    await app.press(startingWith(t('printing.detail.name')));
+    await capture('rename');
+    await app.press(t('common.cancel'));
     await app.press(t('printing.detail.remove'));
     await capture('remove');
     await app.press(t('common.cancel'));

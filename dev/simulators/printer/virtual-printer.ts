@@ -68,7 +68,7 @@ export function createVirtualPrinter({
   let events: PrinterEvent[] = [];
   let fault: SimulatedFault | null = null;
   let buffer: number[] = [];
-  let recentBytes: number[] = [];
+  const recentBytes: number[] = [];
   let items: PrintedItem[] = [];
   let firstItemAt = 0;
   let remainingPrintoutCount = Infinity;
@@ -115,7 +115,7 @@ export function createVirtualPrinter({
 
   /** Real-time commands act on arrival, also in the middle of another command's data. */
   function detectRealTimeCommand(byte: number): void {
-    recentBytes = [...recentBytes, byte].slice(-LONGEST_REAL_TIME_COMMAND);
+    if (recentBytes.push(byte) > LONGEST_REAL_TIME_COMMAND) recentBytes.shift();
     if (recentBytes.at(-3) === 0x10 && recentBytes.at(-2) === 0x04 && byte >= 1 && byte <= 4) {
       const faultBits = (fault && STATUS_BITS[fault]?.[byte - 1]) ?? 0;
       sendReply?.(Uint8Array.of(IDLE_STATUS | faultBits));
