@@ -5,6 +5,7 @@ import { startRecurringTask } from '@/core/recurring-task';
 import type { AppThunk, StopFunction } from '@/core/thunk';
 import { toApiFailure } from '@/domain/api/errors';
 import { healthEndpoint } from '@/domain/api/health';
+import { setResponsiveTimeout } from './responsive-timeout';
 import { selectIsOnline, selectServerTimeOffsetMs } from './selectors';
 import {
   connectionConfirmed,
@@ -22,9 +23,11 @@ const OFFSET_TOLERANCE_MS = 1000;
 function checkHealth(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, getDeviceTime }) => {
     const sentAtMs = getDeviceTime();
+    const controller = new AbortController();
+    const cancelTimeout = setResponsiveTimeout(() => controller.abort(), HEALTH_TIMEOUT_MS);
     try {
       // Not through callApi: its failure action would trigger the next check at once.
-      const { serverTime } = await api.call(healthEndpoint, {}, { timeoutMs: HEALTH_TIMEOUT_MS });
+      const { serverTime } = await api.call(healthEndpoint, {}, { signal: controller.signal });
       const receivedAtMs = getDeviceTime();
       const offsetMs = Math.round(Date.parse(serverTime) - (sentAtMs + receivedAtMs) / 2);
       // A longer round trip means that the app was suspended or the clock was set meanwhile.
@@ -35,6 +38,8 @@ function checkHealth(): AppThunk<Promise<void>> {
     } catch (error) {
       const isUnanswered = toApiFailure(error).status === 0;
       dispatch(isUnanswered ? connectionLost() : connectionConfirmed());
+    } finally {
+      cancelTimeout();
     }
   };
 }
