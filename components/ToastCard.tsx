@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/hooks/use-layout';
 import type { ToastData } from '@/hooks/use-toast';
 import { maxWidths, shadows, spacing } from '@/theme/layout';
 import { Button } from './Button';
@@ -23,29 +24,36 @@ export function ToastCard({
   onHide,
 }: ToastCardProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
+  const actionButton = action && (
+    <Button
+      variant="text"
+      label={action.label}
+      onPress={() => {
+        onHide();
+        action.onPress();
+      }}
+    />
+  );
+
   return (
     <Card style={styles.card}>
-      <IconBadge icon={TONE_ICONS[tone]} tone={tone} size={36} />
-      <View accessible role="alert" aria-live="assertive" style={styles.texts}>
-        <Text variant="bodyStrong">{message}</Text>
-        {Boolean(caption) && (
-          <Text variant="caption" color="muted">
-            {caption}
-          </Text>
+      <View style={styles.row}>
+        <IconBadge icon={TONE_ICONS[tone]} tone={tone} size={36} />
+        <View accessible role="alert" aria-live="assertive" style={styles.texts}>
+          <Text variant="bodyStrong">{message}</Text>
+          {Boolean(caption) && (
+            <Text variant="caption" color="muted">
+              {caption}
+            </Text>
+          )}
+        </View>
+        {!isNarrow && actionButton}
+        {!action && (
+          <IconButton icon="close" label={t('common.close')} color="muted" onPress={onHide} />
         )}
       </View>
-      {action ? (
-        <Button
-          variant="text"
-          label={action.label}
-          onPress={() => {
-            onHide();
-            action.onPress();
-          }}
-        />
-      ) : (
-        <IconButton icon="close" label={t('common.close')} color="muted" onPress={onHide} />
-      )}
+      {isNarrow && actionButton}
     </Card>
   );
 }
@@ -54,9 +62,6 @@ const styles = StyleSheet.create({
   card: {
     width: '94%',
     maxWidth: maxWidths.narrow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     // The toast container clips its children, so the margins leave room for the shadow.
     marginTop: spacing.xs,
     marginBottom: spacing.xl,
@@ -65,5 +70,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
     pointerEvents: 'auto',
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, paddingLeft: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { ApiError, toApiFailure } from '@/domain/api/errors';
 import { useToast } from '@/hooks/use-toast';
 import { renderComponent } from '@/tests/support/render-component';
@@ -72,5 +73,15 @@ describe('useToast', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
     expect(onRetry).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows a toast that a mount effect requests', async () => {
+    function MountToast() {
+      const { showToast } = useToast();
+      useEffect(() => showToast('3 tickets not printed'), [showToast]);
+      return null;
+    }
+    renderComponent(<MountToast />);
+    expect(await screen.findByText('3 tickets not printed')).toBeOnTheScreen();
   });
 });

@@ -97,7 +97,7 @@ export const themes: Record<ColorScheme, Theme> = {
     scheme: 'dark',
     colors: darkColors,
     tones: {
-      primary: createTone(darkColors.primary, '#6eaefb'),
+      primary: createTone(darkColors.primary, '#7db6fb'),
       success: createTone(darkColors.success, darkColors.success),
       warning: createTone(darkColors.warning, darkColors.warning),
       error: createTone(darkColors.error, '#fa8585'),

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement, ReactNode } from 'react';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastProvider } from 'react-native-toast-notifications';
+import { ToastProvider, useToast } from 'react-native-toast-notifications';
 import type { IconName } from '@/components/Icon';
 import { ToastCard } from '@/components/ToastCard';
 import { useTheme } from '@/hooks/use-theme';
@@ -27,6 +27,11 @@ const PAPER_SETTINGS: ProviderProps['settings'] = {
   ),
 };
 
+/** `ToastProvider` has no methods until it has mounted, and a screen may show a toast at once. */
+function ToastGate({ children }: { children: ReactNode }): ReactNode {
+  return 'show' in useToast() ? children : null;
+}
+
 /** The theme, dialog host and toast host that the components need. Toasts cover dialogs. */
 export function KitProvider({ children }: { children: ReactNode }): ReactElement {
   const theme = useTheme();
@@ -40,7 +45,7 @@ export function KitProvider({ children }: { children: ReactNode }): ReactElement
       )}
     >
       <PaperProvider theme={createPaperTheme(theme)} settings={PAPER_SETTINGS}>
-        {children}
+        <ToastGate>{children}</ToastGate>
       </PaperProvider>
     </ToastProvider>
   );
