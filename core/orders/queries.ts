@@ -1,4 +1,5 @@
 import { createQuery, serverQueries } from '@/core/api/server-queries';
+import { type DueRefund, listDueRefundsEndpoint } from '@/domain/api/order-cancellation';
 import {
   getOrderEndpoint,
   type OrderDetail,
@@ -29,6 +30,11 @@ export const orderQueries = serverQueries
           }),
         providesTags: ['Orders'],
         keepUnusedDataFor: CACHE_LIFETIME_SECONDS,
+      }),
+      listDueRefunds: build.query<DueRefund[], void>({
+        query: () => createQuery(listDueRefundsEndpoint, {}),
+        transformResponse: ({ refunds }: { refunds: DueRefund[] }) => refunds,
+        providesTags: ['Orders'],
       }),
       getOrder: build.query<OrderDetail, { id: string; language: Language }>({
         query: ({ id, language }) =>

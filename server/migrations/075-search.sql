@@ -4,13 +4,17 @@ create table search_terms (
   order_id uuid not null,
   ordered_at timestamptz not null,
   term text collate "C" not null,
-  -- The words of the name that holds the term, each after a space.
-  words text collate "C" not null
+  -- The term and the other words of its name, each after a space.
+  words text collate "C" not null,
+  stem text collate "C" not null generated always as (left(term, 3)) stored
 );
 
--- Covers the whole search, so that a common surname needs no table access.
+-- Both indexes cover a search. A rare prefix reads all its matches from the first one, and a
+-- common prefix reads only its newest matches from the second one.
 create index search_terms_term on search_terms (organisation_id, term)
   include (ordered_at, order_id, words);
+create index search_terms_stem on search_terms (organisation_id, stem, ordered_at, order_id)
+  include (words);
 create index search_terms_order on search_terms (order_id);
 
 -- An index-only scan depends on the visibility map, which only a vacuum updates.

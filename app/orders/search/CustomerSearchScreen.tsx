@@ -12,6 +12,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { spacing } from '@/theme/layout';
 import { OrderPane } from '../detail/OrderPane';
+import { DueRefundsBanner } from './DueRefundsBanner';
 import { OrderList } from './OrderList';
 import { ScanDialog } from './ScanDialog';
 import { SearchField } from './SearchField';
@@ -58,7 +59,9 @@ export function CustomerSearchScreen({
       contentStyle={styles.panes}
       header={<ScreenHeader title={t('orders.title')} subtitle={t('orders.subtitle')} />}
       banner={
-        !search.isOnline && (
+        search.isOnline ? (
+          <DueRefundsBanner onOpen={selectOrder} />
+        ) : (
           <Banner
             isFullWidth
             icon="cloud-offline-outline"

@@ -129,6 +129,10 @@ export const scenes: Scenes = {
     await app.press(t('common.close'));
     await app.getControl(t('orders.refund.record')).waitFor();
     await capture('refund-due');
+    if (context.isTablet) return;
+    await app.press(t('common.back'));
+    await app.waitForText(t('orders.refund.dueCount', { count: 1 }));
+    await capture('refund-due-list');
   },
 
   async 'without the server'(context) {

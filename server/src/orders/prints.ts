@@ -8,6 +8,7 @@ import type { CashierPrincipal } from '../http/principal';
 import { refreshOnlineOrder } from '../online-orders/import-orders';
 import { getOrderDetail } from '../search/order-detail';
 import { isShopError } from '../shop/errors';
+import { logPrintsInShop } from './shop-print-log';
 
 /** Rereads an online order, because the shop can have cancelled it or replaced its codes. */
 async function getCurrentOrder(
@@ -64,6 +65,7 @@ export async function recordReprint(
     .values({ ...reprint, ticketIds, organisationId, orderId, cashierId: cashier.id })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
+  if (order.source === 'online') logPrintsInShop(context, organisationId, ticketIds);
 }
 
 /** Of two registers that collect one ticket at once, one is refused and has to reprint it. */
@@ -99,4 +101,5 @@ export async function recordPickup(
       .executeTakeFirstOrThrow();
     if (Number(numInsertedOrUpdatedRows) < pickups.length) throw collectedError;
   });
+  logPrintsInShop(context, organisationId, ticketIds);
 }

@@ -1,13 +1,10 @@
 /** Finds the ids of matching orders. Each reading of a query is one range scan of an index. */
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { formatOrderNumber } from '@/domain/order';
 import type { TypedOrderNumber } from '@/domain/order-number';
 import type { Database } from '../database/schema';
 import type { ParsedQuery } from './parse-query';
-
-// A shorter prefix would cover too large a part of the index. Such a word must match whole.
-const MIN_NAME_PREFIX_LENGTH = 3;
-const LAST_CODE_POINT = '\u{10ffff}';
+import { matchPrefix, type MatchSource, selectByWords } from './term-sources';
 
 export interface Match {
   orderId: string;
@@ -17,36 +14,8 @@ export interface Match {
 
 export interface MatchWindow {
   /** Only matches that sort after this one are returned. */
-  after: { orderId: string; orderedAt: string } | null;
+  after: Match | null;
   limit: number;
-}
-
-/** Selects `order_id` and `ordered_at`. */
-type MatchSource = RawBuilder<unknown>;
-
-function matchPrefix(column: string, prefix: string): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} between ${prefix} and ${prefix + LAST_CODE_POINT}`;
-}
-
-function selectByTerm(organisationId: string, conditions: RawBuilder<boolean>[]): MatchSource {
-  return sql`
-    select order_id, ordered_at from search_terms
-    where organisation_id = ${organisationId} and ${sql.join(conditions, sql` and `)}`;
-}
-
-function selectByName(
-  organisationId: string,
-  [longestWord, ...otherWords]: string[],
-): MatchSource[] {
-  if (longestWord === undefined) return [];
-  return [
-    selectByTerm(organisationId, [
-      longestWord.length < MIN_NAME_PREFIX_LENGTH
-        ? sql`term = ${longestWord}`
-        : matchPrefix('term', longestWord),
-      ...otherWords.map((word) => sql<boolean>`strpos(words, ${` ${word}`}) > 0`),
-    ]),
-  ];
 }
 
 function selectByOrderNumber(
@@ -91,21 +60,24 @@ async function findNewest(
   { after, limit }: MatchWindow,
 ): Promise<Match[]> {
   if (sources.length === 0) return [];
+  // Each source is limited on its own, so that one in index order can stop early.
+  const limitedSources = sources.map(
+    (source) => sql`(
+      select * from (${source}) as source
+      ${after ? sql`where (ordered_at, order_id) < (${after.cursorTime}, ${after.orderId})` : sql``}
+      order by ordered_at desc, order_id desc limit ${limit}
+    )`,
+  );
   const { rows } = await sql<Match>`
     select order_id,
       to_char(ordered_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') as cursor_time
-    from (
-      select * from (${sql.join(sources, sql` union all `)}) as matches
-      ${after ? sql`where (ordered_at, order_id) < (${after.orderedAt}, ${after.orderId})` : sql``}
-      order by ordered_at desc, order_id desc
-      limit ${limit}
-    ) as newest
-    order by ordered_at desc, order_id desc`.execute(database);
+    from (${sql.join(limitedSources, sql` union all `)}) as matches
+    order by ordered_at desc, order_id desc limit ${limit}`.execute(database);
   return rows;
 }
 
 /** Newest first. An order occurs once for each of its matching terms or tickets. */
-export function findMatches(
+export async function findMatches(
   database: Database,
   organisationId: string,
   {
@@ -119,10 +91,10 @@ export function findMatches(
   window: MatchWindow,
 ): Promise<Match[]> {
   const sources = [
-    ...selectByName(organisationId, nameWords),
+    ...(await selectByWords(database, organisationId, nameWords)),
+    ...(await selectByWords(database, organisationId, emailPrefix ? [emailPrefix] : [])),
     ...ticketCodePrefixes.map((codePrefix) => selectByTicketCode(organisationId, codePrefix)),
   ];
-  if (emailPrefix) sources.push(selectByTerm(organisationId, [matchPrefix('term', emailPrefix)]));
   if (orderNumber) sources.push(selectByOrderNumber(organisationId, orderNumber));
   if (reversalNumber) sources.push(selectByReversalNumber(organisationId, reversalNumber));
   if (shopCode) sources.push(selectByShopCode(organisationId, shopCode));

@@ -7,15 +7,15 @@ import { parseQuery } from './parse-query';
 import { loadOrderSummaries } from './summaries';
 
 const PAGE_SIZE = 30;
-// An order can match several times, and removing duplicates in SQL would sort every match.
+// An order can match several times, and removing duplicates in SQL would read every match.
 const MATCH_LIMIT = 4 * PAGE_SIZE;
 
-function parseCursor(cursor: string | undefined): MatchWindow['after'] {
-  const [orderedAt, orderId] = cursor?.split(CURSOR_SEPARATOR) ?? [];
-  return orderedAt && orderId ? { orderedAt, orderId } : null;
+function parseCursor(cursor: string | undefined): Match | null {
+  const [cursorTime, orderId] = cursor?.split(CURSOR_SEPARATOR) ?? [];
+  return cursorTime && orderId ? { cursorTime, orderId } : null;
 }
 
-async function findPageMatches(
+async function findWindow(
   database: Database,
   { organisationId, binding }: Principal,
   queryText: string,
@@ -30,15 +30,20 @@ export async function searchOrders(
   principal: Principal,
   { q, cursor, language }: { q: string; cursor?: string; language: Language },
 ): Promise<OrderPage> {
-  const window = { after: parseCursor(cursor), limit: MATCH_LIMIT };
-  const matches = await findPageMatches(database, principal, q, window);
-  const orderIds = [...new Set(matches.map(({ orderId }) => orderId))];
-  const pageIds = orderIds.slice(0, PAGE_SIZE);
-  const lastMatch = matches.find(({ orderId }) => orderId === pageIds.at(-1));
-  const hasNextPage = orderIds.length > PAGE_SIZE || matches.length === MATCH_LIMIT;
+  const matchesByOrderId = new Map<string, Match>();
+  let after = parseCursor(cursor);
+  // A second window is needed only if group orders have filled the first one.
+  do {
+    const matches = await findWindow(database, principal, q, { after, limit: MATCH_LIMIT });
+    matches.forEach((match) => matchesByOrderId.set(match.orderId, match));
+    after = matches[MATCH_LIMIT - 1] ?? null;
+  } while (after && matchesByOrderId.size <= PAGE_SIZE);
+
+  const pageMatches = [...matchesByOrderId.values()].slice(0, PAGE_SIZE);
+  const orderIds = pageMatches.map(({ orderId }) => orderId);
+  const lastMatch = matchesByOrderId.size > PAGE_SIZE ? pageMatches.at(-1) : undefined;
   return {
-    orders: await loadOrderSummaries(database, principal.organisationId, pageIds, language),
-    nextCursor:
-      hasNextPage && lastMatch ? lastMatch.cursorTime + CURSOR_SEPARATOR + lastMatch.orderId : null,
+    orders: await loadOrderSummaries(database, principal.organisationId, orderIds, language),
+    nextCursor: lastMatch ? lastMatch.cursorTime + CURSOR_SEPARATOR + lastMatch.orderId : null,
   };
 }

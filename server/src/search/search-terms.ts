@@ -3,7 +3,8 @@ import type { Database } from '../database/schema';
 import { getEmailTerm, getNameWords } from './normalise';
 
 // An index row holds at most about 2,700 bytes.
-const MAX_INDEXED_LENGTH = 600;
+const MAX_WORDS_LENGTH = 600;
+const MAX_EMAIL_LENGTH = 254;
 
 export interface SearchableOrder {
   organisationId: string;
@@ -20,13 +21,12 @@ function getDistinctTexts(texts: readonly (string | null)[]): string[] {
 function buildTerms({ names, emails }: SearchableOrder): { term: string; words: string }[] {
   const nameTerms = getDistinctTexts(names).flatMap((name) => {
     const nameWords = getNameWords(name);
-    const words = ` ${nameWords.join(' ')}`.slice(0, MAX_INDEXED_LENGTH);
+    const words = ` ${nameWords.join(' ')}`.slice(0, MAX_WORDS_LENGTH);
     return nameWords.map((term) => ({ term, words }));
   });
-  const emailTerms = getDistinctTexts(emails).map((email) => ({
-    term: getEmailTerm(email).slice(0, MAX_INDEXED_LENGTH),
-    words: '',
-  }));
+  const emailTerms = getDistinctTexts(emails)
+    .map((email) => getEmailTerm(email).slice(0, MAX_EMAIL_LENGTH))
+    .map((term) => ({ term, words: ` ${term}` }));
   return [...nameTerms, ...emailTerms];
 }
 
@@ -48,8 +48,9 @@ export async function insertSearchTerms(
   if (rows.length === 0) return;
   // One JSON parameter, because a statement takes at most 65,535 parameters.
   await sql`
-    insert into search_terms
-    select * from json_populate_recordset(null::search_terms, ${JSON.stringify(rows)})
+    insert into search_terms (organisation_id, order_id, ordered_at, term, words)
+    select organisation_id, order_id, ordered_at, term, words
+    from json_populate_recordset(null::search_terms, ${JSON.stringify(rows)})
   `.execute(database);
 }
 

@@ -22,6 +22,7 @@ import {
   waitForShopOrders,
 } from '@/tests/support/order-fixtures';
 import type { TestBackend } from '@/tests/support/test-backend';
+import { waitUntil } from '@/tests/support/wait-until';
 import { importOrders } from '../online-orders/import-orders';
 
 let backend: TestBackend;
@@ -175,6 +176,18 @@ it('returns each order once across pages, also for equal times and several match
   expect(secondPage.nextCursor).toBeNull();
 });
 
+it('finds a name whose every word is common', async () => {
+  const largeEvent = await addTestEvent(backend, { capacity: 1500 });
+  const group = Array.from({ length: 500 }, (_, index) => ({ holderName: `Uwe Zander ${index}` }));
+  const orderIds: string[] = [];
+  for (const tickets of [group, group, group, [{ holderName: 'Uwe Zanetti' }]]) {
+    const order = buildPaidOrder(device, buildOrder(largeEvent, tickets));
+    orderIds.unshift((await submitOrder(device, order)).id);
+  }
+
+  expect(await search('zander uwe')).toMatchObject(orderIds.slice(1).map((id) => ({ id })));
+});
+
 it('counts a resent reprint once', async () => {
   const order = await sellTo('Nora Falk');
   const ticketIds = [order.tickets[0]!.id];
@@ -207,6 +220,15 @@ describe('will-call', () => {
 
     expect((await getOrder(order.id)).tickets).toMatchObject([{ isPrinted: true, printCount: 0 }]);
     expect(await listFiscalRecords(backend, newDevice)).toEqual([]);
+  });
+
+  it("appears in the shop's print log", async () => {
+    const order = await sellOnline();
+
+    await collect(order);
+
+    const position = backend.shop.findPosition(order.tickets[0]!.code)!;
+    expect(await waitUntil(() => position.print_logs[0])).toMatchObject({ type: 'ticket' });
   });
 
   it('succeeds once for two requests at once', async () => {

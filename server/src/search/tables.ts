@@ -1,3 +1,4 @@
+import type { GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../database/columns';
 
 export interface SearchTables {
@@ -7,5 +8,6 @@ export interface SearchTables {
     orderedAt: Timestamp;
     term: string;
     words: string;
+    stem: GeneratedAlways<string>;
   };
 }

@@ -28,6 +28,11 @@ export interface ShopOrderState extends Pick<
   failureCount: number;
 }
 
+/** The shop answers for a deleted event as it does for a token without permission. */
+function isPermanent({ isEventWithdrawn }: ShopOrderTarget, error: ShopError): boolean {
+  return !error.isTransient || (error.kind === 'unauthorized' && isEventWithdrawn);
+}
+
 function toRefusal(target: ShopOrderTarget, error: ShopError): ShopRefusal {
   const { kind, message, positionIndexes } = error;
   if (kind !== 'seat_taken') {
@@ -50,7 +55,8 @@ async function getOutcome(context: ServerContext, target: ShopOrderTarget): Prom
       !target.refusal && Date.now() - target.changedAt.getTime() < LATE_CREATION_WINDOW_MS;
     return canStillAppear ? { retryDelayMs: MAX_RETRY_DELAY_MS } : {};
   } catch (error) {
-    if (isShopError(error) && !error.isTransient) return { refusal: toRefusal(target, error) };
+    if (isShopError(error) && isPermanent(target, error))
+      return { refusal: toRefusal(target, error) };
     logger[isShopError(error) ? 'warn' : 'error'](
       { err: error, orderId },
       'Shop order not updated',

@@ -16,6 +16,7 @@ export interface ResolvedPosition extends PositionTarget {
 export interface ShopOrderTarget extends Selectable<ShopOrderTables['shopOrders']> {
   positions: ResolvedPosition[];
   eventSlug: string;
+  isEventWithdrawn: boolean;
   paidAt: Date | null;
   isBuyerDataErased: boolean;
 }
@@ -28,6 +29,7 @@ export async function loadShopOrderTarget(
     select order_id, organisation_id, event_id, code, cart_ids, target_state, revision, is_created,
       next_attempt_at, failure_count, refusal_count, refusal, changed_at,
       (select shop_slug from events where id = event_id) as event_slug,
+      (select is_withdrawn from events where id = event_id) as is_event_withdrawn,
       (select paid_at from orders where id = order_id) as paid_at,
       exists (select from buyer_data_erasures where order_id = ${orderId}) as is_buyer_data_erased,
       (

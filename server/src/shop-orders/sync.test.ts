@@ -227,6 +227,17 @@ describe('a paid order that the shop refuses for good', () => {
     expect(await findInReview('shopRefusals', order)).toBeUndefined();
   });
 
+  it('includes one whose event was deleted', async () => {
+    const order = buildPaidOrder(device, buildOrder(event, 1));
+    backend.shop.deleteEvent(event.eventSlug);
+    await backend.organisation.syncCatalogue();
+
+    await submitOrder(device, order);
+
+    await waitForShopOrders(backend, order);
+    expect(await findInReview('shopRefusals', order)).toBeDefined();
+  });
+
   it('includes one that was cancelled in the shop while it was open', async () => {
     const order = buildOrder(event, 1);
     await submitOrder(device, order);
