@@ -1,4 +1,5 @@
 /** Creates what Sync status lists for a manager, the way it arises in operation. */
+import { setTimeout as delay } from 'node:timers/promises';
 import { payCash } from '@/core/checkout/commit-payment';
 import { healthCheckRequested } from '@/core/connection/slice';
 import { selectWaitingCount } from '@/core/outbox/selectors';
@@ -6,7 +7,9 @@ import { signInCashier } from '@/core/session/cashier-sign-in';
 import { waitForState } from '@/core/wait-for-state';
 import type { NodeStore } from '@/dev/backend/node-store';
 import type { SeededBackend } from '@/dev/browser/open-app';
+import { EVENT_SLUGS } from '@/dev/simulators/shop/venue/events';
 import { updateCashierEndpoint } from '@/domain/api/administration';
+import { getOrderReviewEndpoint } from '@/domain/api/order-review';
 import { submitOrderEndpoint } from '@/domain/api/orders';
 import { fillCart } from './cart';
 import { buildOrder, buildPaidOrder, findCatalogueItem } from './orders';
@@ -29,16 +32,20 @@ export async function seedRejectedSale(backend: SeededBackend, store: NodeStore)
   await store.dispatch(signInCashier({ cashierId: manager.id, pin: manager.pin }));
 }
 
-/** An open order of €12.50, a sale of €11.00 at an old price, and one of €37.50 that the shop refuses. */
+/** An open order of €12.50, a sale of €11.00 at an old price, and one of €29.00 that the shop refused. */
 export async function seedOrdersForReview({ organisation, shop }: SeededBackend): Promise<void> {
   const device = await organisation.signInDevice();
-  const item = findCatalogueItem(await organisation.syncCatalogue());
-  await device.call(submitOrderEndpoint, { body: buildOrder(item, 1) });
+  const catalogue = await organisation.syncCatalogue();
+  const adultItem = findCatalogueItem(catalogue);
+  const repricedOrder = buildOrder(adultItem, [{ priceCents: 1100 }]);
+  await device.call(submitOrderEndpoint, { body: buildOrder(adultItem, 1) });
+  await device.call(submitOrderEndpoint, { body: buildPaidOrder(device, repricedOrder) });
 
-  const repricedOrder = buildOrder(item, [{ priceCents: 1100 }]);
-  const refusedOrder = buildOrder(item, 3);
-  shop.refuseNextOrder();
-  for (const order of [refusedOrder, repricedOrder]) {
-    await device.call(submitOrderEndpoint, { body: buildPaidOrder(device, order) });
-  }
+  const familyOrder = buildOrder(findCatalogueItem(catalogue, { categoryName: 'Family' }), 1);
+  const shopItem = shop.listItems(EVENT_SLUGS.museum).find(({ name }) => name.en === 'Family');
+  if (!shopItem) throw new Error('The museum has no item "Family"');
+  shop.updateItem(EVENT_SLUGS.museum, shopItem.id, { active: false });
+  await device.call(submitOrderEndpoint, { body: buildPaidOrder(device, familyOrder) });
+  while ((await device.call(getOrderReviewEndpoint, {})).waitingForShopCount > 0) await delay(50);
+  shop.updateItem(EVENT_SLUGS.museum, shopItem.id, { active: true });
 }

@@ -127,6 +127,12 @@ export const sale = {
     changeAmount: 'change {{amount}}',
     attention: 'Needs attention',
   },
+  reprint: {
+    title: 'Reprint',
+    tickets_one: 'Reprint the ticket',
+    tickets_other: 'Reprint {{count}} tickets',
+    receipt: 'Reprint the receipt',
+  },
   result: {
     title: 'Sale complete',
     order: 'Order {{number}}',

@@ -22,7 +22,8 @@ async function confirmWithReason(label: string): Promise<void> {
   await pressButton(label);
 }
 
-const waitUntilGone = (text: RegExp) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const waitUntilGone = (text: RegExp) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 describe('a rejected sale (F3)', () => {
   beforeEach(async () => {
@@ -77,7 +78,7 @@ describe('orders of other registers', () => {
   });
 
   it('sends a refused sale to the shop again', async () => {
-    await pressText('€37.50');
+    await pressText('€29.00');
     await pressButton('Send to the shop again');
 
     await waitUntilGone(/^Refused by the online shop/);

@@ -10,6 +10,7 @@ import { selectCartLines } from '@/core/cart/selectors';
 import { seatPriceChoiceOpened } from '@/core/seats/slice';
 import { calculateLineCents, type CartLine, type CartSeat } from '@/domain/cart';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
 import { radii, spacing } from '@/theme/layout';
@@ -69,6 +70,7 @@ function UnseatedLine({ line }: { line: CartLine }): ReactElement {
   const { formatMoney } = useFormat();
   const getSlotLabel = useSlotLabel();
   const editCart = useCartEdit();
+  const { isNarrow } = useLayout();
   const [isTyping, setIsTyping] = useState(false);
   const name = offer.categoryName;
 
@@ -103,7 +105,7 @@ function UnseatedLine({ line }: { line: CartLine }): ReactElement {
           onPress={() => editCart(changeQuantity(offer, 1))}
         />
       </View>
-      <LineTotal line={line} />
+      {!isNarrow && <LineTotal line={line} />}
       {isTyping && (
         <QuantityDialog
           offer={offer}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import { selectCartLines, selectIsCartEmpty } from '@/core/cart/selectors';
+import { selectLastSale } from '@/core/checkout/selectors';
 import { calculateCartTotalCents, calculateCartVatTotals } from '@/domain/cart';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
@@ -12,6 +13,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
 import { spacing } from '@/theme/layout';
 import { PaymentButtons } from '../payment/PaymentButtons';
+import { LastSaleCard } from '../result/LastSaleCard';
 import { CartHeading } from './CartHeading';
 import { CartLines } from './CartLines';
 import { PersonaliseToggle } from './PersonaliseToggle';
@@ -40,20 +42,31 @@ export function CartPanel({ emptyHint }: { emptyHint: string }): ReactElement {
       ]}
     >
       <CartHeading />
-      {isCartEmpty ? (
-        <View style={styles.empty}>
-          <IconBadge icon="ticket-outline" tone="neutral" shape="circle" size={64} />
-          <Text color="muted" align="center">
-            {emptyHint}
-          </Text>
-        </View>
-      ) : (
-        <CartLines style={styles.lines} />
-      )}
+      {isCartEmpty ? <EmptyCart hint={emptyHint} /> : <CartLines style={styles.lines} />}
       <PersonaliseToggle />
       <CartTotal />
       <PaymentButtons hasQuickTender />
     </View>
+  );
+}
+
+/** The change of the last sale stays in view until the next sale begins. */
+function EmptyCart({ hint }: { hint: string }): ReactElement {
+  const lastSale = useAppSelector(selectLastSale);
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.emptyContent}>
+      {lastSale && (
+        <View>
+          <LastSaleCard sale={lastSale} variant="large" />
+        </View>
+      )}
+      <View style={styles.empty}>
+        <IconBadge icon="ticket-outline" tone="neutral" shape="circle" size={64} />
+        <Text color="muted" align="center">
+          {hint}
+        </Text>
+      </View>
+    </ScrollView>
   );
 }
 
@@ -81,7 +94,8 @@ function CartTotal(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { paddingTop: 10, borderLeftWidth: 1 },
-  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  emptyContent: { flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.sm },
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   lines: { flex: 1 },
   total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 14 },
   totalTexts: { flex: 1 },

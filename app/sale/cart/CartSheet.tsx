@@ -66,6 +66,7 @@ function SheetContent({ hasQuickTender, emptyHint }: CartSheetProps): ReactEleme
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney } = useFormat();
+  const { isNarrow } = useLayout();
   const { height } = useWindowDimensions();
   const getSlotLabel = useSlotLabel();
   const lines = useAppSelector(selectCartLines);
@@ -125,7 +126,7 @@ function SheetContent({ hasQuickTender, emptyHint }: CartSheetProps): ReactEleme
           <PersonaliseToggle />
         </Animated.View>
       )}
-      <PaymentButtons hasQuickTender={hasQuickTender} />
+      <PaymentButtons hasQuickTender={hasQuickTender && !(isExpanded && isNarrow)} />
     </>
   );
 }

@@ -82,7 +82,7 @@ export function EventCard({ eventDay, nowMs, onPress }: EventCardProps): ReactEl
           tone={isCapacityLow(capacity) ? 'warning' : 'primary'}
         />
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.footer]}>
         <Text variant="caption" color="muted" style={styles.fill}>
           {describeCapacity()}
         </Text>
@@ -115,6 +115,7 @@ function DateBadge({ dayMs }: { dayMs: number }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10, padding: 14, justifyContent: 'space-between' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  footer: { minHeight: 26 },
   fill: { flex: 1 },
   badge: {
     width: 48,

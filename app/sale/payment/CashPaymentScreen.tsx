@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { spacing } from '@/theme/layout';
 import { useSaleNavigation } from '../use-sale-navigation';
 import { NoteButtons } from './NoteButtons';
 import { TenderDisplay } from './TenderDisplay';
@@ -48,6 +49,7 @@ export function CashPaymentScreen(): ReactElement {
   return (
     <Screen
       width="narrow"
+      contentStyle={isNarrow && styles.narrowContent}
       header={
         <ScreenHeader
           title={t('sale.payment.cash')}
@@ -85,5 +87,6 @@ export function CashPaymentScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  narrowContent: { gap: spacing.sm },
   keypad: { marginTop: 'auto' },
 });

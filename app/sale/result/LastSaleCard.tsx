@@ -9,6 +9,7 @@ import { calculateSaleChangeCents, type Sale } from '@/core/checkout/sale';
 import { selectNeedsAttention } from '@/core/checkout/selectors';
 import { calculateTotalCents } from '@/domain/order';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
 import { spacing } from '@/theme/layout';
@@ -26,6 +27,7 @@ export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatMoney, formatTime } = useFormat();
+  const { isNarrow } = useLayout();
   const navigation = useSaleNavigation();
   const needsAttention = useAppSelector((state) => selectNeedsAttention(state, order.id));
   const paymentLabel = usePaymentLabel(order.payment);
@@ -34,6 +36,7 @@ export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement
   const changeCents = calculateSaleChangeCents(sale);
   const amount = changeCents === null ? total : formatMoney(changeCents);
   const amountLabel = t(changeCents === null ? 'sale.lastSale.paid' : 'sale.lastSale.change');
+  const icon = needsAttention ? 'alert' : 'checkmark';
   const title = t('sale.lastSale.title', { number });
   const caption = [
     needsAttention ? t('sale.lastSale.attention') : paymentLabel,
@@ -46,7 +49,7 @@ export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement
     <Card
       onPress={() => navigation.navigate('SaleResult', { orderId: order.id })}
       accessibilityLabel={`${title}, ${amountLabel} ${amount}`}
-      style={[styles.card, variant === 'large' && styles.largeCard]}
+      style={styles.card}
     >
       {variant === 'large' && (
         <View aria-live="polite" style={[styles.amount, { backgroundColor: tones.success.tint }]}>
@@ -66,7 +69,7 @@ export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement
         </View>
       )}
       <ListRow
-        icon={needsAttention ? 'alert' : 'checkmark'}
+        icon={isNarrow ? undefined : icon}
         tone={needsAttention ? 'warning' : 'success'}
         title={title}
         caption={caption.filter(Boolean).join(' · ')}
@@ -77,8 +80,7 @@ export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
-  largeCard: { flexGrow: 1 },
+  card: { flexGrow: 1, flexShrink: 1, padding: 0, overflow: 'hidden' },
   amount: {
     flexGrow: 1,
     flexDirection: 'row',

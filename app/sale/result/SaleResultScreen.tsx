@@ -17,6 +17,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
+import { ReprintButton } from './ReprintButton';
 import { SaleSteps } from './SaleSteps';
 import { usePaymentLabel } from './use-payment-label';
 
@@ -47,6 +48,7 @@ export function SaleResultScreen({
         <>
           <SaleAmount sale={sale} />
           <SaleSteps sale={sale} />
+          <ReprintButton sale={sale} variant="text" />
         </>
       ) : (
         <EmptyState icon="receipt-outline" title={t('sale.result.missing')} />

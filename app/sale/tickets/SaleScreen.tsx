@@ -7,7 +7,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
-import { selectIsCartEmpty } from '@/core/cart/selectors';
 import { selectEvent } from '@/core/catalogue/selectors';
 import { openEventChanged } from '@/core/catalogue/slice';
 import { selectLastSale } from '@/core/checkout/selectors';
@@ -21,6 +20,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 import { CartLayout } from '../cart/CartLayout';
 import { LastSaleCard } from '../result/LastSaleCard';
+import { ReprintButton } from '../result/ReprintButton';
 import { useAttentionRedirect } from '../result/use-attention-redirect';
 import { SaleBanners } from '../SaleBanners';
 import { useCatalogueRefresh } from '../use-catalogue-refresh';
@@ -103,15 +103,21 @@ function TabletLastSale(): ReactElement | null {
   const { gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const lastSale = useAppSelector(selectLastSale);
-  const isCartEmpty = useAppSelector(selectIsCartEmpty);
   if (!lastSale) return null;
   return (
-    <View style={{ paddingHorizontal: gutter, paddingBottom: Math.max(insets.bottom, gutter) }}>
-      <LastSaleCard sale={lastSale} variant={isCartEmpty ? 'large' : 'compact'} />
+    <View
+      style={[
+        styles.lastSale,
+        { paddingHorizontal: gutter, paddingBottom: Math.max(insets.bottom, gutter) },
+      ]}
+    >
+      <LastSaleCard sale={lastSale} variant="compact" />
+      <ReprintButton sale={lastSale} variant="text" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
+  lastSale: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
 });
