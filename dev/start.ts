@@ -6,10 +6,12 @@ import { type Backend, startBackend } from '@/dev/backend/backend';
 import { getDevelopmentDatabaseUrl, recreateDevelopmentDatabase } from '@/dev/backend/databases';
 import { type ExpoProcess, startExpo } from '@/dev/backend/expo-process';
 import { startConsole } from '@/dev/console';
+import { ACCOUNTING_SETTINGS } from '@/dev/seed/accounting';
 import { seedCardTerminal } from '@/dev/seed/card-terminal';
 import { ORGANISER_LOGIN, TEST_CASHIERS } from '@/dev/seed/logins';
 import { seedOrganisation } from '@/dev/seed/organisation';
 import { seedOnlineSales } from '@/dev/simulators/shop/venue/online-sales';
+import { storeSettings } from '@/server/src/accounting/settings';
 import { exitWithError } from '@/server/src/startup-error';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -75,6 +77,7 @@ async function runDevelopment(): Promise<void> {
   // A phone cannot reach the simulators on this computer's loopback; it uses real hardware.
   const organisation = await seedOrganisation(backend, { hasPrinter: !isForDevice });
   if (!isForDevice) await seedCardTerminal(backend, organisation.id, organisation.register.id);
+  await storeSettings(backend.database, organisation.id, ACCOUNTING_SETTINGS);
 
   const expoPort = await getPort({ port: PREFERRED_PORTS.expo });
   const expo = isForDevice

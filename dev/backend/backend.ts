@@ -5,6 +5,7 @@ import {
   type CardTerminalSimulator,
   startCardTerminalSimulator,
 } from '@/dev/simulators/card-terminal';
+import { type DatevSimulator, startDatevSimulator } from '@/dev/simulators/datev';
 import { type FiscalSimulator, startFiscalSimulator } from '@/dev/simulators/fiscal';
 import { type MailSimulator, startMailSimulator } from '@/dev/simulators/mail';
 import { type PrinterSimulator, startPrinterSimulator } from '@/dev/simulators/printer';
@@ -24,6 +25,7 @@ export interface Simulators {
   printer: PrinterSimulator;
   cardTerminal: CardTerminalSimulator;
   mail: MailSimulator;
+  datev: DatevSimulator;
 }
 
 export interface Backend extends Simulators {
@@ -54,6 +56,7 @@ async function startSimulators(): Promise<Simulators> {
     printer: await startPrinterSimulator(),
     cardTerminal: await startCardTerminalSimulator(),
     mail: await startMailSimulator(),
+    datev: await startDatevSimulator(),
   };
 }
 
@@ -71,6 +74,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
     PORT: String(port),
     DATABASE_POOL_SIZE: '8',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    ...simulators.datev.settings,
     ...options.settings,
   };
   const server = await startServer(readConfig(settings));

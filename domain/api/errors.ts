@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountingErrorStatuses } from './accounting';
 import { accountErrorStatuses } from './accounts';
 import { cardTerminalErrorStatuses } from './card-terminal';
 import { cashBookErrorStatuses } from './cash-book';
@@ -26,6 +27,7 @@ const ERROR_STATUSES = {
   internal_error: 500,
   unavailable: 503,
   ...accountErrorStatuses,
+  ...accountingErrorStatuses,
   ...cardTerminalErrorStatuses,
   ...cashBookErrorStatuses,
   ...catalogueErrorStatuses,

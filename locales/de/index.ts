@@ -1,3 +1,4 @@
+import { accounting } from './accounting';
 import { accounts } from './accounts';
 import { card } from './card';
 import { cashBook } from './cash-book';
@@ -14,6 +15,7 @@ import { seats } from './seats';
 import { sync } from './sync';
 
 export const de = {
+  accounting,
   accounts,
   card,
   cashBook,
@@ -29,6 +31,7 @@ export const de = {
   seats,
   sync,
   errors: {
+    ...accounting.errors,
     ...accounts.errors,
     ...card.errors,
     ...cashBook.errors,

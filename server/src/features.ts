@@ -1,3 +1,4 @@
+import { accountingFeature } from './accounting';
 import { accountsFeature } from './accounts';
 import { cardTerminalFeature } from './card-terminal';
 import { cashBookFeature } from './cash-book';
@@ -17,6 +18,7 @@ import { healthFeature } from './health';
 
 export const FEATURES: ServerFeature[] = [
   healthFeature,
+  accountingFeature,
   accountsFeature,
   cardTerminalFeature,
   cashBookFeature,

@@ -1,4 +1,5 @@
 import type { Kysely, Transaction } from 'kysely';
+import type { AccountingTables } from '../accounting/tables';
 import type { AccountTables } from '../accounts/tables';
 import type { ArchiveTables } from '../archive/tables';
 import type { CashBookTables } from '../cash-book/tables';
@@ -17,6 +18,7 @@ import type { ShopTables } from '../shop/tables';
 import type { ShopOrderTables } from '../shop-orders/tables';
 
 export type Tables = AccountTables &
+  AccountingTables &
   ArchiveTables &
   CashBookTables &
   CardTerminalTables &

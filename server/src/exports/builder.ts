@@ -4,7 +4,6 @@ import type { Closing } from './closings';
 
 export interface BuildInput {
   context: ServerContext;
-  jobId: string;
   organisationId: string;
   /** At least one, and none is pending. */
   closings: Closing[];

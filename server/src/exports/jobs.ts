@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { ApiError } from '@/domain/api/errors';
 import type { ExportJob, ExportPage, ExportRequest } from '@/domain/api/exports';
+import { requireSettings } from '../accounting/settings';
 import { type AuditActor, writeAuditEntry } from '../accounts/audit-log';
 import { createDownloadUrl } from '../archive/downloads';
 import type { ServerContext } from '../context';
@@ -77,6 +78,7 @@ export async function createExportJob(
   { id = randomUUID(), format, from, to }: ExportRequest,
 ): Promise<ExportJob> {
   const { organisationId } = actor;
+  if (format === 'accounting') await requireSettings(context.database, organisationId);
   const selection = { organisationId, fromDate: from, toDate: to, dayCloseId: null };
   if ((await listClosings(context.database, selection)).length === 0) {
     throw new ApiError('no_closed_day', `No day from ${from} to ${to} is closed`);

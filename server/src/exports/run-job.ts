@@ -53,14 +53,12 @@ async function buildAndStore(
   }
 
   const format = FORMATS[job.format];
-  if (!format) throw new Error(`format ${job.format} has no builder`);
   const outputDirectory = path.join(workDirectory, 'files');
   const zipPath = path.join(workDirectory, 'export.zip');
   const reportProgress = createProgressReporter(context, id);
   await mkdir(outputDirectory);
   await format.build({
     context,
-    jobId: id,
     organisationId,
     closings,
     outputDirectory,

@@ -1,0 +1,22 @@
+import type { AccountingTransfer } from '@/domain/api/accounting';
+import type { AccountingFile } from '../files';
+import type { CallClient } from './http';
+
+export interface Upload {
+  id: string;
+  month: string;
+  files: AccountingFile[];
+  datevJobId: string | null;
+  /** Stores the job's id before the step that makes DATEV book it. */
+  storeJobId(datevJobId: string): Promise<void>;
+}
+
+export type UploadResult = Pick<AccountingTransfer, 'state' | 'detail'>;
+
+/** Neither service has an idempotency key, so `advance` finds out what an earlier call achieved. */
+export interface Uploader {
+  /** Whether the DATEV client has ordered this service. */
+  isServiceAvailable(callClient: CallClient): Promise<boolean>;
+  /** Is called until the state is not `pending`. Throws if DATEV's state is unknown. */
+  advance(callClient: CallClient, upload: Upload): Promise<UploadResult>;
+}

@@ -1,0 +1,104 @@
+/** Uploads an organisation's months one at a time, oldest first, as a DATEV cash book requires. */
+import { type Selectable, sql } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/schema';
+import type { Interval } from '../jobs/intervals';
+import { createClientCaller } from './datev/http';
+import type { UploadResult } from './datev/uploader';
+import { UPLOADERS } from './datev/uploaders';
+import { getAccessToken } from './link';
+import type { AccountingTables } from './tables';
+
+type TransferRow = Selectable<AccountingTables['accountingTransfers']>;
+
+const SWEEP_INTERVAL_MS = 5000;
+const MAX_DELAY_MS = 15 * 60_000;
+
+async function advanceTransfer(
+  context: ServerContext,
+  transfer: TransferRow,
+): Promise<UploadResult> {
+  const { id, organisationId, clientId, variant, files } = transfer;
+  try {
+    const accessToken = await getAccessToken(context, organisationId, clientId);
+    if (!accessToken) return { state: 'pending', detail: `DATEV client ${clientId} is not linked` };
+    return await UPLOADERS[variant].advance(createClientCaller(context, clientId, accessToken), {
+      ...transfer,
+      files: files.map(({ name, contentBase64 }) => ({
+        name,
+        content: Buffer.from(contentBase64, 'base64'),
+      })),
+      async storeJobId(datevJobId) {
+        await context.database
+          .updateTable('accountingTransfers')
+          .set({ datevJobId })
+          .where('id', '=', id)
+          .execute();
+      },
+    });
+  } catch (error) {
+    context.logger.warn({ err: error, transferId: id }, 'A DATEV transfer is delayed');
+    return { state: 'pending', detail: (error as Error).message };
+  }
+}
+
+/** DATEV booked nothing of a failed transfer, so its closings may be sent again. */
+function storeResult(
+  database: Database,
+  { id, createdAt }: TransferRow,
+  result: UploadResult,
+): Promise<void> {
+  // The delay grows with the transfer's age.
+  const delayMs = Math.min((Date.now() - createdAt.getTime()) / 4, MAX_DELAY_MS);
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('accountingTransfers')
+      .set({ ...result, nextAttemptAt: new Date(Date.now() + delayMs) })
+      .where('id', '=', id)
+      .execute();
+    if (result.state === 'failed')
+      await transaction.deleteFrom('transferredClosings').where('transferId', '=', id).execute();
+  });
+}
+
+export function runTransfers(context: ServerContext, organisationId: string): Promise<unknown> {
+  return context.advisoryLocks.tryWithLock(`accounting:${organisationId}`, async () => {
+    const transfers = await context.database
+      .selectFrom('accountingTransfers')
+      .selectAll()
+      .where('organisationId', '=', organisationId)
+      .where('state', '=', 'pending')
+      .orderBy('month')
+      .orderBy('createdAt')
+      .execute();
+    // A transfer to a client that is no longer linked must not hold up those to the current one.
+    const waitingClientIds = new Set<string>();
+    for (const transfer of transfers) {
+      if (waitingClientIds.has(transfer.clientId)) continue;
+      const result = await advanceTransfer(context, transfer);
+      await storeResult(context.database, transfer, result);
+      if (result.state === 'pending') waitingClientIds.add(transfer.clientId);
+    }
+  });
+}
+
+export function requestTransfers(context: ServerContext, organisationId: string): void {
+  void context.backgroundWork.start('accounting-transfers', () =>
+    runTransfers(context, organisationId),
+  );
+}
+
+export const transferSweep: Interval = {
+  name: 'accounting-sweep',
+  intervalMs: SWEEP_INTERVAL_MS,
+  async run(context) {
+    const rows = await context.database
+      .selectFrom('accountingTransfers')
+      .select('organisationId')
+      .where('state', '=', 'pending')
+      .groupBy('organisationId')
+      .having(sql`max(next_attempt_at)`, '<=', sql`now()`)
+      .execute();
+    for (const { organisationId } of rows) await runTransfers(context, organisationId);
+  },
+};
