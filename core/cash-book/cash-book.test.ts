@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { selectPairedTerminal } from '@/core/card/selectors';
 import { selectWaitingCount } from '@/core/outbox/selectors';
 import { loadPrinters } from '@/core/printing/printers';
@@ -179,7 +180,8 @@ describe('day close', () => {
 describe('day close with a card terminal that is unreachable', () => {
   beforeEach(async () => {
     const { id: registerId } = await backend.organisation.addRegister();
-    await seedCardTerminal(backend, backend.organisation.id, registerId);
+    const settings = { ...backend.cardTerminal.settings, terminalId: String(randomInt(1e7, 1e8)) };
+    await seedCardTerminal(backend, backend.organisation.id, registerId, { settings });
     const runEndOfDay = async () => ({ isSuccessful: false, reason: 'unreachable' });
     const overrides = { createCardTerminal: () => ({ runEndOfDay }) };
     store.stop();

@@ -1,5 +1,7 @@
 import type { ApiDevice } from '@/dev/backend/api-device';
+import { sendFloat } from '@/dev/seed/cash-book';
 import type { FiscalFaults } from '@/dev/simulators/fiscal';
+import { getCashBookEndpoint } from '@/domain/api/cash-book';
 import { checkFiscalConnectionEndpoint } from '@/domain/api/fiscal';
 import { waitForFiscalResult } from '@/server/src/fiscal/results';
 import type { TestBackend } from './test-backend';
@@ -21,4 +23,15 @@ export async function openFiscalRegister(backend: TestBackend) {
     waitForResult: (recordId: string) =>
       waitForFiscalResult(backend.context, { organisationId: backend.organisation.id, recordId }),
   };
+}
+
+/** `openFiscalRegister` with a signed float. */
+export async function openFiscalDay(
+  backend: TestBackend,
+  floatCents = 10_000,
+  occurredAt?: string,
+) {
+  const register = await openFiscalRegister(backend);
+  await register.waitForResult(await sendFloat(register.device, floatCents, occurredAt));
+  return { ...register, getCashBook: () => register.device.call(getCashBookEndpoint, {}) };
 }

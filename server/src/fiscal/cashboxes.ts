@@ -90,7 +90,7 @@ export function createCashboxClient(
   const accessToken = secretCipher.decrypt(cashbox.encryptedAccessToken);
   const { shutdownSignal } = backgroundWork;
   // Each request in flight listens to the signal, and every cashbox can have one.
-  setMaxListeners(0, shutdownSignal);
+  setMaxListeners(Infinity, shutdownSignal);
   return createMiddlewareClient({ ...cashbox, accessToken }, httpDispatcher, shutdownSignal);
 }
 
