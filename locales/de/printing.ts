@@ -177,7 +177,7 @@ export const printing: typeof source = {
     discardGroup: '{{label}} verwerfen',
     discardTitle: '{{documents}} verwerfen?',
     discardMessage:
-      'Verkäufe bleiben bezahlt. Ihre Tickets und Belege können Sie unter „Bestellungen“ nachdrucken.',
+      'Verkäufe bleiben bezahlt. Ihre Tickets und Belege können Sie unter „Suche“ nachdrucken.',
   },
   errors: {},
 };

@@ -92,7 +92,7 @@ describe('a job that failed before a restart', () => {
     await press(/^Print queue/);
 
     await press('Discard R1-000007');
-    await press('Discard');
+    await userEvent.press(await screen.findByLabelText('Discard'));
 
     expect(await screen.findByText('Everything is printed')).toBeOnTheScreen();
   });

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast as useToastContainer } from 'react-native-toast-notifications';
 import { useStore } from 'react-redux';
 import { mayHavePrinted, type PrintJobFilter } from '@/core/printing/print-job';
 import { retryPrintJobs } from '@/core/printing/print-queue';
@@ -19,8 +18,6 @@ export function usePrintToasts(): void {
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  // The library provides an empty object until its provider has mounted.
-  const isToastReady = 'show' in useToastContainer();
   const { playError } = useHaptics();
 
   const showFailedJobs = useEffectEvent((filter: PrintJobFilter) => {
@@ -48,7 +45,6 @@ export function usePrintToasts(): void {
   });
 
   useEffect(() => {
-    if (!isToastReady) return;
     // What failed before a restart or under the previous cashier.
     showFailedJobs({});
     const listeners = [
@@ -71,5 +67,5 @@ export function usePrintToasts(): void {
     ];
     const removeFunctions = listeners.map((listener) => dispatch(listener));
     return () => removeFunctions.forEach((removeListener) => removeListener());
-  }, [dispatch, isToastReady]);
+  }, [dispatch]);
 }
