@@ -5,7 +5,7 @@ import { payCash } from '@/core/checkout/commit-payment';
 import { openOrder } from '@/core/checkout/open-order';
 import { selectHasOpenOrder } from '@/core/checkout/selectors';
 import { connectionLost } from '@/core/connection/slice';
-import { addSeatedEvent } from '@/dev/seed/seated-event';
+import { addSeatedEvent, resetShop } from '@/dev/seed/seated-event';
 import { findCatalogueItem } from '@/dev/seed/orders';
 import { createGridZone, createLayout } from '@/tests/support/seat-layouts';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
@@ -32,12 +32,11 @@ let elapsedMs: number;
 
 beforeAll(async () => {
   backend = await startTestBackend();
-  backend.shop.listEvents().forEach(({ slug }) => backend.shop.deleteEvent(slug));
 });
 
 beforeEach(async () => {
   const eventTitle = randomUUID();
-  backend.shop.clearFaults();
+  resetShop(backend.shop);
   slot = addSeatedEvent(backend.shop, eventTitle, createLayout(createGridZone(['ffff'])));
   const catalogue = await backend.organisation.syncCatalogue();
   timeSlotId = findCatalogueItem(catalogue, { eventTitle, categoryName: 'Stalls · Adult' }).timeSlot

@@ -12,6 +12,12 @@ const DAY_MS = 24 * 60 * 60_000;
 const TOP_PRICE_EUROS = 42;
 const PRICE_STEP_EUROS = 5;
 
+/** Ends all faults and deletes all events, which keeps the next catalogue sync short. */
+export function resetShop(shop: ShopSimulator): void {
+  shop.clearFaults();
+  for (const { slug } of shop.listEvents()) shop.deleteEvent(slug);
+}
+
 /** Tomorrow, with an adult and a reduced price per category, and a quota of exactly its seats. */
 export function addSeatedEvent(
   shop: ShopSimulator,

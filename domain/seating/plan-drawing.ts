@@ -97,3 +97,21 @@ export function listRowNumbers({ rows, seats }: PreparedPlan): CentredLabel[] {
     return { start: [start], end: [end], both: [start, end] }[numberPosition];
   });
 }
+
+/** The rows that cross the vertical line at `x` roughly at a right angle, each with its height there. */
+export function listRowsCrossing(
+  { rows, seats }: PreparedPlan,
+  x: number,
+): { text: string; y: number }[] {
+  return rows.flatMap(({ number, numberPosition, firstSeatIndex, seatCount }) => {
+    if (numberPosition === 'none') return [];
+    for (let index = firstSeatIndex + 1; index < firstSeatIndex + seatCount; index++) {
+      const from = seats[index - 1];
+      const to = seats[index];
+      if (!from || !to || from.x <= x === to.x <= x) continue;
+      const slope = (to.y - from.y) / (to.x - from.x);
+      return Math.abs(slope) < 1 ? { text: number, y: from.y + slope * (x - from.x) } : [];
+    }
+    return [];
+  });
+}

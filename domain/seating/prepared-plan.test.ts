@@ -3,7 +3,7 @@ import { createArenaLayout } from '@/dev/seed/arena-layout';
 import { createGridZone, createLayout, prepareLayout } from '@/tests/support/seat-layouts';
 import { getDistance } from './geometry';
 import { findSeatAt } from './prepared-plan';
-import { formatSeatLabel } from './seat-label';
+import { formatSeatLabel, summariseSeatLabels } from './seat-label';
 import type { ShopLayout } from './shop-layout';
 
 describe('preparePlan', () => {
@@ -11,6 +11,18 @@ describe('preparePlan', () => {
     const { segments } = prepareLayout(createArenaLayout(37));
 
     expect(segments.map((segment) => segment.length)).toEqual([18, 18, 1]);
+  });
+
+  it('names the zones of a plan that has no labels', () => {
+    const zones = ['Block A', 'Block B'].map((name) => ({
+      ...createGridZone(['ff'], name),
+      areas: [],
+    }));
+
+    expect(prepareLayout(createLayout(...zones)).areas.map(({ label }) => label?.text)).toEqual([
+      'Block A',
+      'Block B',
+    ]);
   });
 
   it('prepares a plan without seats', () => {
@@ -84,5 +96,15 @@ describe('formatSeatLabel', () => {
     });
 
     expect(formatFirstSeat(layout)).toBe('Row 12 · Seat 6');
+  });
+});
+
+describe('summariseSeatLabels', () => {
+  it('names the row once', () => {
+    expect(summariseSeatLabels(['Row D · Seat 6', 'Row D · Seat 7'])).toBe('Row D · Seat 6, 7');
+  });
+
+  it('returns null for seats of several rows', () => {
+    expect(summariseSeatLabels(['Row D · Seat 6', 'Row E · Seat 6'])).toBeNull();
   });
 });

@@ -4,6 +4,7 @@ import { createPointGrid, type PointGrid } from './point-grid';
 import type { Bounds, PlanRow, Point, SeatPlan } from './seat-plan';
 import { DEFAULT_SEAT_RADIUS } from './shop-layout';
 import { getSeatScorer } from './seat-score';
+import { createZoneCaptions } from './zone-captions';
 
 // A gap of more than this many times the row's usual seat distance is an aisle.
 const AISLE_DISTANCE_FACTOR = 1.4;
@@ -78,10 +79,12 @@ export function preparePlan(plan: SeatPlan): PreparedPlan {
   seats.forEach(grid.add);
 
   const seatBounds = expandBounds(getBounds(seats), typicalSeatRadius * PLAN_MARGIN_IN_RADII);
-  const areaBounds = plan.areas.map((area) => expandBounds(area.bounds, typicalSeatRadius));
+  const areas = [...plan.areas, ...createZoneCaptions(plan, seats)];
+  const areaBounds = areas.map((area) => expandBounds(area.bounds, typicalSeatRadius));
   const getSeatScore = getSeatScorer(plan.areas, seats);
   return {
     ...plan,
+    areas,
     seats,
     bounds: getBounds([seatBounds, ...areaBounds].flatMap(getCorners)),
     typicalSeatRadius,

@@ -33,3 +33,11 @@ export function formatSeatLabel(plan: PreparedPlan, seat: PlanSeat, wording: Sea
   const label = formatRowLabel(plan, seat.row, wording) + SEPARATOR + formatSeatName(seat, wording);
   return label.slice(-MAX_TEXT_LENGTH);
 }
+
+/** Shortens the labels of seats in one row to "Row D · Seat 6, 7". Null for several rows. */
+export function summariseSeatLabels(labels: readonly string[]): string | null {
+  const prefixes = new Set(labels.map((label) => label.slice(0, label.lastIndexOf(' ') + 1)));
+  const [prefix] = prefixes;
+  if (prefixes.size !== 1 || !prefix?.includes(SEPARATOR)) return null;
+  return prefix + labels.map((label) => label.slice(prefix.length)).join(', ');
+}

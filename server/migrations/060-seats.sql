@@ -4,7 +4,6 @@ create table seat_plan_versions (
   organisation_id uuid not null references organisations,
   version text not null,
   plan json not null,
-  seat_count integer not null,
   category_names text[] not null,
   primary key (organisation_id, version)
 );
@@ -16,7 +15,6 @@ create table plan_seats (
   seat_guid text not null,
   category_name text not null,
   primary key (organisation_id, plan_version, seat_index),
-  unique (organisation_id, plan_version, seat_guid) include (seat_index),
   foreign key (organisation_id, plan_version) references seat_plan_versions
 );
 

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -57,6 +57,7 @@ export function PersonaliseScreen({
   const lines = useAppSelector(selectCartLines);
   // The form keeps the tickets that it opened with, so an expiring seat does not shift its fields.
   const [tickets] = useState(() => listCartTickets(lines));
+  const list = useRef<FlatList<HolderSection>>(null);
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, setFocus, clearErrors, formState } = useForm<PersonaliseValues>({
     defaultValues: getDefaultValues(tickets),
@@ -71,9 +72,14 @@ export function PersonaliseScreen({
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  const save = handleSubmit((values) => {
-    setIsSaved(editCart(setHolders(toLineHolders(tickets, values))));
-  });
+  const save = (): void =>
+    void handleSubmit(
+      (values) => setIsSaved(editCart(setHolders(toLineHolders(tickets, values)))),
+      ({ holders }) => {
+        const index = sections.findIndex((_, sectionIndex) => holders?.[sectionIndex]);
+        if (index >= 0) list.current?.scrollToIndex({ index });
+      },
+    )();
 
   const header = (
     <ScreenHeader
@@ -103,7 +109,11 @@ export function PersonaliseScreen({
     >
       <DiscardGuard isDirty={formState.isDirty && !isSaved} />
       <FlatList
+        ref={list}
         data={sections}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          list.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.list,

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,8 +8,13 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+import { applyOpacity } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 import type { CategoryOption } from './use-plan-categories';
+
+// Shows that the chips scroll.
+const FADE_WIDTH = 28;
 
 interface CategoryBarProps {
   options: CategoryOption[];
@@ -24,30 +30,39 @@ export function CategoryBar({
   onBestSeatsPress,
 }: CategoryBarProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatMoney, formatCompactMoney } = useFormat();
   const formatPrice = useLayout().isTablet ? formatMoney : formatCompactMoney;
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        <Chip
-          label={t('seats.plan.allCategories')}
-          isSelected={filterId === null}
-          onPress={() => onFilterChange(null)}
-        />
-        {options.map(({ priceCategoryId, name, priceCents, color }) => (
+      <View style={styles.filter}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
           <Chip
-            key={priceCategoryId}
-            label={`${name} ${formatPrice(priceCents)}`}
-            dotColor={color}
-            isSelected={priceCategoryId === filterId}
-            onPress={() => onFilterChange(priceCategoryId)}
+            label={t('seats.plan.allCategories')}
+            isSelected={filterId === null}
+            onPress={() => onFilterChange(null)}
           />
-        ))}
-      </ScrollView>
+          {options.map(({ priceCategoryId, name, priceCents, color }) => (
+            <Chip
+              key={priceCategoryId}
+              label={`${name} ${formatPrice(priceCents)}`}
+              dotColor={color}
+              isSelected={priceCategoryId === filterId}
+              onPress={() => onFilterChange(priceCategoryId)}
+            />
+          ))}
+        </ScrollView>
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 0), colors.background]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={styles.fade}
+        />
+      </View>
       <Touchable
         aria-label={t('seats.best.title')}
         onPress={onBestSeatsPress}
@@ -63,8 +78,17 @@ export function CategoryBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  chips: { gap: 6 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  filter: { flex: 1 },
+  chips: { gap: 6, paddingRight: FADE_WIDTH },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: FADE_WIDTH,
+    pointerEvents: 'none',
+  },
   bestSeats: {
     flexDirection: 'row',
     alignItems: 'center',

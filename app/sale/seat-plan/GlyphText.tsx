@@ -3,7 +3,8 @@ import { Text as SvgText } from 'react-native-svg';
 import type { GlyphRun } from '@/domain/seating/glyph-run';
 import { fontFamilies } from '@/theme/typography';
 
-export function GlyphText({ run, color }: { run: GlyphRun; color: string }): ReactElement {
+export function GlyphText({ run, color }: { run: GlyphRun; color: string }): ReactElement | null {
+  if (run.text === '') return null;
   return (
     <SvgText
       x={run.x}

@@ -33,15 +33,20 @@ function LastSeatPrice({ line }: { line: SeatLine }): ReactElement {
       onPress={() => dispatch(seatPriceChoiceOpened(line.id))}
       style={styles.price}
     >
-      <Text
-        variant="caption"
-        weight="semibold"
-        color="primary"
-        numberOfLines={1}
-        style={styles.priceText}
-      >
-        {price}
-      </Text>
+      <View style={styles.priceTexts}>
+        <Text variant="small" color="muted" numberOfLines={1} ellipsizeMode="head">
+          {line.seat.label}
+        </Text>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="primary"
+          numberOfLines={1}
+          ellipsizeMode="head"
+        >
+          {price}
+        </Text>
+      </View>
       <Icon name="chevron-down" color="primary" size={14} />
     </Touchable>
   );
@@ -106,5 +111,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.control,
   },
-  priceText: { flexShrink: 1 },
+  priceTexts: { flexShrink: 1, alignItems: 'center' },
 });

@@ -5,14 +5,16 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { aimCamera, getCameraLimits, getDrawnRegion, type Size } from '@/domain/seating/camera';
 import { getBounds, getCentre } from '@/domain/seating/geometry';
+import { getDetailLevel } from '@/domain/seating/plan-drawing';
 import { findSeatAt, type PlanSeat, type PreparedPlan } from '@/domain/seating/prepared-plan';
 import type { Point } from '@/domain/seating/seat-plan';
 import { PlanLayer } from './PlanLayer';
+import { RowRuler } from './RowRuler';
 import { SelectionLayer } from './SelectionLayer';
 import { usePlanCamera } from './use-plan-camera';
 import { usePlanGestures } from './use-plan-gestures';
 
-const TAP_TOLERANCE_DP = 10;
+const TAP_TOLERANCE_DP = 16;
 
 export interface SeatMapHandle {
   zoomBy(factor: number): void;
@@ -84,26 +86,33 @@ function ZoomablePlan({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
   }));
 
+  const hasRuler =
+    drawnCamera.scale > limits.minScale && getDetailLevel(plan, drawnCamera.scale) !== 'dots';
+
+  // The ruler is outside the detector, so that a tap on it selects no seat beneath.
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.camera, cameraStyle]}>
-          <PlanLayer
-            plan={plan}
-            states={states}
-            categoryColors={categoryColors}
-            region={region}
-            scale={drawnCamera.scale}
-          />
-          <SelectionLayer
-            seats={selectedSeats}
-            radius={plan.typicalSeatRadius}
-            region={region}
-            scale={drawnCamera.scale}
-          />
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View style={[StyleSheet.absoluteFill, styles.camera, cameraStyle]}>
+            <PlanLayer
+              plan={plan}
+              states={states}
+              categoryColors={categoryColors}
+              region={region}
+              scale={drawnCamera.scale}
+            />
+            <SelectionLayer
+              seats={selectedSeats}
+              radius={plan.typicalSeatRadius}
+              region={region}
+              scale={drawnCamera.scale}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {hasRuler && <RowRuler plan={plan} region={region} camera={{ y, scale, drawnCamera }} />}
+    </>
   );
 }
 

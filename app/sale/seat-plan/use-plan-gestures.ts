@@ -65,7 +65,12 @@ export function usePlanGestures(
     .onEnd(({ velocityX, velocityY }) => {
       'worklet';
       const ranges = getPanRanges(limits, scale.get());
-      x.set(withDecay({ velocity: velocityX, clamp: ranges.x }));
+      x.set(
+        withDecay({ velocity: velocityX, clamp: ranges.x }, (isFinished) => {
+          'worklet';
+          if (isFinished) redraw();
+        }),
+      );
       y.set(withDecay({ velocity: velocityY, clamp: ranges.y }));
     });
 

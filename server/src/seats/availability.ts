@@ -6,31 +6,37 @@ import type { Database } from '../database/schema';
 import { getCurrentPlanVersion } from './plan-versions';
 import { getPriceCategoryIds, type SeatedSlot } from './seated-slot';
 
-/** Returns the seats that are not free. Where a seat appears twice, the later state counts. */
-async function listTakenSeats(
+// Where the sources disagree about a seat, the later state counts.
+const STATES_BY_RANK: SeatState[] = ['free', 'held', 'blocked', 'sold'];
+
+/** Groups instead of joining: for a plan that is new to the statistics, a join takes quadratic time. */
+async function getStates(
   database: Database,
   slot: SeatedSlot,
   planVersion: string,
   registerId: string,
-): Promise<{ state: SeatState; seatIndexes: number[] }[]> {
-  const { rows } = await sql<{ state: SeatState; seatIndexes: number[] }>`
-    select taken.state, json_agg(seat.seat_index) as seat_indexes
-    from (
-      select seat_guid, state, 1 as priority from shop_seat_states
-      where time_slot_id = ${slot.id} and state != 'free'
+): Promise<string> {
+  const codesByRank = STATES_BY_RANK.map((state) => SEAT_STATE_CODES[state]).join('');
+  const { rows } = await sql<{ states: string | null }>`
+    with sources (seat_guid, seat_index, state) as (
+      select seat_guid, seat_index, 'free' from plan_seats
+      where organisation_id = ${slot.organisationId} and plan_version = ${planVersion}
       union all
-      select seat_guid, 'held', 0 from seat_holds
+      select seat_guid, null, state from shop_seat_states where time_slot_id = ${slot.id}
+      union all
+      select seat_guid, null, 'held' from seat_holds
       where time_slot_id = ${slot.id} and register_id != ${registerId}
         and released_at is null and expires_at > now()
       union all
-      select seat_guid, 'sold', 2 from seat_claims
+      select seat_guid, null, 'sold' from seat_claims
       where time_slot_id = ${slot.id} and released_at is null
-    ) taken
-    join plan_seats seat using (seat_guid)
-    where seat.organisation_id = ${slot.organisationId} and seat.plan_version = ${planVersion}
-    group by taken.priority, taken.state
-    order by taken.priority`.execute(database);
-  return rows;
+    ), seats as (
+      select max(seat_index) as seat_index, max(array_position(${STATES_BY_RANK}::text[], state)) as rank
+      from sources group by seat_guid
+    )
+    select string_agg(substr(${codesByRank}, rank, 1), '' order by seat_index) as states
+    from seats where seat_index is not null`.execute(database);
+  return rows[0]?.states ?? '';
 }
 
 export async function getSeatAvailability(
@@ -38,14 +44,10 @@ export async function getSeatAvailability(
   slot: SeatedSlot,
   registerId: string,
 ): Promise<SeatAvailability> {
-  const { version, seatCount, categoryNames } = await getCurrentPlanVersion(database, slot);
-  const codes = new Array<string>(seatCount).fill(SEAT_STATE_CODES.free);
-  for (const { state, seatIndexes } of await listTakenSeats(database, slot, version, registerId)) {
-    for (const seatIndex of seatIndexes) codes[seatIndex] = SEAT_STATE_CODES[state];
-  }
+  const { version, categoryNames } = await getCurrentPlanVersion(database, slot);
   const content = {
     planVersion: version,
-    states: codes.join(''),
+    states: await getStates(database, slot, version, registerId),
     priceCategoryIds: categoryNames.map((name) => getPriceCategoryIds(slot, name)),
   };
   return { ...content, revision: createHash('sha1').update(JSON.stringify(content)).digest('hex') };

@@ -16,7 +16,6 @@ const PLAN_FORMAT = 1;
 
 export interface PlanVersion {
   version: string;
-  seatCount: number;
   categoryNames: string[];
 }
 
@@ -51,7 +50,7 @@ async function createPlanVersion(
   const { organisationId } = slot;
   const { plan, seatGuids } = await convertStoredLayout(database, slot);
   const categoryNames = plan.categories.map(({ name }) => name);
-  const planVersion = { version, seatCount: seatGuids.length, categoryNames };
+  const planVersion = { version, categoryNames };
   await database.transaction().execute(async (transaction) => {
     const insertedRow = await transaction
       .insertInto('seatPlanVersions')
@@ -80,7 +79,7 @@ export async function getCurrentPlanVersion(
   const version = hash.slice(0, 16);
   const storedVersion = await database
     .selectFrom('seatPlanVersions')
-    .select(['version', 'seatCount', 'categoryNames'])
+    .select(['version', 'categoryNames'])
     .where('organisationId', '=', slot.organisationId)
     .where('version', '=', version)
     .executeTakeFirst();

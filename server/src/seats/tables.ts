@@ -14,7 +14,6 @@ export type SeatTables = {
     organisationId: string;
     version: string;
     plan: Json<SeatPlan>;
-    seatCount: number;
     categoryNames: string[];
   };
   planSeats: {
