@@ -5,7 +5,7 @@ export const orders: typeof source = {
   subtitle: 'Kasse und online',
   search: {
     label: 'Bestellungen suchen',
-    placeholder: 'Name, E-Mail, Nummer, Code',
+    placeholder: 'Name, E-Mail, Nummer',
     scan: 'Ticket scannen',
     searching: 'Suche läuft …',
     recentSales: 'Letzte Verkäufe',

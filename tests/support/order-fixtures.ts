@@ -4,9 +4,12 @@ import { startBackend } from '@/dev/backend/backend';
 import { seedOrganisation } from '@/dev/seed/organisation';
 import { buildPaidOrder, type CatalogueItem, findCatalogueItem } from '@/dev/seed/orders';
 import type { OrderRecord } from '@/dev/simulators/shop/records';
+import type { OnlineSale } from '@/dev/simulators/shop/sale-controls';
 import { type Order, type PaidOrder, type Payment, submitOrderEndpoint } from '@/domain/api/orders';
+import { getOrderEndpoint, searchOrdersEndpoint } from '@/domain/api/order-search';
 import { seatAvailabilityEndpoint } from '@/domain/api/seats';
 import { createSeatId } from '@/domain/seating/seat-id';
+import { importOrders } from '@/server/src/online-orders/import-orders';
 import { createGridZone, createLayout } from './seat-layouts';
 import type { TestBackend } from './test-backend';
 import { waitUntil } from './wait-until';
@@ -74,6 +77,22 @@ export async function sellOrder(device: ApiDevice, order: Order, payment?: Payme
   const paidOrder = buildPaidOrder(device, order, payment);
   const { number } = await submitOrder(device, paidOrder);
   return { ...paidOrder, number: number! };
+}
+
+export async function findOrders(device: ApiDevice, q: string) {
+  return (await device.call(searchOrdersEndpoint, { query: { q } })).orders;
+}
+
+export function getOrderDetail(device: ApiDevice, id: string) {
+  return device.call(getOrderEndpoint, { params: { id }, query: {} });
+}
+
+/** Resolves to the online order as `device` finds it after the import. */
+export async function sellOnline(backend: TestBackend, device: ApiDevice, sale: OnlineSale) {
+  const { code } = backend.shop.sellOnline(sale);
+  await importOrders(backend.context, backend.organisation.id);
+  const [order] = await findOrders(device, code);
+  return getOrderDetail(device, order!.id);
 }
 
 export function listShopOrders({ shop }: TestBackend, { id }: Order): OrderRecord[] {

@@ -12,7 +12,10 @@ import { useToast } from '@/hooks/use-toast';
 export interface OrderPrinting {
   isBusy: boolean;
   /** `tickets` are either all collected already, which makes it a reprint, or none is. */
-  printTickets: (tickets: readonly TicketDetail[], medium?: TicketMedium) => void;
+  printTickets: (
+    tickets: readonly Pick<TicketDetail, 'id' | 'isPrinted'>[],
+    medium?: TicketMedium,
+  ) => void;
   reprintReceipt: (reversalId?: string) => void;
 }
 

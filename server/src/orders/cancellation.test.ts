@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiDevice } from '@/dev/backend/api-device';
 import { buildOrder } from '@/dev/seed/orders';
+import { closeDay } from '@/dev/seed/trading';
 import {
   cancelOrderEndpoint,
   type Cancellation,
@@ -41,6 +42,7 @@ beforeAll(async () => {
   backend = await startEmptyShopBackend();
 });
 afterAll(() => backend.stop());
+afterEach(() => backend.shop.deleteEvent(event.eventSlug));
 beforeEach(async () => {
   backend.shop.clearFaults();
   device = await backend.organisation.signInDevice();
@@ -137,6 +139,22 @@ it('books the refund on the cancelling register', async () => {
 
   expect(await listFiscalRecords(backend, device)).toMatchObject([{ totalCents: 2500 }]);
   expect(await listFiscalRecords(backend, otherDevice)).toMatchObject([{ totalCents: -2500 }]);
+});
+
+it('books the refund for a closed day on the next business day', async () => {
+  const order = await sellAndSync(buildOrder(event, 2));
+  await device.call(signOrderEndpoint, { params: { id: order.id } });
+  await closeDay(device, 2500);
+
+  const reversal = await cancel(device, order);
+
+  const records = await backend.database
+    .selectFrom('fiscalRecords')
+    .innerJoin('businessDays', 'businessDays.id', 'businessDayId')
+    .select(['zNumber', 'originalRecordId'])
+    .where('fiscalRecords.id', '=', reversal.id)
+    .execute();
+  expect(records).toEqual([{ zNumber: 2, originalRecordId: order.id }]);
 });
 
 it('refunds once when two registers cancel at once (F9)', async () => {

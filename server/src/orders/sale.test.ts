@@ -29,6 +29,7 @@ beforeAll(async () => {
   backend = await startEmptyShopBackend();
 });
 afterAll(() => backend.stop());
+afterEach(() => backend.shop.deleteEvent(event.eventSlug));
 beforeEach(async () => {
   device = await backend.organisation.signInDevice();
   event = await addTestEvent(backend, { capacity: 25 });
