@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createCashierSchema, EMPTY_CASHIER_VALUES } from '@/app/admin/form-schemas';
+import { FormExit } from '@/app/admin/FormExit';
 import { OfflineEditBanner } from '@/app/admin/OfflineEditBanner';
 import { PinFields } from '@/app/admin/PinFields';
 import { Banner } from '@/components/Banner';
@@ -21,7 +22,8 @@ export function FirstManagerScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { isBusy, errorText, sendRequest } = useRequest();
-  const { control, handleSubmit } = useForm({
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(createCashierSchema(t)),
     defaultValues: EMPTY_CASHIER_VALUES,
   });
@@ -29,7 +31,7 @@ export function FirstManagerScreen(): ReactElement {
   const submitForm = handleSubmit(({ name, pin }) =>
     sendRequest(async () => {
       await dispatch(createFirstManager({ name, pin }));
-      if (navigation.canGoBack()) navigation.goBack();
+      setIsSaved(true);
     }),
   );
 
@@ -55,6 +57,7 @@ export function FirstManagerScreen(): ReactElement {
         autoCorrect={false}
       />
       <PinFields control={control} />
+      <FormExit isDirty={formState.isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

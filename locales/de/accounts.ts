@@ -61,7 +61,7 @@ export const accounts: typeof source = {
     skipPrinters: 'Drucker später einrichten',
     pin: {
       title: 'Ihre PIN',
-      caption: 'Für die Anmeldung an der Kasse',
+      caption: 'Für Ihre Anmeldung',
       action: 'PIN festlegen',
       name: 'Ihr Name',
       message:
@@ -69,12 +69,12 @@ export const accounts: typeof source = {
     },
     company: {
       title: 'Firma und Spielstätte',
-      caption: 'Anschrift und Steuernummer für Belege',
+      caption: 'Anschrift und Steuernummer',
       action: 'Firmendaten eingeben',
     },
     register: {
       title: 'Kasse',
-      caption: 'Die Kasse, an der dieses Gerät verkauft',
+      caption: 'Wo dieses Gerät verkauft',
       action: 'Kasse festlegen',
     },
     printers: {

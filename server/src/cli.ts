@@ -1,5 +1,6 @@
 /** The provider's command line. Each file in `cli/` adds one group of commands. */
 import { Command } from 'commander';
+import { addArchiveCommands } from './cli/archive-commands';
 import { addCashboxCommands } from './cli/cashbox-commands';
 import { addOrganisationCommands } from './cli/organisation-commands';
 import { addShopCommands } from './cli/shop-commands';
@@ -12,5 +13,6 @@ const program = new Command('npm run admin --')
 addOrganisationCommands(program);
 addShopCommands(program);
 addCashboxCommands(program);
+addArchiveCommands(program);
 
 program.parseAsync().catch(exitWithError);

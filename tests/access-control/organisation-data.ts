@@ -4,12 +4,13 @@ import { buildOrder, buildPaidOrder, findCatalogueItem } from '@/dev/seed/orders
 import { cancelOrderEndpoint } from '@/domain/api/order-cancellation';
 import { recordFloatEndpoint } from '@/domain/api/cash-book';
 import { closeDayEndpoint, listDayCloseBlockersEndpoint } from '@/domain/api/day-close';
+import { createExportEndpoint, getExportEndpoint } from '@/domain/api/exports';
 import { submitOrderEndpoint } from '@/domain/api/orders';
 import type { TestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 import { findIds } from './sample-inputs';
 
-/** A float, a cancelled and a valid sale, a day close and an open order. */
+/** A float, a cancelled and a valid sale, a day close, an export and an open order. */
 export async function seedTradingDay({ organisation }: TestBackend): Promise<void> {
   const device = await organisation.signInDevice();
   const item = findCatalogueItem(await organisation.syncCatalogue());
@@ -25,9 +26,12 @@ export async function seedTradingDay({ organisation }: TestBackend): Promise<voi
   await waitUntil(
     async () => (await device.call(listDayCloseBlockersEndpoint, {})).blockers.length === 0,
   );
-  await device.call(closeDayEndpoint, {
+  const { day } = await device.call(closeDayEndpoint, {
     body: { id: randomUUID(), lastRecordNumber: 3, countedCents: 3500 },
   });
+  const range = { from: day.businessDate, to: day.businessDate };
+  const { id } = await device.call(createExportEndpoint, { body: { format: 'dsfinvk', ...range } });
+  await waitUntil(async () => (await device.call(getExportEndpoint, { params: { id } })).fileUrl);
   await device.call(submitOrderEndpoint, { body: buildOrder(item) });
 }
 

@@ -1,4 +1,5 @@
 import fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Access, Endpoint } from '@/domain/api/endpoint';
 import type { ServerContext } from '@/server/src/context';
 import { FEATURES } from '@/server/src/features';
@@ -17,6 +18,7 @@ export function getRouteName({ method, path }: DeclaredRoute): string {
 export async function listRegisteredRoutes(context: ServerContext): Promise<DeclaredRoute[]> {
   const routes: DeclaredRoute[] = [...ENDPOINTS];
   const app = fastify({ exposeHeadRoutes: false });
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.addHook('onRoute', ({ method, url, config }) => {
     routes.push({
       method: method as Endpoint['method'],

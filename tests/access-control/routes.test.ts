@@ -75,7 +75,12 @@ function listRouteNames(access: string): string[] {
 
 describe('tokens and rights', () => {
   it('has only these routes without a token', () => {
-    expect(listRouteNames('public')).toEqual(['GET /health', 'GET /ready', 'POST /auth/login']);
+    expect(listRouteNames('public')).toEqual([
+      'GET /downloads/:organisationId/:fileId/:expiresAtMs/:signature',
+      'GET /health',
+      'GET /ready',
+      'POST /auth/login',
+    ]);
   });
 
   it('has only these routes without a cashier', () => {

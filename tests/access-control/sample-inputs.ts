@@ -21,7 +21,6 @@ const ADDRESS = { street: 'Markt 2', postalCode: '04109', city: 'Leipzig' };
 /** Values by field name, for rules that JSON Schema cannot express. */
 const FIELD_VALUES: Record<string, unknown> = {
   address: ADDRESS,
-  cursor: undefined,
   email: 'anna@example.org',
   password: '000000',
   pin: '1234',
@@ -30,9 +29,10 @@ const FIELD_VALUES: Record<string, unknown> = {
   venueAddress: ADDRESS,
 };
 
-/** Values by route, for rules that span several fields. */
+/** Values by route, for rules of one route. */
 const OVERRIDES: Record<string, (caller: SampleCaller, input: SampleInput) => SampleInput> = {
   'POST /cashiers': () => ({ body: { name: `Cashier ${Math.random()}` } }),
+  'GET /orders': () => ({ query: { cursor: undefined } }),
   'POST /orders': ({ device, item }) => ({ body: buildPaidOrder(device, buildOrder(item, 1)) }),
   'POST /orders/:id/abort': (_caller, { params }) => ({ body: { id: params?.id } }),
   'POST /day-closes': () => ({ body: { denominations: [] } }),

@@ -1,11 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
@@ -17,6 +16,7 @@ import { selectOrganisation } from '@/core/session/selectors';
 import { updateCompanyEndpoint } from '@/domain/api/administration';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { FormExit } from '../FormExit';
 import { OfflineEditBanner } from '../OfflineEditBanner';
 import { AddressFields } from './AddressFields';
 import {
@@ -45,11 +45,6 @@ export function CompanyScreen(): ReactElement {
       setIsSaved(true);
     }),
   );
-
-  // In an effect, because the discard guard must have been released before the screen closes.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return (
     <Screen
@@ -114,7 +109,7 @@ export function CompanyScreen(): ReactElement {
           <AddressFields control={control} name="venueAddress" />
         </>
       )}
-      <DiscardGuard isDirty={formState.isDirty && !isSaved} />
+      <FormExit isDirty={formState.isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function CashierDetail({ cashierId }: { cashierId: string }): ReactElemen
       <View style={styles.row}>
         <Avatar name={name} size={56} isSelected={isActive} />
         <View style={styles.fill}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title">
             {name}
           </Text>
           <Text color="muted">

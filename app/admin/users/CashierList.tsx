@@ -25,13 +25,13 @@ export function CashierList({ selectedId, onSelect }: CashierListProps): ReactEl
   const renderRow = ({ id, name, rights, isActive }: Cashier): ReactElement => (
     <ListRow
       key={id}
-      leading={<Avatar name={name} size={40} />}
+      leading={<Avatar name={name} size={40} isSelected={id === selectedId} />}
       title={name}
       caption={t('accounts.users.rightCount', { count: rights.length, total: RIGHTS.length })}
       trailing={
         isActive &&
         rights.includes('manageUsers') && (
-          <StatusPill tone="primary" label={t('accounts.users.manager')} />
+          <StatusPill tone="neutral" label={t('accounts.users.manager')} />
         )
       }
       hasChevron={selectedId === undefined}
