@@ -58,7 +58,7 @@ export function PlanLayer({
         <Fragment key={color}>
           <SeatShapes
             seats={seats}
-            style={getFreeSeatStyle(color)}
+            style={getFreeSeatStyle(color, detailLevel === 'numbers')}
             radius={radius}
             dotColor={getDotColor(applyOpacity(color, 0.7))}
           />

@@ -53,7 +53,7 @@ export function SeatPicker({
 
   function holdBestSeats(seats: PlanSeat[]): void {
     setIsBestSeatsOpen(false);
-    toggleSeats(seats.filter(isAvailable));
+    toggleSeats(seats);
     map.current?.showSeats(seats);
   }
 

@@ -34,8 +34,9 @@ export function getPlanCategoryColors({ categories }: PreparedPlan, theme: Theme
   return categories.map((_, index) => colors[index % MAX_COLOR_COUNT] ?? theme.colors.primary);
 }
 
-export function getFreeSeatStyle(color: string): SeatStyle {
-  return { fill: applyOpacity(color, 0.11), stroke: color };
+/** A seat that is too small for its number needs a stronger fill to stand out from a sold one. */
+export function getFreeSeatStyle(color: string, hasNumber = true): SeatStyle {
+  return { fill: applyOpacity(color, hasNumber ? 0.11 : 0.5), stroke: color };
 }
 
 export function getSeatStyles({

@@ -110,7 +110,8 @@ export async function sweepHolds(context: ServerContext): Promise<void> {
     } catch (error) {
       if (!isShopError(error)) throw error;
       logger.warn({ err: error, holdId: hold.id }, 'Removing a hold from the shop failed');
-      failedOrganisationIds.add(hold.organisationId);
+      // Other errors can concern one event only: the shop answers 403 for a deleted one.
+      if (isShopError(error, 'unreachable', 'busy')) failedOrganisationIds.add(hold.organisationId);
     }
   }
   // Until then, a seat sync that began before the expiry can still list the hold's position.
