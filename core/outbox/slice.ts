@@ -1,4 +1,4 @@
-import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiFailure } from '@/domain/api/errors';
 import type { OutboxEntry } from './entry';
 import type { StoredOutbox } from './storage';
@@ -47,7 +47,8 @@ export const outboxSlice = createSlice({
       state.isWriting = false;
     },
     outboxEntryAdded(state, { payload: entry }: PayloadAction<OutboxEntry>) {
-      state.entries = [...getPlainEntries(state), entry];
+      // Immer would visit every entry of an array that is not frozen.
+      state.entries = freeze([...getPlainEntries(state), entry]);
       state.lastSequenceNumber = entry.sequenceNumber;
       if (entry.origin) state.lastRecordNumbers[entry.origin.bindingId] = entry.origin.recordNumber;
       state.isWriting = false;

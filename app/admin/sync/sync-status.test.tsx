@@ -35,7 +35,7 @@ describe('a rejected sale (F3)', () => {
   it('is shown with its reason and can be booked', async () => {
     expect(screen.getByText('Jonas Brandt no longer has the right to do this.')).toBeOnTheScreen();
 
-    await pressButton('Book it in my name');
+    await pressButton('Book on my authority');
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });

@@ -14,12 +14,11 @@ import { useTheme } from '@/hooks/use-theme';
 import { spacing } from '@/theme/layout';
 import { PaymentButtons } from '../payment/PaymentButtons';
 import { LastSaleCard } from '../result/LastSaleCard';
+import { ReprintButton } from '../result/ReprintButton';
 import { CartHeading } from './CartHeading';
 import { CartLines } from './CartLines';
+import { getPanelWidth } from './panel-width';
 import { PersonaliseToggle } from './PersonaliseToggle';
-
-/** From this window width, the panel and three columns of tiles fit side by side. */
-export const WIDE_WINDOW_WIDTH = 1100;
 
 export function CartPanel({ emptyHint }: { emptyHint: string }): ReactElement {
   const { colors } = useTheme();
@@ -33,7 +32,7 @@ export function CartPanel({ emptyHint }: { emptyHint: string }): ReactElement {
       style={[
         styles.panel,
         {
-          width: width >= WIDE_WINDOW_WIDTH ? 372 : 340,
+          width: getPanelWidth(width),
           paddingHorizontal: gutter,
           paddingBottom: Math.max(insets.bottom, gutter),
           backgroundColor: colors.card,
@@ -58,6 +57,7 @@ function EmptyCart({ hint }: { hint: string }): ReactElement {
       {lastSale && (
         <View>
           <LastSaleCard sale={lastSale} variant="large" />
+          <ReprintButton sale={lastSale} variant="text" />
         </View>
       )}
       <View style={styles.empty}>

@@ -8,7 +8,7 @@ import type { TimeSlot } from '@/domain/api/catalogue';
 import { useLanguage } from '@/hooks/use-language';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
-import { WIDE_WINDOW_WIDTH } from '../cart/CartPanel';
+import { WIDE_WINDOW_WIDTH } from '../cart/panel-width';
 import { splitIntoRows } from '../split-into-rows';
 import { useSaleNavigation } from '../use-sale-navigation';
 import { OfferTile } from './OfferTile';

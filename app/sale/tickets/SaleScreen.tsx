@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
+import { selectIsCartEmpty } from '@/core/cart/selectors';
 import { selectEvent } from '@/core/catalogue/selectors';
 import { openEventChanged } from '@/core/catalogue/slice';
 import { selectLastSale } from '@/core/checkout/selectors';
@@ -103,7 +104,9 @@ function TabletLastSale(): ReactElement | null {
   const { gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const lastSale = useAppSelector(selectLastSale);
-  if (!lastSale) return null;
+  const isCartEmpty = useAppSelector(selectIsCartEmpty);
+  // The empty cart panel shows the last sale itself, in large.
+  if (!lastSale || isCartEmpty) return null;
   return (
     <View
       style={[

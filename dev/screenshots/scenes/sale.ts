@@ -1,6 +1,7 @@
 import { recordOpeningFloat } from '@/core/cash-book/movements';
 import { refreshCatalogue } from '@/core/catalogue/poll';
 import type { NodeStore } from '@/dev/backend/node-store';
+import { DEVICES } from '@/dev/browser/devices';
 import { EVENT_SLUGS } from '@/dev/simulators/shop/venue/events';
 import { seedOnlineSales } from '@/dev/simulators/shop/venue/online-sales';
 import { formatCents, formatCompactCents } from '@/domain/money';
@@ -26,8 +27,12 @@ async function openDay(store: NodeStore): Promise<void> {
   await store.dispatch(refreshCatalogue());
 }
 
+type Labels = (typeof NAMES)['en'] &
+  Record<'adultTile' | 'reducedTile' | 'payFifty' | 'addTwenty', string> &
+  Record<'lastSale' | 'showCart' | 'hideCart' | 'day', RegExp>;
+
 /** The accessible names of the controls that the scenes press. */
-function getLabels({ t, language }: SceneContext) {
+function getLabels({ t, language }: SceneContext): Labels {
   const names = NAMES[language];
   const getTile = (name: string, priceCents: number): string =>
     t('sale.tiles.add', { name, price: formatCents(priceCents, language) });
@@ -62,7 +67,12 @@ export const scenes: Scenes = {
     await app.press(labels.adultTile);
     await app.press(labels.reducedTile);
     await capture('cart');
-    if (!isTablet) {
+    if (isTablet) {
+      const { width, height } = DEVICES.tablet;
+      await app.page.setViewportSize({ width: height, height: width });
+      await capture('cart-portrait');
+      await app.page.setViewportSize({ width, height });
+    } else {
       await app.press(labels.showCart);
       await capture('cart-expanded');
       await app.press(labels.hideCart);
