@@ -27,12 +27,21 @@ import { buildPaidOrder } from './orders';
 
 const POLL_INTERVAL_MS = 50;
 
-function createRecordFields(device: ApiDevice): Pick<CashMovement, 'id' | 'origin' | 'occurredAt'> {
-  return { id: randomUUID(), origin: device.createOrigin(), occurredAt: new Date().toISOString() };
+function createRecordFields(
+  device: ApiDevice,
+  occurredAt = new Date(),
+): Pick<CashMovement, 'id' | 'origin' | 'occurredAt'> {
+  return { id: randomUUID(), origin: device.createOrigin(), occurredAt: occurredAt.toISOString() };
 }
 
-export async function recordFloat(device: ApiDevice, amountCents: number): Promise<void> {
-  await device.call(recordFloatEndpoint, { body: { ...createRecordFields(device), amountCents } });
+export async function recordFloat(
+  device: ApiDevice,
+  amountCents: number,
+  occurredAt?: Date,
+): Promise<void> {
+  await device.call(recordFloatEndpoint, {
+    body: { ...createRecordFields(device, occurredAt), amountCents },
+  });
 }
 
 export async function recordMovement(

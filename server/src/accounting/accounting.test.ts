@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { readZip } from '@/dev/sample-exports/read-exports';
 import { ACCOUNTING_SETTINGS } from '@/dev/seed/accounting';
 import { buildOrder, buildTicket, findCatalogueItem } from '@/dev/seed/orders';
 import {
@@ -16,7 +17,6 @@ import {
   saveAccountingSettingsEndpoint,
   startDatevLinkEndpoint,
 } from '@/domain/api/accounting';
-import { readZip } from '@/tests/support/read-zip';
 import { startTestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 import { runTransfers } from './transfer-queue';

@@ -1,8 +1,7 @@
 /** DATEV XML interface online 6.0: cash books for Unternehmen online. */
-import { create } from 'xmlbuilder2';
 import { formatDecimalCents, sumCents } from '@/domain/money';
 import { toSpreadsheetText } from '../exports/spreadsheet-text';
-import { toXmlText } from '../exports/xml-text';
+import { serializeXml } from '../exports/xml';
 import type { Posting } from './postings';
 
 export const DOCUMENT_FILE_NAME = 'document.xml';
@@ -18,12 +17,6 @@ export interface CashLedger {
   postings: Posting[];
 }
 
-function serializeXml(root: object): Buffer {
-  return Buffer.from(
-    create({ version: '1.0', encoding: 'UTF-8' }, root).end({ prettyPrint: true }),
-  );
-}
-
 function describeEntry(posting: Posting): object {
   return {
     date: posting.closing.businessDate,
@@ -32,11 +25,11 @@ function describeEntry(posting: Posting): object {
     ...(posting.vatRatePercent && { tax: `${posting.vatRatePercent}.00` }),
     currencyCode: 'EUR',
     invoiceId: posting.documentNumber,
-    bookingText: toXmlText(toSpreadsheetText(posting.text, MAX_TEXT_LENGTH)),
+    bookingText: toSpreadsheetText(posting.text, MAX_TEXT_LENGTH),
   };
 }
 
-export function buildLedgerFile({ postings }: CashLedger): Buffer {
+export function buildLedgerFile({ postings }: CashLedger): string {
   return serializeXml({
     LedgerImport: {
       '@xmlns': 'http://xml.datev.de/bedi/tps/ledger/v060',
@@ -55,7 +48,7 @@ export function buildLedgerFile({ postings }: CashLedger): Buffer {
   });
 }
 
-export function buildDocumentFile(ledgers: CashLedger[]): Buffer {
+export function buildDocumentFile(ledgers: CashLedger[]): string {
   const documents = ledgers.map(({ fileName, month, cashAccount }) => ({
     extension: {
       '@xsi:type': 'cashLedger',

@@ -56,8 +56,11 @@ function buildCashLedgerFiles(postings: Posting[]): AccountingFile[] {
   });
   if (ledgers.length === 0) return [];
   return [
-    ...ledgers.map((ledger) => ({ name: ledger.fileName, content: buildLedgerFile(ledger) })),
-    { name: DOCUMENT_FILE_NAME, content: buildDocumentFile(ledgers) },
+    ...ledgers.map((ledger) => ({
+      name: ledger.fileName,
+      content: Buffer.from(buildLedgerFile(ledger)),
+    })),
+    { name: DOCUMENT_FILE_NAME, content: Buffer.from(buildDocumentFile(ledgers)) },
   ];
 }
 

@@ -6,6 +6,7 @@ import { ApiError } from '@/domain/api/errors';
 import type { ServerConfig } from '../config';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
+import { createPublicUrl } from '../public-url';
 import { deriveKey } from '../secret-cipher';
 import { readArchiveFile } from './files';
 
@@ -34,8 +35,10 @@ export function createDownloadUrl(
   expiresAtMs = Date.now() + LINK_LIFETIME_MS,
 ): string {
   const signature = signLink(config, { organisationId, fileId, expiresAtMs }).toString('hex');
-  const baseUrl = config.PUBLIC_URL.replace(/\/$/, '');
-  return `${baseUrl}/downloads/${organisationId}/${fileId}/${expiresAtMs}/${signature}`;
+  return createPublicUrl(
+    config,
+    `/downloads/${organisationId}/${fileId}/${expiresAtMs}/${signature}`,
+  );
 }
 
 /** Throws `not_found`. */

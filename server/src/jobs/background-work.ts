@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import type { Logger } from 'pino';
 
 /** Work that outlives the request or timer that started it. Shutdown waits for it. */
@@ -12,6 +13,8 @@ export interface BackgroundWork {
 export function createBackgroundWork(logger: Logger): BackgroundWork {
   const runningWork = new Set<Promise<void>>();
   const shutdown = new AbortController();
+  // Every interval and every running call to an outside service listens.
+  setMaxListeners(Infinity, shutdown.signal);
 
   async function runLogged(name: string, work: () => Promise<unknown>): Promise<void> {
     try {

@@ -5,13 +5,13 @@ import { getOrganisation } from '../accounts/organisations';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
 import { defineTask } from '../jobs/task';
-import { MailError, sendMail } from '../mail/send-mail';
+import { shouldRetryMail } from '../mail/retry';
+import { sendMail } from '../mail/send-mail';
 import { getOrderDetail } from '../search/order-detail';
 import { buildReceiptMail } from './build-mail';
 
 /** After this time the receipt is sent with "TSE failure", as on paper. */
 const SIGNATURE_WAIT_MS = 10 * 60_000;
-const DELIVERY_TIMEOUT_MS = 24 * 3_600_000;
 
 async function loadReceipt(
   database: Database,
@@ -60,8 +60,7 @@ async function sendReceiptEmail(context: ServerContext, { id }: { id: string }):
     await sendMail(context, await buildReceiptMail(receipt, request.email));
     sentAt = new Date();
   } catch (error) {
-    const isPermanent = error instanceof MailError && error.isPermanent;
-    if (!isPermanent && ageMs < DELIVERY_TIMEOUT_MS) throw error;
+    if (shouldRetryMail(error, request.createdAt)) throw error;
     logger.warn({ err: error, orderId: request.orderId }, 'Gave up on a receipt e-mail');
   }
   await database

@@ -12,12 +12,14 @@ const STATES_BY_STATUS: Record<number, UploadResult['state']> = {
   4: 'partial',
 };
 
+// DATEV's examples write booleans both bare and as strings.
+const flagSchema = z.union([z.boolean(), z.stringbool()]).optional();
 const clientSchema = z.object({
   basic_accounting_information: z.array(
-    z.object({ ledgers: z.object({ is_cash_ledger_available: z.boolean() }) }),
+    z.object({ ledgers: z.object({ is_cash_ledger_available: flagSchema }) }),
   ),
 });
-const protocolSchema = z.array(z.object({ text: z.string() }));
+const protocolSchema = z.array(z.object({ text: z.string().optional() }));
 
 async function submitJob(
   callClient: CallClient,

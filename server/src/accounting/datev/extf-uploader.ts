@@ -6,8 +6,8 @@ import type { Upload, Uploader, UploadResult } from './uploader';
 
 const JOB_PAGE_SIZE = 100;
 
-// Statuses for which DATEV has not taken the file, and would not on a retry.
-const REFUSAL_STATUSES = [400, 403, 404, 413, 415];
+// Statuses after which DATEV asks not to retry.
+const REFUSAL_STATUSES = [400, 403, 404, 413, 415, 500];
 
 const clientSchema = z.object({ services: z.array(z.object({ name: z.string() })) });
 const jobListSchema = z.array(z.object({ id: z.string(), reference_id: z.string().nullish() }));
@@ -46,7 +46,8 @@ async function advance(callClient: CallClient, upload: Upload): Promise<UploadRe
     jobId ??= await sendFile(callClient, upload);
   } catch (error) {
     if (!(error instanceof DatevError && REFUSAL_STATUSES.includes(error.status))) throw error;
-    return { state: 'failed', detail: error.message };
+    jobId = await findJobId(callClient, upload.id);
+    if (!jobId) return { state: 'failed', detail: error.message };
   }
   await upload.storeJobId(jobId);
   const job = jobSchema.parse(await (await callClient('extf', `/extf-files/jobs/${jobId}`)).json());

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { AccountingVariant } from '@/domain/accounting';
 import type { ServerConfig } from '../../config';
 import type { ServerContext } from '../../context';
+import { createPublicUrl } from '../../public-url';
 import { getDatevUrl, sendRequest } from './http';
 
 export const CALLBACK_PATH = '/accounting/callback';
@@ -27,10 +28,6 @@ const tokenResponseSchema = z.object({
   expires_in: z.number(),
 });
 
-function getRedirectUri({ PUBLIC_URL }: ServerConfig): string {
-  return PUBLIC_URL.replace(/\/$/, '') + CALLBACK_PATH;
-}
-
 export function buildAuthorizeUrl(
   config: ServerConfig,
   request: { variant: AccountingVariant; clientId: string; state: string; codeVerifier: string },
@@ -38,7 +35,7 @@ export function buildAuthorizeUrl(
   const query = new URLSearchParams({
     response_type: 'code',
     client_id: config.DATEV_CLIENT_ID ?? '',
-    redirect_uri: getRedirectUri(config),
+    redirect_uri: createPublicUrl(config, CALLBACK_PATH),
     // The last two make the refresh token last 2 years instead of 11 hours.
     scope: `openid ${SCOPES[request.variant]} offline_access datev:iam:client:${request.clientId}`,
     state: request.state,
@@ -80,7 +77,7 @@ export function exchangeCode(
     grant_type: 'authorization_code',
     code,
     code_verifier: codeVerifier,
-    redirect_uri: getRedirectUri(context.config),
+    redirect_uri: createPublicUrl(context.config, CALLBACK_PATH),
   });
 }
 

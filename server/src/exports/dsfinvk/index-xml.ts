@@ -1,14 +1,15 @@
-import { create } from 'xmlbuilder2';
+import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import type { PostalAddress } from '../../cash-book/tables';
-import { toXmlText } from '../xml-text';
+import { toSpreadsheetText } from '../spreadsheet-text';
+import { serializeXml } from '../xml';
 import type { Column, Table } from './columns';
 import { CSV_DIALECT } from './csv-writer';
 import { DTD_FILE_NAME } from './dtd';
 
 function describeColumn(name: string, column: Column): object {
   if (column.type !== 'number')
-    return { Name: name, AlphaNumeric: {}, MaxLength: column.maxLength };
-  return { Name: name, Numeric: column.decimalCount > 0 ? { Accuracy: column.decimalCount } : {} };
+    return { Name: name, AlphaNumeric: '', MaxLength: column.maxLength };
+  return { Name: name, Numeric: column.decimalCount > 0 ? { Accuracy: column.decimalCount } : '' };
 }
 
 function describeTable(fileName: string, { name, columns }: Table): object {
@@ -16,15 +17,14 @@ function describeTable(fileName: string, { name, columns }: Table): object {
     URL: fileName,
     Name: name,
     Description: fileName,
-    UTF8: {},
+    UTF8: '',
     DecimalSymbol: ',',
     DigitGroupingSymbol: '.',
     // The first line is the header.
     Range: { From: 2 },
     VariableLength: {
       ColumnDelimiter: CSV_DIALECT.delimiter,
-      // As character references, because an XML parser turns a literal CRLF into LF.
-      RecordDelimiter: '&#xD;&#xA;',
+      RecordDelimiter: CSV_DIALECT.record_delimiter,
       TextEncapsulator: CSV_DIALECT.quote,
       VariableColumn: Object.entries(columns).map((entry) => describeColumn(...entry)),
     },
@@ -35,8 +35,8 @@ export function buildIndexXml(tables: Record<string, Table>, supplier: PostalAdd
   const dataSet = {
     Version: '1.0',
     DataSupplier: {
-      Name: toXmlText(supplier.name),
-      Location: toXmlText(supplier.city),
+      Name: toSpreadsheetText(supplier.name, MAX_TEXT_LENGTH),
+      Location: toSpreadsheetText(supplier.city, MAX_TEXT_LENGTH),
       Comment: 'Kassendaten nach DSFinV-K 2.4',
     },
     Media: {
@@ -44,7 +44,5 @@ export function buildIndexXml(tables: Record<string, Table>, supplier: PostalAdd
       Table: Object.entries(tables).map(([name, table]) => describeTable(`${name}.csv`, table)),
     },
   };
-  return create({ version: '1.0', encoding: 'UTF-8' }, { DataSet: dataSet })
-    .dtd({ sysID: DTD_FILE_NAME })
-    .end({ prettyPrint: true });
+  return serializeXml({ DataSet: dataSet }, `<!DOCTYPE DataSet SYSTEM "${DTD_FILE_NAME}">\n`);
 }
