@@ -1,6 +1,9 @@
 import { callApi } from '@/core/api/call-api';
 import { getDeviceTokenKey } from '@/core/api/tokens';
 import { flushPersistedState } from '@/core/flush-persisted-state';
+import { isTokenFailure } from '@/core/outbox/entry';
+import { retryEntries } from '@/core/outbox/resolve';
+import { selectRejectedEntries } from '@/core/outbox/selectors';
 import type { AppThunk } from '@/core/thunk';
 import { loginEndpoint } from '@/domain/api/accounts';
 import { selectActiveAccountId } from './selectors';
@@ -28,6 +31,14 @@ export function switchAccount(accountId: string): AppThunk {
   };
 }
 
+/** A login makes the device's suspended cashier tokens valid again. */
+function retrySuspendedEntries(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const entries = selectRejectedEntries(getState());
+    return dispatch(retryEntries(entries.filter(({ rejection }) => isTokenFailure(rejection))));
+  };
+}
+
 export function signInOrganiser(login: {
   email: string;
   password: string;
@@ -42,6 +53,7 @@ export function signInOrganiser(login: {
     await dispatch(applySession(session));
     dispatch(organiserSignedIn({ email: login.email.trim().toLowerCase(), session }));
     dispatch(switchAccount(accountId));
+    await dispatch(retrySuspendedEntries());
     await dispatch(flushPersistedState());
   };
 }

@@ -217,6 +217,7 @@ describe('a queued sale', () => {
     const orderId = await queueOfflineSale();
     await revokeDeviceToken();
     await setOnline(true);
+    await waitUntil(() => selectRejectedEntries(store.getState()).length === 1);
     await waitUntil(() => selectSessionStep(store.getState()) === 'login');
     await store.dispatch(signInOrganiser(backend.organisation.login));
     expect(await waitForStoredSale(orderId)).toEqual({ cashierId: cashier.cashierId });
