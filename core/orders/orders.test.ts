@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { callApi } from '@/core/api/call-api';
+import { refundOnTerminal } from '@/core/card/refund-on-terminal';
+import { pairTerminal } from '@/core/card/settings';
 import { recordOpeningFloat } from '@/core/cash-book/movements';
 import { payCash } from '@/core/checkout/commit-payment';
 import { selectIsOnline } from '@/core/connection/selectors';
@@ -7,9 +9,11 @@ import { healthCheckRequested } from '@/core/connection/slice';
 import { selectWaitingCount } from '@/core/outbox/selectors';
 import { loadPrinters } from '@/core/printing/printers';
 import { fillCart } from '@/dev/seed/cart';
+import { buildOrder, findCatalogueItem } from '@/dev/seed/orders';
 import { EVENT_SLUGS } from '@/dev/simulators/shop';
 import { getOrderEndpoint, searchOrdersEndpoint } from '@/domain/api/order-search';
 import { importOrders } from '@/server/src/online-orders/import-orders';
+import { sellOrder, TERMINAL_PAYMENT } from '@/tests/support/order-fixtures';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { startTestStore } from '@/tests/support/test-store';
 import { waitUntil } from '@/tests/support/wait-until';
@@ -133,4 +137,23 @@ it('prints a will-call ticket without "Reprint"', async () => {
   const [ticket] = await waitForPrintouts(1);
   expect(ticket!.qrCodes).toEqual([positions[0]!.secret]);
   expect(ticket!.text).not.toContain('Reprint');
+});
+
+it('prints the cancellation receipt once the terminal has refunded', async () => {
+  const item = findCatalogueItem(await backend.organisation.syncCatalogue());
+  const otherDevice = await backend.organisation.signInDevice();
+  const { id } = await sellOrder(otherDevice, buildOrder(item, 2), TERMINAL_PAYMENT);
+  await store.dispatch(pairTerminal(backend.cardTerminal.settings));
+  const reversal = await store.dispatch(
+    cancelOrder(await getOrder(id), { id: randomUUID(), reason: 'Ill' }),
+  );
+
+  await store.dispatch(refundOnTerminal(reversal.id));
+
+  await waitUntil(() =>
+    backend.printer.getPrintouts().some(({ text }) => text.includes(reversal.number)),
+  );
+  expect(backend.cardTerminal.getChargedCents()).toBe(-2500);
+  expect((await getOrder(id)).sale?.reversals).toMatchObject([{ isRefundDue: false }]);
+  expect(backend.printer.getDrawerPulses()).toEqual([]);
 });

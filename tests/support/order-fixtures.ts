@@ -14,6 +14,19 @@ import { createGridZone, createLayout } from './seat-layouts';
 import type { TestBackend } from './test-backend';
 import { waitUntil } from './wait-until';
 
+export const TERMINAL_PAYMENT = {
+  method: 'card_terminal',
+  cardType: 'debit',
+  terminal: {
+    terminalId: '52500001',
+    receiptNumber: '0042',
+    traceNumber: '000123',
+    authorisationCode: null,
+    cardName: 'girocard',
+    cardLastDigits: '4711',
+  },
+} as const;
+
 export interface TestEvent extends CatalogueItem {
   eventSlug: string;
 }

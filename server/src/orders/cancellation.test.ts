@@ -19,19 +19,11 @@ import {
   sellOrder,
   startEmptyShopBackend,
   submitOrder,
+  TERMINAL_PAYMENT,
   type TestEvent,
   waitForShopOrders,
 } from '@/tests/support/order-fixtures';
 import type { TestBackend } from '@/tests/support/test-backend';
-
-const TERMINAL = {
-  terminalId: '52500001',
-  receiptNumber: '0042',
-  traceNumber: '000123',
-  authorisationCode: null,
-  cardName: 'girocard',
-  cardLastDigits: '4711',
-};
 
 let backend: TestBackend;
 let device: ApiDevice;
@@ -217,8 +209,10 @@ it('refuses to reprint a cancelled ticket (F19)', async () => {
 
 describe('the refund of a terminal payment', () => {
   async function cancelTerminalSale() {
-    const payment = { method: 'card_terminal', cardType: 'debit', terminal: TERMINAL } as const;
-    const reversal = await cancel(device, await sellOrder(device, buildOrder(event, 2), payment));
+    const reversal = await cancel(
+      device,
+      await sellOrder(device, buildOrder(event, 2), TERMINAL_PAYMENT),
+    );
     return { id: reversal.id };
   }
 
@@ -231,7 +225,10 @@ describe('the refund of a terminal payment', () => {
     const params = await cancelTerminalSale();
     const dueRefund = await findDueRefund(params);
 
-    await device.call(recordTerminalRefundEndpoint, { params, body: { terminal: TERMINAL } });
+    await device.call(recordTerminalRefundEndpoint, {
+      params,
+      body: { terminal: TERMINAL_PAYMENT.terminal },
+    });
 
     expect(dueRefund).toMatchObject({ amountCents: 2500, registerId: device.registerId });
     expect(await findDueRefund(params)).toBeUndefined();
@@ -242,7 +239,7 @@ describe('the refund of a terminal payment', () => {
 
     const report = otherDevice.call(recordTerminalRefundEndpoint, {
       params,
-      body: { terminal: TERMINAL },
+      body: { terminal: TERMINAL_PAYMENT.terminal },
     });
 
     await expect(report).rejects.toMatchObject({ code: 'refund_not_due' });

@@ -24,7 +24,8 @@ function selectOnlineTickets(orderId: string, language: Language): RawBuilder<un
   return sql`
     select ticket.id, position_number as position_index, code, starts_at as slot_starts_at,
       coalesce(name ->> ${language}::text, '') as price_category_name, ticket.price_cents,
-      coalesce(vat_rate_percent, 0) as vat_rate_percent, seat_label, holder_name, holder_email,
+      coalesce(vat_rate_percent, 0) as vat_rate_percent, holder_name, holder_email,
+      seat_labels ->> ${language}::text as seat_label,
       is_cancelled, is_blocked,
       exists (select from ticket_pickups where ticket_id = ticket.id) as is_printed
     from online_tickets ticket
