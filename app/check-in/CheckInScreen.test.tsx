@@ -40,7 +40,7 @@ it('counts an admitted ticket', async () => {
 
   typeWithHandScanner(code);
   expect(await screen.findByText('Valid')).toBeOnTheScreen();
-  expect(screen.getByText('Stalls, Row A, Seat 5')).toBeOnTheScreen();
+  expect(screen.getByText('Stalls · Row A · Seat 5')).toBeOnTheScreen();
   await userEvent.press(screen.getByText('Scan next ticket'));
 
   expect(await screen.findByText('1')).toBeOnTheScreen();

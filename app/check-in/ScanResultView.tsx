@@ -100,7 +100,7 @@ export function ScanResultView({
         </Text>
         {result?.ticket && <ScannedTicketCard ticket={result.ticket} startText={startText} />}
       </ScrollView>
-      <View style={styles.column}>
+      <View style={[styles.column, styles.actions]}>
         {!result && (
           <Button
             variant="outline"
@@ -126,6 +126,7 @@ export function ScanResultView({
 const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0 },
   column: { width: '100%', maxWidth: maxWidths.narrow, alignSelf: 'center', gap: spacing.sm },
+  actions: { gap: spacing.md },
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -22,7 +22,7 @@ export function ScannedTicketCard({ ticket, startText }: ScannedTicketCardProps)
     <Card style={styles.card}>
       {priceCategoryName && <Text variant="title">{priceCategoryName[language]}</Text>}
       {holderName !== null && <Text variant="heading">{holderName}</Text>}
-      {seatLabel !== null && <Text variant="subheading">{seatLabel}</Text>}
+      {seatLabel !== null && <Text variant="subheading">{seatLabel[language]}</Text>}
       <Text color="muted">{[eventTitle?.[language], startText].filter(Boolean).join(' · ')}</Text>
       <Text variant="caption" color="muted">
         {t('checkIn.order', { orderNumber })}

@@ -22,11 +22,13 @@ interface SlotChipsProps {
 
 export function SlotChips({ timeSlots, selectedSlot, onSelect }: SlotChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { gutter } = useLayout();
+  const { gutter, isTablet } = useLayout();
   const { formatTime, formatRelativeDay } = useFormat();
   const timeZone = useAppSelector(selectTimeZone);
   const nowMs = useServerTime();
 
+  // On a phone the row scrolls to the edges of the screen.
+  const overhang = isTablet ? 0 : gutter;
   // The selected slot stays visible after it has ended.
   const isSelectionListed = timeSlots.some(({ id }) => id === selectedSlot?.id);
   const listedSlots = selectedSlot && !isSelectionListed ? [selectedSlot, ...timeSlots] : timeSlots;
@@ -42,8 +44,8 @@ export function SlotChips({ timeSlots, selectedSlot, onSelect }: SlotChipsProps)
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={[styles.row, { marginHorizontal: -gutter }]}
-      contentContainerStyle={[styles.chips, { paddingHorizontal: gutter }]}
+      style={[styles.row, { marginHorizontal: -overhang }]}
+      contentContainerStyle={[styles.chips, { paddingHorizontal: overhang }]}
     >
       <Chip
         label={t('checkIn.currentSlots')}

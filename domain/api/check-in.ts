@@ -64,7 +64,7 @@ const scanResultSchema = z.object({
       eventTitle: localizedTextSchema.nullable(),
       priceCategoryName: localizedTextSchema.nullable(),
       slotStartsAt: timestampSchema.nullable(),
-      seatLabel: z.string().nullable(),
+      seatLabel: localizedTextSchema.nullable(),
       holderName: z.string().nullable(),
     })
     .nullable(),

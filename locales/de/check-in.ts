@@ -38,11 +38,11 @@ export const checkIn: typeof source = {
       title: 'Falsche Veranstaltung',
       message: 'Dieses Ticket gilt für eine andere Veranstaltung.',
     },
-    wrong_slot: { title: 'Falsches Zeitfenster', message: 'Dieses Ticket gilt für: {{time}}' },
+    wrong_slot: { title: 'Falsches Zeitfenster', message: 'Gebucht für: {{time}}' },
     refused: { title: 'Hier nicht gültig', message: 'Eine Einlassregel des Onlineshops greift.' },
     unknown: {
       title: 'Ticket unbekannt',
-      message: 'Zu diesem Code gibt es kein Ticket. Bitte an der Kasse nachfragen.',
+      message: 'Zu diesem Code gibt es kein Ticket.',
     },
   },
   otherTime: 'eine andere Zeit',

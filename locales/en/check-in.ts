@@ -33,11 +33,11 @@ export const checkIn = {
     unpaid: { title: 'Not paid', message: 'The online order has not been paid.' },
     blocked: { title: 'Blocked', message: 'This ticket is blocked in the online shop.' },
     wrong_event: { title: 'Wrong event', message: 'This ticket is for another event.' },
-    wrong_slot: { title: 'Wrong time slot', message: 'This ticket is for {{time}}.' },
+    wrong_slot: { title: 'Wrong time slot', message: 'Booked for: {{time}}' },
     refused: { title: 'Not valid here', message: 'An entry rule of the online shop applies.' },
     unknown: {
       title: 'Unknown ticket',
-      message: 'No ticket has this code. Ask at the box office.',
+      message: 'No ticket has this code.',
     },
   },
   otherTime: 'another time',

@@ -26,7 +26,7 @@ create table online_tickets (
   code text collate "C" not null,
   time_slot_id uuid not null,
   price_category_id uuid not null,
-  seat_label text,
+  seat_labels jsonb,
   price_cents bigint not null,
   is_cancelled boolean not null,
   is_blocked boolean not null,

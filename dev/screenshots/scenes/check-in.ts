@@ -31,6 +31,15 @@ async function scanCode(app: AppDriver, code: string): Promise<void> {
   await app.page.keyboard.type(`${code}\n`);
 }
 
+/** Keeps the result of a valid ticket on screen. A paused clock would stall the capture too. */
+async function postponeLongTimers(app: AppDriver): Promise<void> {
+  await app.page.evaluate(`{
+    const setTimer = window.setTimeout;
+    window.setTimeout = (run, delayMs, ...rest) =>
+      setTimer(run, delayMs >= 2000 ? delayMs * 100 : delayMs, ...rest);
+  }`);
+}
+
 export const scenes: Scenes = {
   async scanning(context) {
     const { backend, openApp, capture, t } = context;
@@ -63,18 +72,17 @@ export const scenes: Scenes = {
     await app.page.context().grantPermissions(['camera']);
     await app.press(t('checkIn.scanner.allow'));
     await app.waitForText(t('checkIn.scanner.hint'));
+    // Hides the test pattern of Chromium's simulated camera.
+    await app.page.addStyleTag({ content: 'video { opacity: 0 }' });
     await capture('camera');
 
     await app.press(t('checkIn.manual.open'));
     await app.fill(t('checkIn.manual.label'), validCode.slice(0, 8));
     await capture('manual-entry');
-    // The result of a valid ticket would clear itself before it is captured.
-    await app.page.clock.install();
+    await postponeLongTimers(app);
     await app.press(t('checkIn.manual.submit'));
     await app.waitForText(t('checkIn.outcomes.valid.title'));
-    await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 500));
     await capture('valid');
-    await app.page.clock.resume();
 
     for (const [outcome, code] of refusals) {
       await scanCode(app, code);

@@ -1,7 +1,13 @@
 import { paginate, readTimeParameter, type ShopRequest, type ShopRoute } from './http';
 import { countAvailable, listSeats } from './inventory';
-import { type EventState, getEvent, getInventory, Refusal, requireRecord } from './state';
-import type { ShopState } from './state';
+import {
+  type EventState,
+  getEvent,
+  getInventory,
+  Refusal,
+  requireRecord,
+  ShopState,
+} from './state';
 
 function listSubevents(event: EventState, request: ShopRequest): unknown {
   const endsAfterMs = readTimeParameter(request, 'ends_after');

@@ -4,8 +4,14 @@ import { createRandomCode, createTicketCode } from '@/domain/ids';
 import { deleteCartPosition } from './carts';
 import { findExceededQuotas, isSeatAvailable, setPositionCounted } from './inventory';
 import type { OrderRecord, PositionRecord, SeatReference } from './records';
-import { createId, type EventState, getInventory, Refusal } from './state';
-import { type ShopState, touchOrder } from './state';
+import {
+  createId,
+  type EventState,
+  getInventory,
+  Refusal,
+  type ShopState,
+  touchOrder,
+} from './state';
 import * as validation from './validation';
 
 const DEFAULT_PAYMENT_TERM_MS = 14 * 24 * 3_600_000;

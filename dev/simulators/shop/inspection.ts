@@ -1,7 +1,7 @@
 import { countAvailable, listHolds, listSeats, type SeatState } from './inventory';
 import type * as records from './records';
 import type { SlotReference } from './sale-controls';
-import { getEvent, getInventory, type ShopState } from './state';
+import { getEvent, getInventory, type Inventory, type ShopState } from './state';
 
 /** Read access for tests and the console. The records are live: do not change them. */
 export interface ShopInspection {
@@ -21,7 +21,7 @@ export interface ShopInspection {
 }
 
 export function createInspection(state: ShopState): ShopInspection {
-  const getSlotInventory = ({ eventSlug, subeventId = null }: SlotReference) =>
+  const getSlotInventory = ({ eventSlug, subeventId = null }: SlotReference): Inventory =>
     getInventory(getEvent(state, eventSlug), subeventId);
   return {
     listEvents: () => [...state.events.values()].map((event) => event.record),

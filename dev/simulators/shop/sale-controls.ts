@@ -8,7 +8,7 @@ import { countAvailable, getOccurrence, getPlanSeats, listProductQuotas } from '
 import type { CartPositionRecord, OrderRecord } from './records';
 import { redeemTicket } from './redeem';
 import { getEvent, getInventory, getOrder, requireRecord, touchOrder } from './state';
-import type { ShopState } from './state';
+import type { ShopState, Ticket } from './state';
 import type { RequestedProduct } from './validation';
 
 export interface SlotReference {
@@ -74,7 +74,7 @@ function listProducts(
 }
 
 export function createSaleControls(state: ShopState): SaleControls {
-  const getTicket = (secret: string) => requireRecord(state.ticketsBySecret.get(secret));
+  const getTicket = (secret: string): Ticket => requireRecord(state.ticketsBySecret.get(secret));
 
   function sellOnline(sale: OnlineSale): OrderRecord {
     const { isPaid = true, buyerName, email = 'buyer@example.org', attendeeNames = [] } = sale;

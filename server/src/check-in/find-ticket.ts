@@ -12,7 +12,7 @@ export interface ScannedTicket {
   isOnline: boolean;
   state: 'paid' | 'unpaid' | 'cancelled' | 'blocked';
   orderNumber: string;
-  seatLabel: string | null;
+  seatLabel: LocalizedText | null;
   holderName: string | null;
   eventId: string;
   eventTitle: LocalizedText | null;
@@ -43,7 +43,9 @@ async function selectTickets(
       select tickets.id, code, false as is_online,
         case when exists (select from cancelled_tickets where ticket_id = tickets.id)
           then 'cancelled' else 'paid' end as state,
-        number as order_number, seat_label,
+        number as order_number,
+        case when seat_label is not null
+          then jsonb_build_object('en', seat_label, 'de', seat_label) end as seat_label,
         (select name from ticket_holders where order_id = orders.id and ticket_id = tickets.id)
           as holder_name,
         event_id, time_slot_id, price_category_id
@@ -53,7 +55,7 @@ async function selectTickets(
       select ticket.id, ticket.code, true,
         case when is_cancelled or status = 'expired' then 'cancelled'
           when is_blocked then 'blocked' when status = 'pending' then 'unpaid' else 'paid' end,
-        online_orders.code, seat_label, holder_name, event_id, time_slot_id, price_category_id
+        online_orders.code, seat_labels, holder_name, event_id, time_slot_id, price_category_id
       from online_tickets ticket join online_orders on online_orders.id = online_order_id
       where ticket.organisation_id = ${organisationId}
         and ticket.code between ${firstCode} and ${lastCode}

@@ -71,6 +71,15 @@ describe('online orders', () => {
     ]);
   });
 
+  it('labels a seat in both languages', async () => {
+    const sale = { ...addSeatedEvent(backend.shop), seatGuids: ['stalls-A-5'] };
+    const { code } = backend.shop.sellOnline(sale);
+    await importFeed();
+    expect(await listTickets(code)).toMatchObject([
+      { seatLabels: { en: 'Stalls · Row A · Seat 5', de: 'Stalls · Reihe A · Platz 5' } },
+    ]);
+  });
+
   it('links a ticket to a slot that is synced after it', async () => {
     const { code } = backend.shop.sellOnline(addSingleEvent(backend.shop));
     await importFeed();

@@ -4,6 +4,7 @@ import { indexOnlineOrders } from '../search/search-terms';
 import { parseShopCents, type ShopOrder } from '../shop/order-schemas';
 import * as shopIds from '../shop/shop-ids';
 import { upsertRows } from '../shop/upsert-rows';
+import { formatSeatLabels } from './seat-labels';
 import type { OnlineOrderTables } from './tables';
 
 const STATUSES = { n: 'pending', p: 'paid', e: 'expired', c: 'cancelled' } as const;
@@ -48,7 +49,7 @@ function buildRows(organisationId: string, order: ShopOrder, isErased: boolean):
       code: position.secret,
       timeSlotId: shopIds.getTimeSlotId(eventId, position.subevent),
       priceCategoryId: shopIds.getPriceCategoryId(eventId, position.item, position.variation),
-      seatLabel: position.seat?.name ?? null,
+      seatLabels: position.seat && JSON.stringify(formatSeatLabels(position.seat)),
       priceCents: parseShopCents(position.price),
       isCancelled: position.canceled || order.status === 'c',
       isBlocked: (position.blocked?.length ?? 0) > 0,

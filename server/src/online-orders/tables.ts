@@ -1,4 +1,5 @@
-import type { NullableTimestamp, Timestamp } from '../database/columns';
+import type { LocalizedText } from '@/domain/api/catalogue';
+import type { NullableJson, NullableTimestamp, Timestamp } from '../database/columns';
 
 export type OnlineOrderStatus = 'pending' | 'paid' | 'expired' | 'cancelled';
 
@@ -26,7 +27,7 @@ export interface OnlineOrderTables {
     code: string;
     timeSlotId: string;
     priceCategoryId: string;
-    seatLabel: string | null;
+    seatLabels: NullableJson<LocalizedText>;
     priceCents: number;
     /** Also true for each ticket of a cancelled order. */
     isCancelled: boolean;

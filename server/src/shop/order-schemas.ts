@@ -2,7 +2,16 @@
 import { z } from 'zod';
 import { dateTimeSchema, decimalSchema } from './catalogue-schemas';
 
-const seatSchema = z.object({ seat_guid: z.string(), name: z.string() }).nullable();
+const seatSchema = z
+  .object({
+    seat_guid: z.string(),
+    zone_name: z.string(),
+    row_name: z.string(),
+    row_label: z.string().nullable(),
+    seat_number: z.string(),
+    seat_label: z.string().nullable(),
+  })
+  .nullable();
 
 export const shopCartPositionSchema = z.object({
   id: z.int(),

@@ -1,6 +1,6 @@
 /** Schedules the recurring reads from the shop, one at a time per organisation and kind. */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { ShopSyncErrorKind } from '@/domain/api/catalogue';
 import type { ServerContext } from '../context';
 import type { Interval } from '../jobs/intervals';
@@ -42,7 +42,9 @@ export function classifySyncError(error: unknown): ShopSyncErrorKind {
   return kind === 'unreachable' || kind === 'busy' || kind === 'unauthorized' ? kind : 'failed';
 }
 
-const getDueTime = (delayMs: number) => sql<Date>`now() + ${delayMs} * interval '1 millisecond'`;
+function getDueTime(delayMs: number): RawBuilder<Date> {
+  return sql`now() + ${delayMs} * interval '1 millisecond'`;
+}
 
 async function runAndRecord(
   context: ServerContext,

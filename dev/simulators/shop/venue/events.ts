@@ -2,7 +2,7 @@
 import { TZDate } from '@date-fns/tz';
 import type { ItemDraft } from '../catalogue-controls';
 import type { ShopControls } from '../controls';
-import type { Text } from '../records';
+import type { Occurrence, Text } from '../records';
 import { buildGreatHallLayout, SEAT_CATEGORIES } from './great-hall';
 
 export const EVENT_SLUGS = {
@@ -27,7 +27,10 @@ function getLocalTimeMs(nowMs: number, dayOffset: number, hour: number, minute =
   return new TZDate(year, month, day, hour, minute, TIME_ZONE).getTime();
 }
 
-function describePeriod(startMs: number, durationMs: number) {
+function describePeriod(
+  startMs: number,
+  durationMs: number,
+): Pick<Occurrence, 'date_from' | 'date_to'> {
   return {
     date_from: new Date(startMs).toISOString(),
     date_to: new Date(startMs + durationMs).toISOString(),

@@ -17,7 +17,12 @@ interface RowPlan {
   centreSeatCount: number;
 }
 
-function buildZone(zoneId: string, name: string, top: number, rowPlans: RowPlan[]) {
+function buildZone(
+  zoneId: string,
+  name: string,
+  top: number,
+  rowPlans: RowPlan[],
+): Layout['zones'][number] {
   const rows = rowPlans.map(({ sideSeatCount, centreSeatCount, ...row }, rowIndex) => {
     const seatCount = 2 * sideSeatCount + centreSeatCount;
     const seats = Array.from({ length: seatCount }, (_, seatIndex) => {
@@ -34,10 +39,11 @@ function buildZone(zoneId: string, name: string, top: number, rowPlans: RowPlan[
     const position = { x: PLAN_WIDTH / 2, y: rowIndex * ROW_PITCH };
     return { row_number: row.name, row_number_position: 'both', position, seats };
   });
-  return { name, zone_id: zoneId, position: { x: 0, y: top }, rows };
+  const zone = { name, zone_id: zoneId, position: { x: 0, y: top }, rows };
+  return zone;
 }
 
-function buildLabel(text: string, y: number) {
+function buildLabel(text: string, y: number): object {
   const label = { text, size: 18, color: '#5b6b82', position: { x: 0, y: 0 } };
   return { shape: 'text', position: { x: PLAN_WIDTH / 2, y }, text: label };
 }
