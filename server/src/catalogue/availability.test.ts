@@ -1,7 +1,11 @@
 import type { ApiDevice } from '@/dev/backend/api-device';
 import { availabilityEndpoint, shopSyncStatusEndpoint } from '@/domain/api/catalogue';
-import { addEventSeries, addSingleEvent, deleteAllEvents } from '@/tests/support/shop-events';
-import { getTimeInMinutes } from '@/tests/support/shop-events';
+import {
+  addEventSeries,
+  addSingleEvent,
+  deleteAllEvents,
+  getTimeInMinutes,
+} from '@/tests/support/shop-events';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 import { importOrders } from '../online-orders/import-orders';

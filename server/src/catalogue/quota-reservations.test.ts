@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addEventSeries, addSeatedEvent, addSingleEvent } from '@/tests/support/shop-events';
-import { ADULT_ITEM, deleteAllEvents } from '@/tests/support/shop-events';
+import {
+  addEventSeries,
+  addSeatedEvent,
+  addSingleEvent,
+  ADULT_ITEM,
+  deleteAllEvents,
+} from '@/tests/support/shop-events';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { getAvailability } from './availability';
 import { checkOffers, type OfferedTicket } from './check-offers';

@@ -91,12 +91,14 @@ async function groupSlotsByEvent(
 ): Promise<EventSlots[]> {
   if (timeSlotIds.length === 0) return [];
   const { rows } = await sql<EventSlots>`
-    select event_id, shop_slug, array_agg(shop_subevent_id order by starts_at) as subevent_ids
-    from time_slots join events on events.id = event_id
-    where time_slots.id = any (${timeSlotIds}::uuid[]) and events.organisation_id = ${organisationId}
-      and not time_slots.is_withdrawn and not events.is_withdrawn
-      and ends_at > now() - interval '1 hour'
-    group by event_id, shop_slug
+    select event_id, shop_slug, subevent_ids from (
+      select event_id, array_agg(shop_subevent_id order by starts_at) as subevent_ids
+      from time_slots
+      where id = any (${timeSlotIds}::uuid[]) and not is_withdrawn
+        and ends_at > now() - interval '1 hour'
+      group by event_id
+    ) as slots join events on events.id = event_id
+    where organisation_id = ${organisationId} and not is_withdrawn
   `.execute(context.database);
   return rows;
 }

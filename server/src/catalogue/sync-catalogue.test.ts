@@ -2,8 +2,14 @@ import type { ApiDevice } from '@/dev/backend/api-device';
 import { startShopSimulator } from '@/dev/simulators/shop';
 import { buildGreatHallLayout } from '@/dev/simulators/shop/venue/great-hall';
 import { shopSyncStatusEndpoint } from '@/domain/api/catalogue';
-import { addEventSeries, addSeatedEvent, addSingleEvent } from '@/tests/support/shop-events';
-import { ADULT_ITEM, deleteAllEvents, getTimeInMinutes } from '@/tests/support/shop-events';
+import {
+  addEventSeries,
+  addSeatedEvent,
+  addSingleEvent,
+  ADULT_ITEM,
+  deleteAllEvents,
+  getTimeInMinutes,
+} from '@/tests/support/shop-events';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { createShopClient } from '../shop/client';
 import { readProducts } from './products';

@@ -8,12 +8,15 @@ async function listUnsellable(
   database: Database,
   organisationId: string,
 ): Promise<ShopSyncStatus['unsellable']> {
-  // The app sells a category only in slots whose quotas list it, so `no_quota` is not stored.
+  // `no_quota` follows the quotas, so it is not stored. Unlike `exists`, ordering by `ends_at` makes
+  // PostgreSQL read the index even before it has statistics.
   const { rows } = await sql<ShopSyncStatus['unsellable'][number]>`
     with current_events as (
       select * from events
-      where organisation_id = ${organisationId} and not is_withdrawn and exists (
-        select from time_slots where event_id = events.id and ends_at > now() and not is_withdrawn
+      where organisation_id = ${organisationId} and not is_withdrawn and (
+        select true from time_slots
+        where event_id = events.id and ends_at > now() and not is_withdrawn
+        order by ends_at limit 1
       )
     ), entries as (
       select id, shop_slug, -1 as sort_index, title as event_title,
@@ -29,7 +32,7 @@ async function listUnsellable(
             limit 1
           ) as quota
           where slot.event_id = category.event_id and slot.ends_at > now() and not slot.is_withdrawn
-          limit 1
+          order by slot.ends_at limit 1
         ) is null then 'no_quota' end)
       from current_events join price_categories category on category.event_id = current_events.id
       where current_events.unsellable_reason is null and not category.is_withdrawn
