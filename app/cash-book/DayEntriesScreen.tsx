@@ -6,7 +6,7 @@ import { useListDayEntriesInfiniteQuery } from '@/core/cash-book/queries';
 import type { CashBookScreenProps } from '@/core/navigation/cash-book-routes';
 import { useFormat } from '@/hooks/use-format';
 import { EntryRow } from './EntryRow';
-import { PagedListScreen } from './PagedListScreen';
+import { PagedListScreen } from '@/components/PagedListScreen';
 
 export function DayEntriesScreen({
   navigation,

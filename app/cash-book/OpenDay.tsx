@@ -21,7 +21,7 @@ import { useServerTime } from '@/hooks/use-server-time';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 import { BalanceCard } from './BalanceCard';
-import { CardList } from './CardList';
+import { CardList } from '@/components/CardList';
 import { CashBookActions } from './CashBookActions';
 import { EntryRow } from './EntryRow';
 import { TakingsPane } from './report/TakingsPane';

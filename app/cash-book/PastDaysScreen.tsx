@@ -7,7 +7,7 @@ import type { CashBookScreenProps } from '@/core/navigation/cash-book-routes';
 import { selectRegister } from '@/core/session/selectors';
 import { useAppSelector } from '@/hooks/use-store';
 import { ClosedDayRow } from './ClosedDayRow';
-import { PagedListScreen } from './PagedListScreen';
+import { PagedListScreen } from '@/components/PagedListScreen';
 
 export function PastDaysScreen({ navigation }: CashBookScreenProps<'PastDays'>): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import type { RegisterNotification } from '@/domain/api/fiscal';
 import { useFormat } from '@/hooks/use-format';
 import { useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
-import { DetailRow } from './DetailRow';
+import { DetailRow } from '@/components/DetailRow';
 
 /** What the ELSTER form under § 146a (4) AO asks about this register. */
 export function NotificationData(notification: RegisterNotification): ReactElement {

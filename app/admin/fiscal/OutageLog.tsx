@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { StatusPill } from '@/components/StatusPill';
 import type { FiscalOutage } from '@/domain/api/fiscal';
 import { useFormat } from '@/hooks/use-format';
-import { DetailRow } from './DetailRow';
+import { DetailRow } from '@/components/DetailRow';
 
 const COLLAPSED_COUNT = 5;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
-import { Screen } from '@/components/Screen';
-import { SkeletonList } from '@/components/Skeleton';
-import { Spinner } from '@/components/Spinner';
+import { Button } from './Button';
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+import { SkeletonList } from './Skeleton';
+import { Spinner } from './Spinner';
 import { spacing } from '@/theme/layout';
 import { CardList } from './CardList';
 
