@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountingErrorStatuses } from './accounting';
 import { accountErrorStatuses } from './accounts';
+import { advisorErrorStatuses } from './advisor';
 import { cardTerminalErrorStatuses } from './card-terminal';
 import { cashBookErrorStatuses } from './cash-book';
 import { catalogueErrorStatuses } from './catalogue';
@@ -28,6 +29,7 @@ const ERROR_STATUSES = {
   unavailable: 503,
   ...accountErrorStatuses,
   ...accountingErrorStatuses,
+  ...advisorErrorStatuses,
   ...cardTerminalErrorStatuses,
   ...cashBookErrorStatuses,
   ...catalogueErrorStatuses,

@@ -1,6 +1,53 @@
 import type { exportArchive as source } from '../en/exports';
 
 export const exportArchive: typeof source = {
+  title: 'Exporte & Archiv',
+  caption: 'DSFinV-K, TSE-TAR, DATEV, Steuerberatung',
+  archive: 'Archiv',
+  newExport: 'Neuer Export',
+  newExportSubtitle: 'Abschlüsse aller Kassen',
+  start: 'Export starten',
+  offline: 'Exporte und Downloads brauchen eine Verbindung.',
+  period: 'Zeitraum',
+  from: 'Von',
+  to: 'Bis',
+  chooseDates: 'Zeitraum wählen',
+  presets: {
+    thisMonth: 'Dieser Monat',
+    lastMonth: 'Letzter Monat',
+    thisYear: 'Dieses Jahr',
+    lastYear: 'Letztes Jahr',
+  },
+  format: 'Format',
+  formats: {
+    audit: { title: 'Kassenprüfung', caption: 'DSFinV-K und TSE-TAR zusammen' },
+    dsfinvk: { title: 'DSFinV-K', caption: 'Alle Belege und Abschlüsse' },
+    tse_tar: { title: 'TSE-TAR', caption: 'Die signierten Protokolle der TSE' },
+    accounting: { title: 'Buchhaltungsexport', caption: 'Buchungen für DATEV' },
+  },
+  setUpAccounting: 'Einrichten',
+  emptyTitle: 'Das Archiv ist leer',
+  emptyMessage: 'Jeder Tagesabschluss wird hier automatisch archiviert und 10 Jahre aufbewahrt.',
+  closing: '{{registerName}} · Z {{zNumber}}',
+  allRegisters: 'Alle Kassen',
+  keptUntil: 'Aufbewahrt bis {{date}}',
+  queued: 'Wartet auf den Start',
+  running: 'Export läuft · {{percent}} %',
+  failed: 'Export fehlgeschlagen',
+  retriesItself: 'Foyer versucht es automatisch erneut.',
+  failures: {
+    closing_unsigned:
+      'Ein Abschluss in diesem Zeitraum ist noch nicht signiert. Prüfen Sie den TSE-Status.',
+    middleware_unavailable: 'Der TSE-Dienst ist nicht erreichbar.',
+    tse_archive_empty: 'Der TSE-Dienst hat für diesen Zeitraum noch keine Protokolle.',
+    internal_error: 'Auf dem Server ist ein Fehler aufgetreten.',
+  },
+  download: 'Herunterladen',
+  file: 'Datei',
+  size: 'Größe',
+  createdAt: 'Erstellt',
+  retainUntil: 'Aufbewahrt bis',
+  checksum: 'SHA-256',
   errors: {
     no_closed_day:
       'In diesem Zeitraum ist noch kein Tag abgeschlossen. Schließen Sie den Tag im Kassenbuch ab, oder wählen Sie andere Daten.',

@@ -1,5 +1,6 @@
 import { accounting } from './accounting';
 import { accounts } from './accounts';
+import { advisor } from './advisor';
 import { card } from './card';
 import { cashBook } from './cash-book';
 import { catalogue } from './catalogue';
@@ -17,6 +18,7 @@ import { sync } from './sync';
 export const de = {
   accounting,
   accounts,
+  advisor,
   card,
   cashBook,
   catalogue,
@@ -33,6 +35,7 @@ export const de = {
   errors: {
     ...accounting.errors,
     ...accounts.errors,
+    ...advisor.errors,
     ...card.errors,
     ...cashBook.errors,
     ...catalogue.errors,

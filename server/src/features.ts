@@ -1,5 +1,6 @@
 import { accountingFeature } from './accounting';
 import { accountsFeature } from './accounts';
+import { advisorFeature } from './advisor';
 import { cardTerminalFeature } from './card-terminal';
 import { cashBookFeature } from './cash-book';
 import { catalogueFeature } from './catalogue';
@@ -20,6 +21,7 @@ export const FEATURES: ServerFeature[] = [
   healthFeature,
   accountingFeature,
   accountsFeature,
+  advisorFeature,
   cardTerminalFeature,
   cashBookFeature,
   catalogueFeature,

@@ -1,6 +1,7 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { AccountingTables } from '../accounting/tables';
 import type { AccountTables } from '../accounts/tables';
+import type { AdvisorTables } from '../advisor/tables';
 import type { ArchiveTables } from '../archive/tables';
 import type { CashBookTables } from '../cash-book/tables';
 import type { CardTerminalTables } from '../card-terminal/tables';
@@ -19,6 +20,7 @@ import type { ShopOrderTables } from '../shop-orders/tables';
 
 export type Tables = AccountTables &
   AccountingTables &
+  AdvisorTables &
   ArchiveTables &
   CashBookTables &
   CardTerminalTables &

@@ -1,0 +1,96 @@
+export const advisor = {
+  title: 'Tax advisor',
+  caption: 'Read-only access by link',
+  invite: 'Invite tax advisor',
+  emptyTitle: 'Nobody has access yet',
+  emptyMessage:
+    'Send your tax advisor a link to the archive, the closings and the cash book. It is read-only and shows no buyer data.',
+  form: {
+    message: 'We e-mail a link to the archive, the closings and the cash book.',
+    email: 'E-mail address',
+    validity: 'Valid for',
+    dayCount: '{{dayCount}} days',
+    submit: 'Send link',
+    created: 'The link is on its way to {{email}}',
+  },
+  states: { active: 'Active', expired: 'Expired', revoked: 'Revoked' },
+  endDates: { active: 'Valid until', expired: 'Expired on', revoked: 'Revoked on' },
+  mailStates: {
+    pending: 'E-mail is being sent',
+    sent: 'E-mail sent',
+    failed: 'E-mail could not be delivered. Share the link instead.',
+  },
+  lastAccess: 'Last opened {{date}}',
+  share: 'Share link',
+  revoke: 'Revoke',
+  revokeTitle: 'Revoke this access?',
+  revokeMessage:
+    'The link for {{email}} stops working at once. Files that were already downloaded stay with the recipient.',
+  revokeConfirm: 'Revoke access',
+  log: {
+    title: 'Access log',
+    emptyTitle: 'Not opened yet',
+    emptyMessage: 'Every page view and every download will be listed here.',
+    resources: {
+      archive: 'Archive',
+      closings: 'Closings',
+      cash_book: 'Cash book',
+      download: 'Download',
+    },
+    outcomes: {
+      not_found: 'Not found',
+      expired: 'Refused: link expired',
+      revoked: 'Refused: link revoked',
+    },
+  },
+  mail: {
+    subject: 'Your access to the cash archive of {{name}}',
+    title: 'Your access to the cash archive',
+    introduction:
+      '{{name}} has given you read-only access to the box office’s archive, closings and cash book. You need no account.',
+    validUntil: 'Valid until',
+    open: 'Open the archive',
+    warning: 'Anyone with this link can read the archive. Please do not forward it.',
+  },
+  page: {
+    validity: 'Read-only · valid until {{date}}',
+    logNotice: 'Every access is logged with its time and IP address.',
+    archiveDescription: 'Unchangeable exports, each with its SHA-256 checksum.',
+    closings: 'Closings',
+    closingsDescription: 'The day closes of all registers, newest first.',
+    noFiles: 'There are no files for this period.',
+    noClosings: 'No day was closed in this period.',
+    filter: 'Filter',
+    previous: 'Previous',
+    next: 'Next',
+    page: 'Page {{page}}',
+    paymentMethod: 'Method',
+    vatRate: 'Rate',
+    net: 'Net',
+    gross: 'Gross',
+    entry: 'Entry',
+    receipt: 'Receipt',
+    balance: 'Balance',
+  },
+  notices: {
+    expired: {
+      title: 'This link has expired',
+      message: 'Ask your client’s box office for a new link.',
+    },
+    revoked: {
+      title: 'This link was revoked',
+      message: 'If you still need access, ask your client’s box office for a new link.',
+    },
+    unknown: {
+      title: 'This link is not valid',
+      message: 'Check that you have copied all of it, or ask your client for a new one.',
+    },
+    not_found: {
+      title: 'This page does not exist',
+      message: 'Go back, or open the link in your e-mail again.',
+    },
+  },
+  errors: {
+    grant_expiry_invalid: 'The link must expire within the next {{maxDayCount}} days.',
+  },
+};
