@@ -20,7 +20,6 @@ const NODE_ESM_PACKAGES = [
   '@peculiar',
   '@point-of-sale',
   'asn1js',
-  'content-disposition',
   // Dependencies of pdfkit.
   'brotli|dfa|fontkit|linebreak|unicode-',
 ].join('|');
