@@ -5,6 +5,7 @@ import { selectHasRight } from '@/core/session/selectors';
 import { useAppSelector } from '@/hooks/use-store';
 import { AuditLogScreen } from './audit-log/AuditLogScreen';
 import { CardTerminalScreen } from './card-terminal/CardTerminalScreen';
+import { ExportsNavigator } from './exports/ExportsNavigator';
 import { FiscalStatusScreen } from './fiscal/FiscalStatusScreen';
 import { MoreScreen } from './MoreScreen';
 import { PrintersNavigator } from './printers/PrintersNavigator';
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator<MoreStackParamList>();
 /** A screen exists only while the cashier has its right, so a withdrawn right closes it. */
 export function MoreNavigator(): ReactElement {
   const canManage = useAppSelector((state) => selectHasRight(state, 'manageUsers'));
+  const canExport = useAppSelector((state) => selectHasRight(state, 'export'));
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="More" component={MoreScreen} />
@@ -28,6 +30,7 @@ export function MoreNavigator(): ReactElement {
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="CardTerminal" component={CardTerminalScreen} />
       <Stack.Screen name="Printers" component={PrintersNavigator} />
+      {canExport && <Stack.Screen name="Exports" component={ExportsNavigator} />}
       {canManage && (
         <Stack.Group>
           <Stack.Screen name="Users" component={UsersScreen} />

@@ -18,10 +18,16 @@ import { PrintersRow, SyncStatusRow } from './settings/StatusRows';
 import { SignOutDialog } from './SignOutDialog';
 
 const MANAGEMENT_LINKS = [
-  { route: 'Users', key: 'users', icon: 'people-outline', right: 'manageUsers' },
-  { route: 'Registers', key: 'registers', icon: 'calculator-outline', right: 'manageUsers' },
-  { route: 'Company', key: 'company', icon: 'business-outline', right: 'manageUsers' },
-  { route: 'AuditLog', key: 'auditLog', icon: 'time-outline', right: 'manageUsers' },
+  { route: 'Exports', key: 'exportArchive', icon: 'archive-outline', right: 'export' },
+  { route: 'Users', key: 'accounts.users', icon: 'people-outline', right: 'manageUsers' },
+  {
+    route: 'Registers',
+    key: 'accounts.registers',
+    icon: 'calculator-outline',
+    right: 'manageUsers',
+  },
+  { route: 'Company', key: 'accounts.company', icon: 'business-outline', right: 'manageUsers' },
+  { route: 'AuditLog', key: 'accounts.auditLog', icon: 'time-outline', right: 'manageUsers' },
 ] as const satisfies { route: string; key: string; icon: IconName; right: Right }[];
 
 export function MoreScreen({
@@ -70,8 +76,8 @@ export function MoreScreen({
               <ListRow
                 key={route}
                 icon={icon}
-                title={t(`accounts.${key}.title`)}
-                caption={t(`accounts.${key}.caption`)}
+                title={t(`${key}.title`)}
+                caption={t(`${key}.caption`)}
                 hasChevron
                 onPress={() => navigation.navigate(route)}
               />

@@ -4,7 +4,7 @@ import { Banner } from '@/components/Banner';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { useAppSelector } from '@/hooks/use-store';
 
-export function OfflineEditBanner(): ReactElement | null {
+export function OfflineEditBanner({ message }: { message?: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   if (isOnline) return null;
@@ -13,7 +13,7 @@ export function OfflineEditBanner(): ReactElement | null {
       isFullWidth
       icon="cloud-offline-outline"
       title={t('common.noConnection')}
-      message={t('accounts.offlineEdit')}
+      message={message ?? t('accounts.offlineEdit')}
     />
   );
 }

@@ -5,6 +5,7 @@ export type MoreStackParamList = {
   SyncStatus: undefined;
   CardTerminal: undefined;
   Printers: undefined;
+  Exports: undefined;
   Users: undefined;
   Cashier: { cashierId: string };
   Registers: undefined;

@@ -1,5 +1,6 @@
 /** Fills an organisation with records and reads them back, whatever tables the features have. */
 import { randomUUID } from 'node:crypto';
+import { createGrant } from '@/dev/seed/advisor';
 import { buildOrder, buildPaidOrder, findCatalogueItem } from '@/dev/seed/orders';
 import { cancelOrderEndpoint } from '@/domain/api/order-cancellation';
 import { recordFloatEndpoint } from '@/domain/api/cash-book';
@@ -10,7 +11,7 @@ import type { TestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 import { findIds } from './sample-inputs';
 
-/** A float, a cancelled and a valid sale, a day close, an export and an open order. */
+/** A float, a cancelled and a valid sale, a day close, an export, an advisor grant and an open order. */
 export async function seedTradingDay({ organisation }: TestBackend): Promise<void> {
   const device = await organisation.signInDevice();
   const item = findCatalogueItem(await organisation.syncCatalogue());
@@ -32,6 +33,7 @@ export async function seedTradingDay({ organisation }: TestBackend): Promise<voi
   const range = { from: day.businessDate, to: day.businessDate };
   const { id } = await device.call(createExportEndpoint, { body: { format: 'dsfinvk', ...range } });
   await waitUntil(async () => (await device.call(getExportEndpoint, { params: { id } })).fileUrl);
+  await createGrant(device, 'advisor@example.org');
   await device.call(submitOrderEndpoint, { body: buildOrder(item) });
 }
 

@@ -76,7 +76,13 @@ function listRouteNames(access: string): string[] {
 describe('tokens and rights', () => {
   it('has only these routes without a token', () => {
     expect(listRouteNames('public')).toEqual([
+      'GET /accounting/callback',
+      'GET /advisor/:token',
+      'GET /advisor/:token/closings',
+      'GET /advisor/:token/closings/:id',
+      'GET /advisor/:token/files/:id',
       'GET /downloads/:organisationId/:fileId/:expiresAtMs/:signature',
+      'GET /fonts/inter/:weight',
       'GET /health',
       'GET /ready',
       'POST /auth/login',

@@ -1,5 +1,6 @@
 /** Builds a valid request for any endpoint from its schemas. */
 import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
 import { sample } from 'openapi-sampler';
 import { z } from 'zod';
 import type { ApiDevice } from '@/dev/backend/api-device';
@@ -31,6 +32,7 @@ const FIELD_VALUES: Record<string, unknown> = {
 
 /** Values by route, for rules of one route. */
 const OVERRIDES: Record<string, (caller: SampleCaller, input: SampleInput) => SampleInput> = {
+  'POST /advisor-grants': () => ({ body: { expiresAt: addDays(new Date(), 1).toISOString() } }),
   'POST /cashiers': () => ({ body: { name: `Cashier ${Math.random()}` } }),
   'GET /orders': () => ({ query: { cursor: undefined } }),
   'POST /orders': ({ device, item }) => ({ body: buildPaidOrder(device, buildOrder(item, 1)) }),

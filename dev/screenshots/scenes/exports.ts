@@ -1,0 +1,176 @@
+import type { ApiDevice } from '@/dev/backend/api-device';
+import type { AppDriver } from '@/dev/browser/app-driver';
+import { createGrant, expireGrant } from '@/dev/seed/advisor';
+import { buildOrder, findCatalogueItem } from '@/dev/seed/orders';
+import {
+  cancelOrder,
+  closeDay,
+  payAndSign,
+  recordFloat,
+  recordMovement,
+  runExport,
+} from '@/dev/seed/trading';
+import { startDatevLinkEndpoint } from '@/domain/api/accounting';
+import { revokeGrantEndpoint } from '@/domain/api/advisor';
+import type { ExportJob } from '@/domain/api/exports';
+import type { SceneContext, Scenes } from '../scene';
+
+async function seedClosedDay({ backend }: SceneContext): Promise<ApiDevice> {
+  const { organisation } = backend;
+  const device = await organisation.signInDevice({ registerId: organisation.register.id });
+  const item = findCatalogueItem(await organisation.syncCatalogue());
+  await recordFloat(device, 20_000);
+  await recordMovement(device, {
+    direction: 'cash_out',
+    category: 'other',
+    amountCents: 5000,
+    reason: 'Münzen für die Garderobe',
+  });
+  await cancelOrder(device, await payAndSign(device, buildOrder(item, 1)));
+  await payAndSign(device, buildOrder(item, 4));
+  await payAndSign(device, buildOrder(item, 6), { method: 'card_external', cardType: 'debit' });
+  await closeDay(device, 19_950);
+  return device;
+}
+
+/** Presses the last visible element with this text, such as the title of a row. */
+function pressText({ page }: AppDriver, text: string): Promise<void> {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
+}
+
+async function openArchive({ openApp, t }: SceneContext): Promise<AppDriver> {
+  const app = await openApp();
+  await app.selectTab('more');
+  await pressText(app, t('exportArchive.title'));
+  return app;
+}
+
+/** Small exports finish at once, so this shows the next DSFinV-K job as running. */
+async function holdJobRunning({ page }: AppDriver): Promise<void> {
+  const running = { state: 'running', progress: 0.62, sha256: null, retainUntil: null };
+  const holdJob = (job: ExportJob): object =>
+    job.format === 'dsfinvk' && !job.closing ? { ...job, ...running } : job;
+  await page.route(/\/api\/exports/, async (route) => {
+    const json = await (await route.fetch()).json();
+    await route.fulfill({
+      json: json.jobs ? { ...json, jobs: json.jobs.map(holdJob) } : holdJob(json),
+    });
+  });
+}
+
+export const scenes: Scenes = {
+  async archive(scene) {
+    const { backend, capture, t, isTablet } = scene;
+    const app = await openArchive(scene);
+    await app.waitForText(t('exportArchive.emptyTitle'));
+    await capture('archive empty');
+    if (!isTablet) await app.press(t('exportArchive.newExport'));
+    await app.press(t('exportArchive.start'));
+    await app.waitForText(t('errors.no_closed_day'));
+    await capture('no closed day');
+    await pressText(app, t('exportArchive.chooseDates'));
+    await capture('date picker');
+    await app.press(t('common.done'));
+    await app.press(t('exportArchive.presets.thisMonth'));
+    await capture('new export');
+
+    await runExport(await seedClosedDay(scene), 'tse_tar', {
+      from: '2026-01-01',
+      to: '2099-12-31',
+    });
+    backend.fiscal.setFaults({ isUnreachable: true });
+    await holdJobRunning(app);
+    await app.press(t('exportArchive.start'));
+    await app.waitForText(t('exportArchive.failed'));
+    await capture('archive running and failed');
+    backend.fiscal.setFaults({ isUnreachable: false });
+    await app.page.unrouteAll({ behavior: 'wait' });
+    await app.press(t('common.retry'));
+    await app.page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+    await capture('archive');
+    await pressText(app, t('exportArchive.formats.dsfinvk.title'));
+    await capture('file');
+    await app.press(t('common.close'));
+    backend.gateway.setNetworkState('refused');
+    await app.waitForText(t('exportArchive.offline'));
+    await capture('archive offline');
+  },
+
+  async 'archive unavailable'({ openApp, capture, t }) {
+    for (const state of ['loading', 'error'] as const) {
+      const app = await openApp();
+      await (state === 'loading' ? app.stallRequests('/exports') : app.failRequests('/exports'));
+      await app.selectTab('more');
+      await pressText(app, t('exportArchive.title'));
+      await capture(`archive ${state}`);
+    }
+  },
+
+  async accounting(scene) {
+    const { backend, capture, t, language } = scene;
+    const device = await seedClosedDay(scene);
+    const app = await openArchive(scene);
+    await pressText(app, t('accounting.title'));
+    await app.waitForText(t('accounting.emptyTitle'));
+    await capture('accounting empty');
+    await app.press(t('accounting.setUp'));
+    await app.fill(t('accounting.consultantNumber'), '29098');
+    await app.press(t('common.save'));
+    await capture('accounting settings');
+    await app.fill(t('accounting.clientNumber'), '55003');
+    await app.fill(t('accounting.accounts.revenue7'), '8301');
+    await capture('accounting accounts');
+    await app.press(t('common.save'));
+    await app.waitForText(t('accounting.links.not_linked.title'));
+    await capture('accounting not linked');
+
+    await fetch((await device.call(startDatevLinkEndpoint, { body: { language } })).authorizeUrl);
+    backend.datev.setFaults({ validationError: 'Konto 8301 ist nicht angelegt.' });
+    await runExport(device, 'accounting');
+    await app.press(t('common.back'));
+    await pressText(app, t('accounting.title'));
+    await app.waitForText(t('accounting.transferStates.failed'));
+    await capture('accounting linked');
+    await app.press(t('accounting.unlink'));
+    await capture('accounting unlink');
+  },
+
+  async 'tax advisor'(scene) {
+    const { backend, capture, t, language } = scene;
+    const device = await seedClosedDay(scene);
+    const job = await runExport(device, 'dsfinvk', { from: '2026-01-01', to: '2099-12-31' });
+    const app = await openArchive(scene);
+    await pressText(app, t('advisor.title'));
+    await app.waitForText(t('advisor.emptyTitle'));
+    await capture('advisor empty');
+    await app.press(t('advisor.invite'));
+    await app.fill(t('advisor.form.email'), 'kanzlei@steuer-hartmann.example');
+    await capture('advisor invite');
+
+    const grant = await createGrant(device, 'b.sommer@steuerbuero-sommer.example');
+    for (const path of ['', '/closings', `/files/${job.id}`]) await fetch(grant.url + path);
+    await device.call(revokeGrantEndpoint, { params: { id: grant.id } });
+    await fetch(`${grant.url}`);
+    await app.press(t('advisor.form.submit'));
+    await app.waitForText(t('advisor.mailStates.sent'));
+    await capture('advisor grants');
+    await pressText(app, t('advisor.log.title'));
+    await app.waitForText(t('advisor.log.resources.download'));
+    await capture('advisor access log');
+
+    const activeGrant = await createGrant(device, 'pruefung@steuer-hartmann.example');
+    const { page } = app;
+    await page.setExtraHTTPHeaders({ 'accept-language': language });
+    await page.goto(`${activeGrant.url}`);
+    await capture('advisor page archive');
+    await page.getByRole('link', { name: t('advisor.page.closings') }).click();
+    await capture('advisor page closings');
+    await page.getByRole('link', { name: t('cashBook.title') }).click();
+    await capture('advisor page day');
+    await page.getByText(t('cashBook.entryTypes.day_close')).scrollIntoViewIfNeeded();
+    await capture('advisor page cash book');
+    await expireGrant(backend, activeGrant);
+    await page.reload();
+    await capture('advisor page expired');
+  },
+};
