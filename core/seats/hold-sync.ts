@@ -9,7 +9,7 @@ import { selectAuthor, selectWaitingEntries } from '@/core/outbox/selectors';
 import { addAppListener, type AppThunk, type RootState, type StopFunction } from '@/core/thunk';
 import { toApiFailure } from '@/domain/api/errors';
 import { holdSeatEndpoint, releaseSeatEndpoint } from '@/domain/api/seats';
-import { removeLostSeats } from './holds';
+import { removeLostSeats, toSeatLoss } from './holds';
 import { type SeatLine, selectCartSeatLines, selectHasPendingHold } from './selectors';
 import { seatsMarkedSold } from './slice';
 
@@ -41,9 +41,7 @@ function holdSeat({ id: lineId, seat, offer }: SeatLine): AppThunk<Promise<void>
       const line = findSeatLine(getState(), seat.id);
       // An order that was opened meanwhile decides about the seat itself.
       if (!line || selectHasOpenOrder(getState())) return;
-      const failure = toApiFailure(error);
-      const isTaken = failure.code === 'seat_taken';
-      dispatch(removeLostSeats([line], isTaken ? { kind: 'taken' } : { kind: 'failed', failure }));
+      dispatch(removeLostSeats([line], toSeatLoss(toApiFailure(error))));
     }
   };
 }

@@ -20,13 +20,13 @@ import {
   selectSeatNotice,
   selectSlotSeats,
 } from './selectors';
-import { seatPlanOpened } from './slice';
+import { seatPlanClosed, seatPlanOpened } from './slice';
 
 const MINUTE_MS = 60_000;
 
 let backend: TestBackend;
 let store: Awaited<ReturnType<typeof startTestStore>>;
-let slot: { eventSlug: string };
+let slot: { eventSlug: string; planId: number };
 let timeSlotId: string;
 let elapsedMs: number;
 
@@ -170,6 +170,36 @@ describe('the holds of a cart', () => {
       true,
       ['Row A · Seat 1'],
     ]);
+  });
+});
+
+describe('after an edit of the plan in the shop', () => {
+  async function editPlan(): Promise<void> {
+    backend.shop.replaceSeatingPlan(slot.planId, createLayout(createGridZone(['fffff'])));
+    await backend.organisation.syncCatalogue();
+  }
+
+  it('the next poll removes the seats from the cart and says why', async () => {
+    await holdSeats(1);
+    await editPlan();
+
+    await store.dispatch(pollSeats(new AbortController().signal));
+
+    expect(listCartSeats()).toEqual([]);
+    expect(selectSeatNotice(store.getState())).toMatchObject({
+      failure: { code: 'seat_plan_changed' },
+      seatLabels: ['Row A · Seat 1'],
+    });
+  });
+
+  it('a payment is refused and the seats leave the cart', async () => {
+    await holdSeats(1);
+    store.dispatch(seatPlanClosed());
+    await editPlan();
+
+    const sale = await store.dispatch(payCash(5000));
+
+    expect([sale, listCartSeats()]).toEqual([null, []]);
   });
 });
 

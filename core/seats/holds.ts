@@ -6,12 +6,17 @@ import { selectIsOnline } from '@/core/connection/selectors';
 import { getServerTime } from '@/core/connection/server-time';
 import type { AppThunk, RootState } from '@/core/thunk';
 import { waitForState } from '@/core/wait-for-state';
-import type { ApiFailure } from '@/domain/api/errors';
-import { seatTakenDetailsSchema } from '@/domain/api/seats';
+import { ApiError, type ApiFailure, toApiFailure } from '@/domain/api/errors';
+import { getRefusedSeatIds } from '@/domain/api/seats';
+import { parseSeatId } from '@/domain/seating/seat-id';
 import { type SeatLine, selectCartSeatLines, selectHasPendingHold } from './selectors';
 import { type SeatLoss, seatNoticeAdded, seatsMarkedSold } from './slice';
 
 const HOLD_WAIT_TIMEOUT_MS = 15_000;
+
+export function toSeatLoss(failure: ApiFailure): SeatLoss {
+  return failure.code === 'seat_taken' ? { kind: 'taken' } : { kind: 'failed', failure };
+}
 
 /** Takes `lines` out of the cart, also during a checkout step, and tells the cashier why. */
 export function removeLostSeats(lines: readonly SeatLine[], loss: SeatLoss): AppThunk {
@@ -23,12 +28,26 @@ export function removeLostSeats(lines: readonly SeatLine[], loss: SeatLoss): App
   };
 }
 
-export function removeTakenSeats({ code, details }: ApiFailure): AppThunk {
+/** Removes the seats for which the server has refused to open the order. */
+export function removeRefusedSeats(failure: ApiFailure): AppThunk {
   return (dispatch, getState) => {
-    if (code !== 'seat_taken') return;
-    const seatIds = seatTakenDetailsSchema.safeParse(details).data?.seatIds ?? [];
+    const seatIds = getRefusedSeatIds(failure);
     const lines = selectCartSeatLines(getState()).filter(({ seat }) => seatIds.includes(seat.id));
-    dispatch(removeLostSeats(lines, { kind: 'taken' }));
+    dispatch(removeLostSeats(lines, toSeatLoss(failure)));
+  };
+}
+
+/** Removes the seats of an earlier version of the slot's plan, unless an order has claimed them. */
+export function removeOutdatedSeats(timeSlotId: string, planVersion: string): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    if (selectHasOpenOrder(state) || selectIsCheckoutBusy(state)) return;
+    const lines = selectCartSeatLines(state).filter(
+      ({ offer, seat }) =>
+        offer.timeSlotId === timeSlotId && parseSeatId(seat.id)?.planVersion !== planVersion,
+    );
+    const error = new ApiError('seat_plan_changed', `The plan now has version ${planVersion}`);
+    dispatch(removeLostSeats(lines, toSeatLoss(toApiFailure(error))));
   };
 }
 

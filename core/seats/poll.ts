@@ -5,6 +5,7 @@ import type { AppThunk } from '@/core/thunk';
 import { ApiError, toApiFailure } from '@/domain/api/errors';
 import { seatAvailabilityEndpoint, seatPlanEndpoint } from '@/domain/api/seats';
 import type { SeatPlan } from '@/domain/seating/seat-plan';
+import { removeOutdatedSeats } from './holds';
 import { selectSlotSeats } from './selectors';
 import { seatPollFailed, seatsPolled } from './slice';
 
@@ -35,7 +36,9 @@ export function pollSeats(signal: AbortSignal): AppThunk<Promise<void>> {
         timeSlotId,
         plan: await dispatch(loadPlan(availability.planVersion, signal)),
       };
-      if (isStillOpen()) dispatch(seatsPolled({ slotSeats, isShopInSync }));
+      if (!isStillOpen()) return;
+      dispatch(seatsPolled({ slotSeats, isShopInSync }));
+      if (slotSeats) dispatch(removeOutdatedSeats(timeSlotId, slotSeats.planVersion));
     } catch (error) {
       if (isStillOpen()) dispatch(seatPollFailed(toApiFailure(error)));
     }

@@ -6,7 +6,7 @@ import { outboxEntryAdded } from '@/core/outbox/slice';
 import { startRecurringTask } from '@/core/recurring-task';
 import { addAppListener, type AppThunk, type StopFunction } from '@/core/thunk';
 import { startHoldSync } from './hold-sync';
-import { removeExpiredSeats, removeTakenSeats, requestNewHolds } from './holds';
+import { removeExpiredSeats, removeRefusedSeats, requestNewHolds } from './holds';
 import { pollSeats } from './poll';
 import { seatPlanOpened } from './slice';
 
@@ -37,7 +37,7 @@ export function startSeats(): AppThunk<Promise<StopFunction>> {
       dispatch(
         addAppListener({
           actionCreator: orderRefused,
-          effect: ({ payload: failure }) => dispatch(removeTakenSeats(failure)),
+          effect: ({ payload: failure }) => dispatch(removeRefusedSeats(failure)),
         }),
       ),
       dispatch(

@@ -5,15 +5,20 @@ import { defineEndpoint } from './endpoint';
 import { emptyResponseSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
 
 export const seatErrorStatuses = {
-  /** Details: `seatTakenDetailsSchema`. */
   seat_taken: 409,
   seat_category_sold_out: 409,
   seat_not_on_sale: 409,
+  seat_plan_changed: 409,
   seat_plan_unusable: 422,
   seat_hold_unavailable: 503,
 } as const;
 
-export const seatTakenDetailsSchema = z.object({ seatIds: z.array(z.string()) });
+const refusedSeatsSchema = z.object({ seatIds: z.array(z.string()) });
+
+/** The seats that an error's `details` name. Empty if the error is not about particular seats. */
+export function getRefusedSeatIds({ details }: { details?: unknown }): string[] {
+  return refusedSeatsSchema.safeParse(details).data?.seatIds ?? [];
+}
 
 const seatParamsSchema = z.object({ id: z.string().regex(SEAT_ID_PATTERN) });
 const planVersionSchema = z.string().regex(/^[0-9a-f]{16}$/);

@@ -94,6 +94,8 @@ export const seats: typeof source = {
     seat_category_sold_out: 'Diese Preiskategorie ist ausverkauft. Bitte wählen Sie eine andere.',
     seat_not_on_sale:
       'Dieser Platz ist zu diesem Preis nicht im Verkauf. Bitte wählen Sie einen anderen.',
+    seat_plan_changed:
+      'Der Saalplan wurde im Onlineshop geändert. Bitte wählen Sie die Plätze erneut.',
     seat_plan_unusable:
       'Der Saalplan im Onlineshop ist fehlerhaft. Bitten Sie die Kassenleitung, ihn dort zu korrigieren.',
     seat_hold_unavailable:

@@ -80,6 +80,8 @@ export const seats = {
     seat_taken: 'Seat taken. Please choose another seat.',
     seat_category_sold_out: 'This price category is sold out. Please choose another.',
     seat_not_on_sale: 'This seat is not on sale at this price. Please choose another.',
+    seat_plan_changed:
+      'The seat plan was changed in the online shop. Please choose the seats again.',
     seat_plan_unusable:
       'The seat plan in the online shop is faulty. Ask a manager to correct it there.',
     seat_hold_unavailable:

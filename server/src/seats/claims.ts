@@ -4,13 +4,19 @@ import { ApiError } from '@/domain/api/errors';
 import type { Database, DatabaseTransaction } from '../database/schema';
 import { isSameSeat, matchSeats } from './seat-key';
 import { lockSeats, resolveSeats } from './seat-lookup';
+import { assertSeatsOnSale } from './seat-offers';
 import { applyShopSeatChanges } from './shop-seat-states';
 
 export interface SeatClaimRequest {
   organisationId: string;
   registerId: string;
   orderId: string;
-  tickets: readonly { id: string; timeSlotId: string; seatId: string | null }[];
+  tickets: readonly {
+    id: string;
+    timeSlotId: string;
+    priceCategoryId: string;
+    seatId: string | null;
+  }[];
   /** For a paid order: a conflict is reported in `conflictingSeatIds` and not thrown. */
   isForced: boolean;
 }
@@ -41,10 +47,11 @@ export async function claimSeats(
   }
 
   const seatsById = await resolveSeats(transaction, organisationId, seatIds);
-  const claims = tickets.flatMap(({ id, timeSlotId, seatId }) => {
+  const claims = tickets.flatMap(({ id, timeSlotId, priceCategoryId, seatId }) => {
     const seat = seatId === null ? undefined : seatsById.get(seatId);
-    return seat?.timeSlotId === timeSlotId ? [{ ...seat, seatId, ticketId: id }] : [];
+    return seat?.timeSlotId === timeSlotId ? [{ ...seat, priceCategoryId, ticketId: id }] : [];
   });
+  if (!isForced) assertSeatsOnSale(claims);
   await lockSeats(transaction, claims);
   const otherClaims = await transaction
     .selectFrom('seatClaims')

@@ -84,7 +84,7 @@ describe('POST /seats/:id/hold', () => {
     expect(Math.round((Date.parse(expiresAt) - Date.now()) / 60_000)).toBe(10);
   });
 
-  it('keeps online buyers off the seat', async () => {
+  it('prevents an online sale of the seat', async () => {
     await holdSeat(register, 0);
 
     expect(() => backend.shop.sellOnline({ ...event, seatGuids: ['Stalls-A1'] })).toThrow();
@@ -148,9 +148,9 @@ describe('POST /seats/:id/hold', () => {
 
   it('returns 404 for a seat of another organisation', async () => {
     const login = { ...backend.organisation.login, email: 'other@example.org' };
-    const stranger = await (await seedOrganisation(backend, { login })).signInDevice();
+    const foreignDevice = await (await seedOrganisation(backend, { login })).signInDevice();
 
-    await expect(holdSeat(stranger, 0)).rejects.toMatchObject({ status: 404 });
+    await expect(holdSeat(foreignDevice, 0)).rejects.toMatchObject({ status: 404 });
   });
 
   it('refuses a seat whose quota is exhausted', async () => {
@@ -224,6 +224,33 @@ describe('an order with seats', () => {
     ).rejects.toMatchObject({
       code: 'seat_taken',
       details: { seatIds: [event.getSeatId(1)] },
+    });
+  });
+
+  it('is refused for a seat at the price of another seat category', async () => {
+    const { timeSlot, priceCategory } = event.item;
+    const seatCategories = JSON.stringify({ Stalls: [], Balcony: [priceCategory.id] });
+    await backend.database
+      .updateTable('timeSlots')
+      .set({ seatCategories })
+      .where('id', '=', timeSlot.id)
+      .execute();
+
+    await expect(
+      register.call(submitOrderEndpoint, { body: buildSeatOrder(0) }),
+    ).rejects.toMatchObject({ code: 'seat_not_on_sale' });
+  });
+
+  it('is refused for a seat of a plan that the shop has edited since', async () => {
+    await holdSeat(register, 3);
+    backend.shop.replaceSeatingPlan(event.planId, createLayout(createGridZone(['fff'])));
+    await backend.organisation.syncCatalogue();
+
+    await expect(
+      register.call(submitOrderEndpoint, { body: buildSeatOrder(3) }),
+    ).rejects.toMatchObject({
+      code: 'seat_plan_changed',
+      details: { seatIds: [event.getSeatId(3)] },
     });
   });
 

@@ -4,12 +4,13 @@ import { ApiError } from '@/domain/api/errors';
 import { SEAT_HOLD_DURATION_MS } from '@/domain/seating/seat-states';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/schema';
+import { getTimeFromNow } from '../database/time';
 import { isShopError, type ShopError } from '../shop/errors';
 import { syncShopOrder } from '../shop-orders/sync';
 import { createSeatTakenError } from './claims';
 import { matchSeats } from './seat-key';
 import { lockSeats, type ResolvedSeat, resolveSeats } from './seat-lookup';
-import { getPriceCategoryIds, getSeatedSlot } from './seated-slot';
+import { assertSeatsOnSale } from './seat-offers';
 import { mirrorHold, removeReleasedHolds } from './shop-holds';
 import { applyShopSeatChanges } from './shop-seat-states';
 
@@ -72,7 +73,7 @@ async function insertHold(
       priceCategoryId,
       timeSlotId: seat.timeSlotId,
       seatGuid: seat.seatGuid,
-      expiresAt: sql`now() + ${SEAT_HOLD_DURATION_MS} * interval '1 millisecond'`,
+      expiresAt: getTimeFromNow(SEAT_HOLD_DURATION_MS),
     })
     .returning(['id', 'expiresAt'])
     .executeTakeFirstOrThrow();
@@ -91,16 +92,9 @@ function toHoldError(error: ShopError, seatId: string): ApiError {
 /** Returns when the hold expires. */
 export async function holdSeat(context: ServerContext, request: HoldRequest): Promise<Date> {
   const { database } = context;
-  const { organisationId, seatId, priceCategoryId } = request;
+  const { seatId, priceCategoryId } = request;
   const seat = await getSeat(database, request);
-  const slot = await getSeatedSlot(database, organisationId, seat.timeSlotId);
-  // The shop does not check that a cart position's item belongs to its seat.
-  if (!getPriceCategoryIds(slot, seat.categoryName).includes(priceCategoryId)) {
-    throw new ApiError(
-      'seat_not_on_sale',
-      `Seat ${seatId} is not sold in price category ${priceCategoryId}`,
-    );
-  }
+  assertSeatsOnSale([{ ...seat, priceCategoryId }]);
 
   const hold = await database
     .transaction()

@@ -19,6 +19,10 @@ export interface PlanVersion {
   categoryNames: string[];
 }
 
+export function calculatePlanVersion(layoutHash: string): string {
+  return createHash('sha256').update(`${PLAN_FORMAT}/${layoutHash}`).digest('hex').slice(0, 16);
+}
+
 async function convertStoredLayout(database: Database, slot: SeatedSlot): Promise<ConvertedLayout> {
   const { layout } = await database
     .selectFrom('seatingPlans')
@@ -75,8 +79,7 @@ export async function getCurrentPlanVersion(
   database: Database,
   slot: SeatedSlot,
 ): Promise<PlanVersion> {
-  const hash = createHash('sha256').update(`${PLAN_FORMAT}/${slot.layoutHash}`).digest('hex');
-  const version = hash.slice(0, 16);
+  const version = calculatePlanVersion(slot.layoutHash);
   const storedVersion = await database
     .selectFrom('seatPlanVersions')
     .select(['version', 'categoryNames'])

@@ -5,7 +5,12 @@ import type { Database, DatabaseTransaction } from '../database/schema';
 import type { SeatKey } from './tables';
 
 export interface ResolvedSeat extends SeatKey {
-  categoryName: string;
+  seatId: string;
+  planVersion: string;
+  /** Of the plan that the slot has now. Null if it no longer has one. */
+  layoutHash: string | null;
+  /** The price categories in which the slot sells the seat's category. */
+  priceCategoryIds: string[];
 }
 
 /** Returns the seats by seat id. An id that names no seat of the organisation has no entry. */
@@ -18,16 +23,19 @@ export async function resolveSeats(
     const reference = parseSeatId(seatId);
     return reference ? [{ seatId, ...reference }] : [];
   });
-  const { rows } = await sql<ResolvedSeat & { seatId: string }>`
-    select reference."seatId", slot.id as time_slot_id, seat.seat_guid, seat.category_name
+  const { rows } = await sql<ResolvedSeat>`
+    select reference."seatId", slot.id as time_slot_id, seat.seat_guid, seat.plan_version,
+      plan.layout_hash,
+      coalesce(slot.seat_categories -> seat.category_name, '[]') as price_category_ids
     from json_to_recordset(${JSON.stringify(references)})
       as reference ("seatId" text, "timeSlotId" uuid, "planVersion" text, "seatIndex" integer)
     join time_slots slot on slot.id = reference."timeSlotId"
+    left join seating_plans plan on plan.id = slot.seating_plan_id
     join plan_seats seat
       on (seat.organisation_id, seat.plan_version, seat.seat_index)
         = (slot.organisation_id, reference."planVersion", reference."seatIndex")
     where slot.organisation_id = ${organisationId}`.execute(database);
-  return new Map(rows.map(({ seatId, ...seat }) => [seatId, seat]));
+  return new Map(rows.map((seat) => [seat.seatId, seat]));
 }
 
 /** Serialises holds and claims per time slot. Locks in id order to prevent deadlocks. */

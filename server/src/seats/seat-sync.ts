@@ -1,9 +1,10 @@
 /** Reads seat states from the shop. Polls trigger it, so only plans open on a register cost requests. */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { SeatState } from '@/domain/seating/seat-states';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
+import { getTimeFromNow } from '../database/time';
 import type { ShopSeat } from '../shop/catalogue-schemas';
 import { getShopClient } from '../shop/connection';
 import { isShopError } from '../shop/errors';
@@ -20,10 +21,6 @@ interface SyncRun {
   /** By the database's clock, like every `observed_at`. */
   startedAt: Date;
   blockedSeatsReadAt: Date | null;
-}
-
-function getTimeFromNow(delayMs: number): RawBuilder<Date> {
-  return sql`now() + ${delayMs} * interval '1 millisecond'`;
 }
 
 function getShopSeatState(seat: ShopSeat, ownPositionIds: Set<number | null>): SeatState {
