@@ -18,7 +18,12 @@ export function printRegisterDocument(
     const organisation = selectOrganisation(getState());
     const register = selectRegister(getState());
     if (!organisation || !register) return;
-    const document = buildDocument({ organisation, language, registerName: register.name });
+    const document = buildDocument({
+      organisation,
+      language,
+      registerName: register.name,
+      registerSerialNumber: register.serialNumber,
+    });
     const job = { id: group.groupId, kind: 'receipt', document } as const;
     await dispatch(enqueuePrintJobs(group, [job])).catch(
       // The job is queued in memory all the same.

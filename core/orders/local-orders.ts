@@ -6,11 +6,16 @@ import { selectIsOnline } from '@/core/connection/selectors';
 import { selectUnsyncedEntries } from '@/core/outbox/selectors';
 import { selectRegister } from '@/core/session/selectors';
 import type { RootState } from '@/core/thunk';
+import type { BoundRegister } from '@/domain/api/accounts';
 import type { OrderDetail } from '@/domain/api/order-search';
 import { calculateTotalCents } from '@/domain/order';
 import { parseOrderNumber } from '@/domain/order-number';
 
-function toOrderDetail(sale: Sale, registerName: string, reprintedIds: string[]): OrderDetail {
+function toOrderDetail(
+  sale: Sale,
+  register: BoundRegister | null,
+  reprintedIds: string[],
+): OrderDetail {
   const { id, eventTitle, venue, startedAt, paidAt, payment, tickets } = sale.order;
   return {
     id,
@@ -33,7 +38,8 @@ function toOrderDetail(sale: Sale, registerName: string, reprintedIds: string[])
       printCount: reprintedIds.filter((ticketId) => ticketId === ticket.id).length,
     })),
     sale: {
-      registerName,
+      registerName: register?.name ?? '',
+      registerSerialNumber: register?.serialNumber ?? null,
       cashierName: sale.cashierName,
       startedAt,
       payment,
@@ -56,7 +62,7 @@ export const selectLocalOrders = createSelector(
     );
     return sales
       .filter(({ order }) => !isOnline || unsyncedIds.has(order.id))
-      .map((sale) => toOrderDetail(sale, register?.name ?? '', reprintedIds));
+      .map((sale) => toOrderDetail(sale, register, reprintedIds));
   },
 );
 

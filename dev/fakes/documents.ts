@@ -48,6 +48,7 @@ export const RECEIPT_INPUT: ReceiptInput = {
   organisation: ORGANISATION,
   language: 'en',
   registerName: 'Register 1',
+  registerSerialNumber: 'foyer-register-1',
   cashierName: 'Mara Keller',
   orderNumber: 'R1-004182',
   order: {

@@ -62,7 +62,12 @@ export const cashierSchema = z.object({
 
 export const registerSchema = z.object({ id: idSchema, name: z.string() });
 
-export const bindingSchema = z.object({
+const boundRegisterSchema = registerSchema.extend({
+  /** For receipts without a signature. Null until the middleware has signed the initial operation. */
+  serialNumber: z.string().nullable(),
+});
+
+const bindingSchema = z.object({
   id: idSchema,
   numberPrefix: z.string(),
   /** The highest record number of this binding that the server has stored, or 0. */
@@ -72,7 +77,7 @@ export const bindingSchema = z.object({
 export const sessionSchema = z.object({
   organisation: organisationSchema,
   cashiers: z.array(cashierSchema),
-  register: registerSchema.nullable(),
+  register: boundRegisterSchema.nullable(),
   binding: bindingSchema.nullable(),
 });
 
@@ -82,6 +87,7 @@ export type Address = z.infer<typeof addressSchema>;
 export type Organisation = z.infer<typeof organisationSchema>;
 export type Cashier = z.infer<typeof cashierSchema>;
 export type Register = z.infer<typeof registerSchema>;
+export type BoundRegister = z.infer<typeof boundRegisterSchema>;
 export type Binding = z.infer<typeof bindingSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type CashierSignIn = z.infer<typeof cashierSignInSchema>;

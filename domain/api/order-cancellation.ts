@@ -18,6 +18,7 @@ export const reversalSchema = z.object({
   /** The register that created the reversal. Only it pays out. */
   registerId: idSchema,
   registerName: z.string(),
+  registerSerialNumber: z.string().nullable(),
   cashierName: z.string(),
   reason: z.string(),
   ticketIds: z.array(idSchema),

@@ -86,6 +86,7 @@ const ticketDetailSchema = z.object({
 
 const saleDetailSchema = z.object({
   registerName: z.string(),
+  registerSerialNumber: z.string().nullable(),
   cashierName: z.string(),
   startedAt: timestampSchema,
   payment: paymentSchema,

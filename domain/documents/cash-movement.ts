@@ -12,6 +12,7 @@ export interface RegisterDocumentContext {
   organisation: Seller;
   language: Language;
   registerName: string;
+  registerSerialNumber: string | null;
 }
 
 export interface CashMovementDocumentInput extends RegisterDocumentContext {
@@ -52,6 +53,6 @@ export function buildCashMovementDocument(input: CashMovementDocumentInput): Pri
     { type: 'rule' },
     { type: 'text', text: t('cashBook.voucher.signature') },
     { type: 'space' },
-    ...buildTseBlocks(fiscalResult, language),
+    ...buildTseBlocks(fiscalResult, input),
   ];
 }

@@ -102,6 +102,12 @@ describe('other receipts', () => {
     expect(await printLines({ fiscalResult: { state } })).toContain('TSE failure');
   });
 
+  it('names the register serial number without a signature', async () => {
+    expect(await printLines({ fiscalResult: { state: 'pending' } })).toContainEqual(
+      expect.stringContaining('foyer-register-1'),
+    );
+  });
+
   it('marks a reprint', async () => {
     expect(await printLines({ isReprint: true })).toContain('Reprint');
   });

@@ -32,6 +32,8 @@ export interface ReceiptInput {
   organisation: Seller;
   language: Language;
   registerName: string;
+  /** Printed with "TSE failure". A signature has its own. */
+  registerSerialNumber: string | null;
   cashierName: string;
   orderNumber: string;
   order: ReceiptOrder;
@@ -176,7 +178,7 @@ export function buildReceiptDocument(input: ReceiptInput): PrintDocument {
     { type: 'space' },
     ...buildVatBlocks(lines, language),
     { type: 'rule' },
-    ...buildTseBlocks(input.fiscalResult, language),
+    ...buildTseBlocks(input.fiscalResult, input),
     { type: 'space' },
     ...buildCentredBlocks([reversedOrderNumber ? null : t('documents.receipt.thanks')]),
   ];

@@ -5,12 +5,16 @@ import type { DocumentBlock } from './blocks';
 import { buildCentredBlocks, buildRowBlocks } from './seller-blocks';
 
 /** The TSE's values under § 6 KassenSichV, unshortened, or the outage mark of AEAO 1.14. */
-export function buildTseBlocks(result: FiscalResult, language: Language): DocumentBlock[] {
+export function buildTseBlocks(
+  result: FiscalResult,
+  { language, registerSerialNumber }: { language: Language; registerSerialNumber: string | null },
+): DocumentBlock[] {
   const t = getTranslator(language);
   if (result.state !== 'signed') {
     return [
       { type: 'banner', text: t('documents.tse.failure') },
       ...buildCentredBlocks([t(`documents.tse.failureCauses.${result.state}`)]),
+      ...buildRowBlocks([[t('documents.tse.registerSerialNumber'), registerSerialNumber]]),
     ];
   }
   const blocks: DocumentBlock[] = [

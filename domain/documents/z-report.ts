@@ -1,7 +1,6 @@
 import type { DayClose, DayReport } from '@/domain/api/day-close';
 import { formatInstant, formatIsoDate } from '@/domain/dates';
 import { listCashRows, listReceiptCounts, listTakingsGroups } from '@/domain/day-report-rows';
-import type { Language } from '@/domain/language';
 import { formatCents, formatSignedCents } from '@/domain/money';
 import { getTranslator } from '@/locales';
 import type { DocumentBlock, PrintDocument } from './blocks';
@@ -46,7 +45,8 @@ function buildHeadBlocks(input: DayReportDocumentInput): DocumentBlock[] {
   ];
 }
 
-function buildCloseBlocks(close: DayClose, language: Language): DocumentBlock[] {
+function buildCloseBlocks(close: DayClose, context: RegisterDocumentContext): DocumentBlock[] {
+  const { language } = context;
   const t = getTranslator(language);
   return [
     ...buildRowBlocks([[t('cashBook.close.counted'), formatCents(close.countedCents, language)]]),
@@ -69,7 +69,7 @@ function buildCloseBlocks(close: DayClose, language: Language): DocumentBlock[] 
     { type: 'rule' },
     { type: 'text', text: t('cashBook.voucher.signature') },
     { type: 'space' },
-    ...buildTseBlocks(close.fiscalResult, language),
+    ...buildTseBlocks(close.fiscalResult, context),
   ];
 }
 
@@ -108,6 +108,6 @@ export function buildDayReportDocument(input: DayReportDocumentInput): PrintDocu
       t('cashBook.report.cash'),
       listCashRows(report, t).map((row) => [row.label, formatCents(row.amountCents, language)]),
     ),
-    ...(report.close ? buildCloseBlocks(report.close, language) : []),
+    ...(report.close ? buildCloseBlocks(report.close, input) : []),
   ];
 }

@@ -1,10 +1,10 @@
 import type { Session } from '@/domain/api/accounts';
 import type { Database } from '../database/schema';
 import { getLastRecordNumber } from '../fiscal/record-numbers';
+import { REGISTER_SERIAL_NUMBER } from '../fiscal/register-serial';
 import type { Principal, PrincipalBinding } from '../http/principal';
 import { listCashiers } from './cashiers';
 import { getOrganisation } from './organisations';
-import { getRegister } from './registers';
 
 async function getBoundRegister(
   database: Database,
@@ -12,7 +12,12 @@ async function getBoundRegister(
   { id, registerId, numberPrefix }: PrincipalBinding,
 ): Promise<Pick<Session, 'register' | 'binding'>> {
   const [register, lastRecordNumber] = await Promise.all([
-    getRegister(database, organisationId, registerId),
+    database
+      .selectFrom('registers')
+      .select(['id', 'name', REGISTER_SERIAL_NUMBER.as('serialNumber')])
+      .where('id', '=', registerId)
+      .where('organisationId', '=', organisationId)
+      .executeTakeFirstOrThrow(),
     getLastRecordNumber(database, id),
   ]);
   return { register, binding: { id, numberPrefix, lastRecordNumber } };

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Reversal } from '@/domain/api/order-cancellation';
 import type { Database } from '../database/schema';
+import { REGISTER_SERIAL_NUMBER } from '../fiscal/register-serial';
 import { toFiscalResult } from '../fiscal/results';
 
 /** Returns null unless `reversalId` names a reversal of the organisation. */
@@ -28,6 +29,7 @@ export async function listReversals(database: Database, orderId: string): Promis
     .select(['reversals.id', 'number', 'registerId', 'cashierName', 'reason', 'totalCents'])
     .select(['reversals.createdAt', 'registers.name as registerName', 'state', 'signature'])
     .select([
+      REGISTER_SERIAL_NUMBER.as('registerSerialNumber'),
       'terminal as refundTerminal',
       sql<boolean>`reversal_id is not null and settled_at is null`.as('isRefundDue'),
       sql<string[]>`array(

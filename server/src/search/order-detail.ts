@@ -1,6 +1,7 @@
 import type { OrderDetail, OrderSummary } from '@/domain/api/order-search';
 import type { Language } from '@/domain/language';
 import type { Database } from '../database/schema';
+import { REGISTER_SERIAL_NUMBER } from '../fiscal/register-serial';
 import { toFiscalResult } from '../fiscal/results';
 import { createOrderNotFoundError } from '../orders/order-state';
 import { listReversals } from '../orders/reversals';
@@ -16,16 +17,17 @@ async function loadSaleDetail(database: Database, orderId: string): Promise<Sour
     .leftJoin('fiscalResults', 'recordId', 'orders.id')
     .leftJoin('buyerDataErasures', 'orderId', 'orders.id')
     .select(['venue', 'cashierName', 'startedAt', 'payment', 'state', 'signature', 'erasedAt'])
-    .select('registers.name as registerName')
+    .select(['registers.name as registerName', REGISTER_SERIAL_NUMBER.as('registerSerialNumber')])
     .where('orders.id', '=', orderId)
     .executeTakeFirstOrThrow();
-  const { venue, registerName, cashierName, payment } = row;
+  const { venue, registerName, registerSerialNumber, cashierName, payment } = row;
   return {
     venue,
     buyerEmail: null,
     isBuyerDataErased: row.erasedAt !== null,
     sale: {
       registerName,
+      registerSerialNumber,
       cashierName,
       payment,
       startedAt: row.startedAt.toISOString(),
