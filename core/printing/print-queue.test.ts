@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { type NodeStore, startNodeStore } from '@/dev/backend/node-store';
 import { createMemoryStorage } from '@/dev/fakes/memory-storage';
 import { flushPersistedState } from '@/core/flush-persisted-state';
+import { selectActiveAccountId } from '@/core/session/selectors';
+import { removeAccount } from '@/core/session/sign-out';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { startTestStore } from '@/tests/support/test-store';
 import { waitUntil } from '@/tests/support/wait-until';
@@ -175,6 +177,16 @@ describe('with a failing printer', () => {
     await store.dispatch(discardPrintJobs({ groupId: ORDER_ID }));
 
     expect(readStoredText()).not.toContain('Heide');
+  });
+
+  it('drops buyer data from storage when the account is removed', async () => {
+    await backend.printer.setFault('offline');
+    await enqueueTickets(['Anna von der Heide']);
+    await waitForStatus('failed');
+
+    await store.dispatch(removeAccount(selectActiveAccountId(store.getState())!));
+
+    expect(await waitUntil(() => !readStoredText().includes('Heide'))).toBe(true);
   });
 
   it('reports a drawer that it cannot reach', async () => {

@@ -60,3 +60,11 @@ export function discardPrintJobs(filter: PrintJobFilter): AppThunk<Promise<void>
     return dispatch(saveJobs(jobs.map((job) => finishJob(job, 'discarded'))));
   };
 }
+
+/** For a register that has left this device, whose unprinted tickets can hold buyer data. */
+export function discardRegisterJobs(registerId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const jobs = getState().printing.pendingJobs.filter((job) => job.registerId === registerId);
+    return dispatch(saveJobs(jobs.map((job) => finishJob(job, 'discarded'))));
+  };
+}
