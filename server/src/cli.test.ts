@@ -74,8 +74,8 @@ describe('organisation', () => {
 });
 
 describe('shop set', () => {
-  function runShopSet(email: string, token: string) {
-    const { baseUrl, organizerSlug, salesChannel } = backend.shop.connection;
+  function runShopSet(email: string, token: string, salesChannel = 'api.boxoffice') {
+    const { baseUrl, organizerSlug } = backend.shop.connection;
     const options = {
       email,
       url: `${baseUrl}/api/v1/`,
@@ -92,6 +92,21 @@ describe('shop set', () => {
     const rows = await readRows('shopConnections', id);
     expect(rows).toHaveLength(1);
     expect(JSON.stringify([rows, result])).not.toContain(token);
+  });
+
+  it('stores nothing if the shop lacks the sales channel', async () => {
+    const { id, email } = await createLogin();
+    const result = await runShopSet(email, backend.shop.connection.token, 'boxoffice');
+    expect(result.stderr).toContain('must be one of web, api.boxoffice');
+    expect(await readRows('shopConnections', id)).toEqual([]);
+  });
+
+  it('stores the connection with a warning if the token may not list channels', async () => {
+    const { id, email } = await createLogin();
+    backend.shop.refuseNextRequest(/saleschannels/, 403, { detail: 'Permission denied.' });
+    const result = await runShopSet(email, backend.shop.connection.token);
+    expect(result.stdout).toContain('check in the shop that api.boxoffice exists');
+    expect(await readRows('shopConnections', id)).toHaveLength(1);
   });
 
   it('stores nothing if the shop refuses the token', async () => {

@@ -6,7 +6,8 @@ import {
   getInventory,
   Refusal,
   requireRecord,
-  ShopState,
+  SALES_CHANNEL,
+  type ShopState,
 } from './state';
 
 function listSubevents(event: EventState, request: ShopRequest): unknown {
@@ -71,6 +72,9 @@ export function createCatalogueRoutes(state: ShopState, hasQuestionnaires: boole
 
   return [
     read('events/', (request) => paginate(request, [...state.events.values()], (e) => e.record)),
+    read('saleschannels/', (request) =>
+      paginate(request, [{ identifier: 'web' }, { identifier: SALES_CHANNEL }]),
+    ),
     read('seatingplans/:id/', ({ params }) => requireRecord(state.plans.get(+params.id)).record),
     readEvent('subevents/', listSubevents),
     readEvent('items/', (event, request) => paginate(request, [...event.items.values()])),

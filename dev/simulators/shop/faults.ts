@@ -37,6 +37,8 @@ export interface FaultControls {
   timeOutNextLock(pattern?: RegExp): void;
   /** Answers the next order creation with 400, by default for an inactive item. */
   refuseNextOrder(body?: unknown): void;
+  /** Answers the next matching request with `status` and `body`, without executing it. */
+  refuseNextRequest(pattern: RegExp, status: number, body: unknown): void;
   clearFaults(): void;
   /** The latest requests as "METHOD /path?query", oldest first. */
   listRequests(): string[];
@@ -82,6 +84,9 @@ export function createFaultControls(faults: FaultState): FaultControls {
     refuseNextOrder(body = { positions: [{ item: ['The specified item is not active.'] }] }) {
       const reply = { status: 400, body: JSON.stringify(body) };
       faults.nextFaults.push({ pattern: ORDER_CREATION, reply });
+    },
+    refuseNextRequest(pattern, status, body) {
+      faults.nextFaults.push({ pattern, reply: { status, body: JSON.stringify(body) } });
     },
     clearFaults() {
       Object.assign(faults, createFaultState(), { requests: faults.requests });

@@ -41,12 +41,15 @@ export async function limitLoginAttempt<Result>(
 ): Promise<Result> {
   const ipLimiter = createLimiter(context, 'ip', MAX_FAILURES_PER_IP);
   const emailLimiter = createLimiter(context, 'email', MAX_FAILURES_PER_EMAIL);
-  const emailKey = email.toLowerCase();
   await ipLimiter.consume(clientIp).catch(rethrowAsApiError);
-  await emailLimiter.consume(emailKey).catch(rethrowAsApiError);
+  await emailLimiter.consume(email.toLowerCase()).catch(rethrowAsApiError);
   const result = await verifyLogin();
-  await Promise.all([ipLimiter.reward(clientIp), emailLimiter.delete(emailKey)]);
+  await Promise.all([ipLimiter.reward(clientIp), clearLoginAttempts(context, email)]);
   return result;
+}
+
+export async function clearLoginAttempts(context: ServerContext, email: string): Promise<void> {
+  await createLimiter(context, 'email', MAX_FAILURES_PER_EMAIL).delete(email.toLowerCase());
 }
 
 export const deleteExpiredLoginAttempts: Interval = {

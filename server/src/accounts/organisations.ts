@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/schema';
 import { writeAuditEntry } from './audit-log';
 import { hashCredential } from './credentials';
+import { clearLoginAttempts } from './login-limit';
 
 export const DEFAULT_TIME_ZONE = 'Europe/Berlin';
 
@@ -94,10 +95,11 @@ export async function createOrganisation(
 
 /** Signs out every device. Each keeps its register and its outbox for the next sign-in. */
 export async function resetLogin(
-  { config, database }: ServerContext,
+  context: ServerContext,
   organisationId: string,
   { email, password }: OrganiserLogin,
 ): Promise<void> {
+  const { config, database } = context;
   const passwordHash = await hashCredential(config, password);
   await changeMasterData(database, organisationId, async (transaction) => {
     await transaction
@@ -112,6 +114,7 @@ export async function resetLogin(
       .execute();
     await writeAuditEntry(transaction, { organisationId, cashier: null }, 'login_reset');
   });
+  await clearLoginAttempts(context, email);
 }
 
 /** For the provider only: it is not scoped to one organisation. */

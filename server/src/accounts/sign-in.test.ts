@@ -17,7 +17,7 @@ import {
 import { createHttpApi } from '@/services/api/http-api';
 import { countStatuses } from '@/tests/support/count-statuses';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
-import { createOrganisation } from './organisations';
+import { createOrganisation, findOrganisationByEmail, resetLogin } from './organisations';
 
 let backend: TestBackend;
 let device: ApiDevice;
@@ -87,6 +87,16 @@ describe('organiser login', () => {
       code: 'too_many_logins',
       details: { minuteCount: 15 },
     });
+  });
+
+  it('lifts the limit when the provider resets the login', async () => {
+    const login = await createLogin();
+    const organisation = await findOrganisationByEmail(backend.database, login.email);
+    await countStatuses(Array.from({ length: 10 }, () => sendLogin({ ...login, password: 'x' })));
+
+    await resetLogin(backend.context, organisation!.id, login);
+
+    await expect(sendLogin(login)).resolves.toHaveProperty('token');
   });
 
   it('stores no token in plain text', async () => {

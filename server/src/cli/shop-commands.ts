@@ -2,8 +2,9 @@ import type { Command } from 'commander';
 import { textSchema } from '@/domain/api/fields';
 import { writeAuditEntry } from '../accounts/audit-log';
 import type { ServerContext } from '../context';
-import { createShopClient } from '../shop/client';
+import { createShopClient, type ShopClient } from '../shop/client';
 import { setShopConnection, shopConnectionSchema } from '../shop/connection';
+import { isShopError } from '../shop/errors';
 import { StartupError } from '../startup-error';
 import {
   createEmailOption,
@@ -19,6 +20,22 @@ interface ShopOptions {
   url: string;
   organizer: string;
   salesChannel: string;
+}
+
+/** Returns false if the token may not list the channels. With a wrong one, every sale is refused. */
+async function checkSalesChannel(client: ShopClient): Promise<boolean> {
+  const channelIds = await client.listSalesChannelIds().catch((error: Error) => {
+    if (isShopError(error, 'unauthorized')) return null;
+    throw new StartupError(
+      `The sales channel check failed (${error.message}), so nothing was stored.`,
+    );
+  });
+  if (channelIds && !channelIds.includes(client.salesChannel)) {
+    throw new StartupError(
+      `The shop has no sales channel ${client.salesChannel}, so nothing was stored: --sales-channel must be one of ${channelIds.join(', ')}.`,
+    );
+  }
+  return channelIds !== null;
 }
 
 async function runSet(context: ServerContext, options: ShopOptions): Promise<string> {
@@ -39,12 +56,16 @@ async function runSet(context: ServerContext, options: ShopOptions): Promise<str
       `The shop check failed (${error.message}), so nothing was stored: check --url, --organizer and the token.`,
     );
   });
+  const isChannelChecked = await checkSalesChannel(client);
 
   await setShopConnection(context, organisationId, connection);
   await writeAuditEntry(context.database, { organisationId, cashier: null }, 'shop_connected', {
     name: connection.organizerSlug,
   });
-  return `Connected to ${connection.organizerSlug}. Events in the shop: ${events.length}.`;
+  const summary = `Connected to ${connection.organizerSlug}. Events in the shop: ${events.length}.`;
+  return isChannelChecked
+    ? summary
+    : `${summary} The token may not list sales channels: check in the shop that ${connection.salesChannel} exists.`;
 }
 
 export function addShopCommands(program: Command): void {

@@ -6,10 +6,11 @@ export interface ShopSeatFilter {
   /** False: sold, held or reserved by a voucher. It ignores `blocked`. */
   isAvailable?: boolean;
   isBlocked?: boolean;
-  seatGuid?: string;
 }
 
 export interface ShopCatalogueClient {
+  /** Throws `unauthorized` unless the token may change the organizer's settings. */
+  listSalesChannelIds(): Promise<string[]>;
   listEvents(): Promise<schemas.ShopEvent[]>;
   /** With `modifiedSince`, deletions are not reported. */
   listSubevents(
@@ -36,6 +37,11 @@ export interface ShopCatalogueClient {
 export function createCatalogueClient(transport: ShopTransport): ShopCatalogueClient {
   const { send, readAll, readPages } = transport;
   return {
+    async listSalesChannelIds() {
+      const channels = await readAll('saleschannels/', z.object({ identifier: z.string() }));
+      return channels.map(({ identifier }) => identifier);
+    },
+
     listEvents: () => readAll('events/', schemas.shopEventSchema),
     async listSubevents(eventSlug, { endsAfter, modifiedSince }) {
       const pages = readPages(`${getEventPath(eventSlug)}subevents/`, schemas.shopSubeventSchema, {
@@ -83,7 +89,6 @@ export function createCatalogueClient(transport: ShopTransport): ShopCatalogueCl
       return readAll(`${getEventPath(eventSlug)}${subeventPath}seats/`, schemas.shopSeatSchema, {
         is_available: filter.isAvailable,
         blocked: filter.isBlocked,
-        seat_guid: filter.seatGuid,
       });
     },
   };
