@@ -5,6 +5,8 @@ import {
   isAdmitted,
   type TicketCheck,
 } from '@/core/check-in/check-ticket';
+import { createUnansweredScans } from '@/core/check-in/unanswered-scans';
+import { getServerTime } from '@/core/connection/server-time';
 import type { Entrance, Scan } from '@/domain/api/check-in';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -27,7 +29,7 @@ export function useTicketCheck(entrance: Entrance): TicketCheckControls {
   const [check, setCheck] = useState<TicketCheck | null>(null);
   const [isChecking, setIsChecking] = useState(false);
   const latestScan = useRef<Scan | null>(null);
-  const unansweredIdsByCode = useRef(new Map<string, string>());
+  const [unansweredScans] = useState(createUnansweredScans);
 
   useEffect(() => {
     if (!check || !isAdmitted(check)) return;
@@ -37,13 +39,13 @@ export function useTicketCheck(entrance: Entrance): TicketCheckControls {
 
   async function runCheck(scan: Scan): Promise<void> {
     latestScan.current = scan;
-    unansweredIdsByCode.current.set(scan.code, scan.id);
+    unansweredScans.markSent(scan, dispatch(getServerTime()));
     setCheck(null);
     setIsChecking(true);
     const newCheck = await dispatch(checkTicket(scan));
     // A hand scanner can send the next code before this one is answered.
     if (latestScan.current !== scan) return;
-    if (newCheck.status === 'checked') unansweredIdsByCode.current.delete(scan.code);
+    if (newCheck.status === 'checked') unansweredScans.markAnswered(scan);
     setCheck(newCheck);
     setIsChecking(false);
     if (isAdmitted(newCheck)) playSuccess();
@@ -56,8 +58,7 @@ export function useTicketCheck(entrance: Entrance): TicketCheckControls {
     checkCode(code) {
       const scan = dispatch(createScan(entrance, code));
       if (scan.code === '') return;
-      // A ticket whose result was never shown must not come back as "already scanned".
-      void runCheck({ ...scan, id: unansweredIdsByCode.current.get(scan.code) ?? scan.id });
+      void runCheck(unansweredScans.reuseId(scan, dispatch(getServerTime())));
     },
     sendScan: (scan) => void runCheck(scan),
     dismiss: () => setCheck(null),

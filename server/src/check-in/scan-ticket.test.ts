@@ -243,3 +243,27 @@ describe('entrances', () => {
     ]);
   });
 });
+
+describe("a rule of the shop's check-in list", () => {
+  function refuseByRule(): void {
+    backend.shop.refuseNextRequest(/redeem/, 400, { status: 'error', reason: 'rules' });
+  }
+
+  it('refuses the ticket without using up its entry', async () => {
+    const code = await sellOnline();
+    refuseByRule();
+
+    expect([await getOutcome(code), await getOutcome(code)]).toEqual(['refused', 'valid']);
+  });
+
+  it('can be overridden once', async () => {
+    const code = await sellOnline();
+    refuseByRule();
+    const override = { isOverridden: true };
+
+    expect([await getOutcome(code, override), await getOutcome(code, override)]).toEqual([
+      'valid',
+      'already_scanned',
+    ]);
+  });
+});
