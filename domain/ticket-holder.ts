@@ -1,8 +1,11 @@
 import { emailSchema } from './api/fields';
 
-/** Collapses the spaces, tabs and line breaks of a typed or pasted name. */
+/** Collapses whitespace and control characters: the server would reject a sale with U+0000. */
 export function normalizeHolderName(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** The same rule as the server's, so that an order is never refused for an accepted address. */

@@ -6,6 +6,7 @@ import { OrdersNavigator } from '@/app/orders/OrdersNavigator';
 import { SaleNavigator } from '@/app/sale/SaleNavigator';
 import type { IconName } from '@/components/Icon';
 import type { TabParamList } from '@/core/navigation/root-routes';
+import { ORDER_SEARCH_RIGHTS } from '@/domain/api/order-search';
 import type { Right } from '@/domain/rights';
 import type { common } from '@/locales/en/common';
 
@@ -16,7 +17,7 @@ export interface Tab {
   activeIcon: IconName;
   component: ComponentType;
   /** Any one of these shows the tab. Without the property it always shows. */
-  rights?: Right[];
+  rights?: readonly Right[];
 }
 
 const TABS: Tab[] = [
@@ -34,7 +35,7 @@ const TABS: Tab[] = [
     icon: 'search-outline',
     activeIcon: 'search',
     component: OrdersNavigator,
-    rights: ['reprint', 'cancel'],
+    rights: ORDER_SEARCH_RIGHTS,
   },
   {
     name: 'EntryTab',

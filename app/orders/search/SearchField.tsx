@@ -37,6 +37,8 @@ export function SearchField({
       autoCorrect={false}
       autoComplete="off"
       returnKeyType="search"
+      // The next code of a hardware scanner replaces the previous one.
+      selectTextOnFocus
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
       trailing={

@@ -3,7 +3,7 @@ import { DatabaseError } from 'pg';
 import { ApiError } from '@/domain/api/errors';
 import { SIGNATURE_TIMEOUT_MS } from '@/domain/api/fiscal';
 import { calculateVatTotals, sumCents } from '@/domain/money';
-import { formatOrderNumber } from '@/domain/order';
+import { formatOrderNumber, formatServerRecordNumber } from '@/domain/order';
 import type { DatabaseTransaction } from '../database/schema';
 import { insertRecord } from './insert-record';
 import { advanceLedger } from './ledger';
@@ -75,7 +75,7 @@ function assignNumbers(
   serverRecordNumber: number,
 ): { bonNr: number; receiptNumber: string } {
   if (recordNumber === null) {
-    const receiptNumber = `${numberPrefix}-S${String(serverRecordNumber).padStart(5, '0')}`;
+    const receiptNumber = formatServerRecordNumber(numberPrefix, serverRecordNumber);
     return { bonNr: calculateBonNr(0, serverRecordNumber), receiptNumber };
   }
   return {

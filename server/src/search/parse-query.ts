@@ -1,3 +1,4 @@
+import { formatServerRecordNumber } from '@/domain/order';
 import { parseOrderNumber, type TypedOrderNumber } from '@/domain/order-number';
 import { getEmailTerm, getQueryWords } from './normalise';
 
@@ -17,6 +18,12 @@ export interface ParsedQuery {
   ticketCodePrefixes: string[];
 }
 
+/** Accepts "R1-S00007", "R1-S7" and "R1S7". */
+function parseReversalNumber(upperCaseText: string): string | null {
+  const [, numberPrefix, digits] = /^(R\d+)[-–]?S(\d{1,7})$/.exec(upperCaseText) ?? [];
+  return numberPrefix ? formatServerRecordNumber(numberPrefix, Number(digits)) : null;
+}
+
 export function parseQuery(query: string): ParsedQuery {
   const compactText = query.replace(/\s/g, '');
   const hasAtSign = query.includes('@');
@@ -28,7 +35,7 @@ export function parseQuery(query: string): ParsedQuery {
     nameWords: hasAtSign ? [] : getQueryWords(query).sort((a, b) => b.length - a.length),
     emailPrefix: isEmailPrefix ? getEmailTerm(query) : null,
     orderNumber: parseOrderNumber(query),
-    reversalNumber: /-S\d+$/.test(upperCaseText) ? upperCaseText : null,
+    reversalNumber: parseReversalNumber(upperCaseText),
     shopCode: /^[A-Z\d]{5,16}$/.test(upperCaseText) ? upperCaseText : null,
     ticketCodePrefixes: [...ticketCodes].filter(
       (code) => code.length >= MIN_TICKET_CODE_PREFIX_LENGTH,
