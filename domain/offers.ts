@@ -1,7 +1,7 @@
 /** The app and the server resolve a price with the same rule. */
 import type { OfferTerms, TimeSlot } from './api/catalogue';
 
-export interface Offer {
+interface SlotPrice {
   priceCents: number;
   requiresSeat: boolean;
 }
@@ -14,7 +14,7 @@ export function getOffer(
   priceCategory: OfferTerms & { id: string },
   timeSlot: Pick<TimeSlot, 'offerOverrides' | 'seatCategories'>,
   nowMs: number,
-): Offer | null {
+): SlotPrice | null {
   const override = timeSlot.offerOverrides[priceCategory.id];
   if (override === null) return null;
   const { priceCents, availableFrom, availableUntil } = override ?? priceCategory;

@@ -41,7 +41,6 @@ export const CONTROL_RECORD_TYPES = [
 
 export const fiscalRecordTypeSchema = z.enum([...RECEIPT_RECORD_TYPES, ...CONTROL_RECORD_TYPES]);
 export const paymentTypeSchema = z.enum(['cash', 'debit_card', 'credit_card']);
-export const fiscalStateSchema = z.enum(['pending', 'signed', 'failed']);
 
 /** The TSE's values, unchanged. A receipt must not shorten or reformat them. */
 export const tseSignatureSchema = z.object({
@@ -134,10 +133,8 @@ export const fiscalStatusSchema = z.object({
 });
 
 export type FiscalRecordType = z.infer<typeof fiscalRecordTypeSchema>;
-export type ReceiptRecordType = (typeof RECEIPT_RECORD_TYPES)[number];
 export type ControlRecordType = (typeof CONTROL_RECORD_TYPES)[number];
 export type PaymentType = z.infer<typeof paymentTypeSchema>;
-export type FiscalState = z.infer<typeof fiscalStateSchema>;
 export type TseSignature = z.infer<typeof tseSignatureSchema>;
 export type FiscalResult = z.infer<typeof fiscalResultSchema>;
 export type OutageKind = z.infer<typeof outageKindSchema>;

@@ -137,8 +137,6 @@ const submittedOrderSchema = paidOrderSchema
     }
   });
 
-export type SubmittedOrder = z.infer<typeof submittedOrderSchema>;
-
 /** Why a paid order that was booked needs the manager's attention. */
 export const orderFlagSchema = z.enum([
   'over_capacity',

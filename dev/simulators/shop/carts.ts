@@ -45,20 +45,6 @@ export function createCartPosition(
   return cartPosition;
 }
 
-export function createCartPositions(state: ShopState, event: EventState, body: unknown): unknown {
-  if (!Array.isArray(body)) throw new Refusal(400, { error: 'Please supply a list' });
-  const results = body.map((entry) => {
-    try {
-      return { success: true, data: createCartPosition(state, event, entry), errors: null };
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      const errors = Array.isArray(error.body) ? { non_field_errors: error.body } : error.body;
-      return { success: false, data: null, errors };
-    }
-  });
-  return { results };
-}
-
 export function deleteCartPosition(event: EventState, cartPosition: CartPositionRecord): void {
   event.cartPositions.delete(cartPosition.id);
   getInventory(event, cartPosition.subevent).cartPositions.delete(cartPosition.id);

@@ -1,4 +1,4 @@
-import { createCartPosition, createCartPositions, deleteCartPosition } from './carts';
+import { createCartPosition, deleteCartPosition } from './carts';
 import * as changes from './change-order';
 import { createOrder } from './create-order';
 import { paginate, readTimeParameter, type ShopRequest, type ShopRoute } from './http';
@@ -50,9 +50,6 @@ export function createOrderRoutes(state: ShopState): ShopRoute[] {
   return [
     route('POST', carts, 201, (request) =>
       createCartPosition(state, findEvent(request), request.body),
-    ),
-    route('POST', `${carts}bulk_create/`, 200, (request) =>
-      createCartPositions(state, findEvent(request), request.body),
     ),
     route('DELETE', `${carts}:id/`, 204, (request) => {
       const event = findEvent(request);

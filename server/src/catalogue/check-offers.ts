@@ -12,7 +12,7 @@ export interface OfferedTicket extends QuotaDemand {
   priceCents: number;
   vatRatePercent: VatRatePercent;
   seatId?: string | null;
-  holder?: { name?: string | null } | null;
+  holderName?: string | null;
 }
 
 /**
@@ -84,7 +84,7 @@ function findProblem(ticket: OfferedTicket, row: OfferRow, nowMs: number): Offer
   if (ticket.vatRatePercent !== row.vatRatePercent) return 'price_changed';
   if (offer.requiresSeat && !ticket.seatId) return 'seat_required';
   if (!offer.requiresSeat && ticket.seatId) return 'seat_not_allowed';
-  if (row.requiresName && !ticket.holder?.name) return 'name_required';
+  if (row.requiresName && !ticket.holderName) return 'name_required';
   return null;
 }
 

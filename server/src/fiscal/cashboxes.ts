@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import type { Readable } from 'node:stream';
 import type { Selectable } from 'kysely';
 import { ApiError } from '@/domain/api/errors';
@@ -89,8 +88,6 @@ export function createCashboxClient(
 ): MiddlewareClient {
   const accessToken = secretCipher.decrypt(cashbox.encryptedAccessToken);
   const { shutdownSignal } = backgroundWork;
-  // Each request in flight listens to the signal, and every cashbox can have one.
-  setMaxListeners(Infinity, shutdownSignal);
   return createMiddlewareClient({ ...cashbox, accessToken }, httpDispatcher, shutdownSignal);
 }
 

@@ -21,11 +21,7 @@ async function findProblems(
   { eventId, tickets }: Order,
   nowMs: number,
 ): Promise<{ kind: KnownProblemKind; priceCategoryId: string | undefined }[]> {
-  const offeredTickets = tickets.map((ticket) => ({
-    ...ticket,
-    holder: { name: ticket.holderName },
-  }));
-  const problems = await checkOffers(database, organisationId, eventId, offeredTickets, nowMs);
+  const problems = await checkOffers(database, organisationId, eventId, tickets, nowMs);
   return problems.map(({ kind, ticketIndex }) => {
     if (kind === 'unknown') {
       const message = `timeSlotId or priceCategoryId of tickets[${ticketIndex}] does not belong to eventId ${eventId}`;

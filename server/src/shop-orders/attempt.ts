@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { markQuotasIncludedInShop } from '../catalogue/quota-reservations';
 import type { ServerContext } from '../context';
+import { getTimeFromNow } from '../database/time';
 import { getShopClient } from '../shop/connection';
 import { isShopError, type ShopError } from '../shop/errors';
 import { getValidPositions, type ShopOrderTarget } from './load-target';
@@ -74,7 +75,7 @@ export async function attemptShopOrder(
 ): Promise<ShopOrderState> {
   const { isCreated = false, refusal, retryDelayMs, hasFailed } = await getOutcome(context, target);
   const isCurrent = sql<boolean>`revision = ${target.revision}`;
-  const retryAt = sql`now() + ${retryDelayMs ?? null}::integer * interval '1 millisecond'`;
+  const retryAt = getTimeFromNow(retryDelayMs ?? null);
   return context.database
     .updateTable('shopOrders')
     .set({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatDecimalCents } from '@/domain/money';
-import { createRefusalError, isShopError, type ShopError } from './errors';
+import { isShopError } from './errors';
 import { type ShopCartPosition, shopCartPositionSchema } from './order-schemas';
 import { getEventPath, type ShopTransport } from './transport';
 
@@ -26,12 +26,6 @@ export interface ShopCartClient {
     position: NewShopCartPosition,
     idempotencyKey?: string,
   ): Promise<ShopCartPosition>;
-  /** Returns a result per position, in order. Some can succeed while others fail. */
-  createCartPositions(
-    eventSlug: string,
-    positions: readonly NewShopCartPosition[],
-    idempotencyKey?: string,
-  ): Promise<(ShopCartPosition | ShopError)[]>;
   /** Succeeds if the position no longer exists. */
   deleteCartPosition(eventSlug: string, cartPositionId: number): Promise<void>;
 }
@@ -45,10 +39,6 @@ export function toProductFields(product: ShopProduct): Record<string, unknown> {
     price: formatDecimalCents(product.priceCents),
   };
 }
-
-const bulkResponseSchema = z.object({
-  results: z.array(z.object({ data: shopCartPositionSchema.nullable(), errors: z.unknown() })),
-});
 
 export function createCartClient({ send }: ShopTransport, salesChannel: string): ShopCartClient {
   const toBody = (position: NewShopCartPosition): unknown => ({
@@ -66,17 +56,6 @@ export function createCartClient({ send }: ShopTransport, salesChannel: string):
         idempotencyKey,
         responseSchema: shopCartPositionSchema,
       }),
-    async createCartPositions(eventSlug, positions, idempotencyKey) {
-      const path = `${getEventPath(eventSlug)}cartpositions/bulk_create/`;
-      const { results } = await send({
-        method: 'POST',
-        path,
-        body: positions.map(toBody),
-        idempotencyKey,
-        responseSchema: bulkResponseSchema,
-      });
-      return results.map(({ data, errors }) => data ?? createRefusalError(`POST ${path}`, errors));
-    },
     async deleteCartPosition(eventSlug, cartPositionId) {
       const path = `${getEventPath(eventSlug)}cartpositions/${cartPositionId}/`;
       try {

@@ -125,7 +125,6 @@ export const shopSeatSchema = z.object({
 
 export type ShopText = z.infer<typeof textSchema>;
 export type ShopSalesChannels = z.infer<typeof salesChannelsSchema>;
-export type ShopSalePeriod = z.infer<typeof salePeriodSchema>;
 export type ShopEvent = z.infer<typeof shopEventSchema>;
 export type ShopSubevent = z.infer<typeof shopSubeventSchema>;
 export type ShopItem = z.infer<typeof shopItemSchema>;

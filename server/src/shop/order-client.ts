@@ -36,8 +36,6 @@ export interface NewShopRefund {
   amountCents: number;
   /** Cancels the whole order in the same transaction. */
   cancelsOrder: boolean;
-  /** Returned in `refunds[].comment`. */
-  comment?: string;
 }
 
 /**
@@ -148,7 +146,6 @@ export function createOrderClient(transport: ShopTransport, salesChannel: string
         amount: formatDecimalCents(refund.amountCents),
         payment: 1,
         provider: PAYMENT_PROVIDER,
-        comment: refund.comment,
         mark_canceled: refund.cancelsOrder,
       };
       return write('POST', `${getOrderPath(eventSlug, code)}refunds/`, body, idempotencyKey);

@@ -55,7 +55,7 @@ export const shopOrderSchema = z.object({
   api_meta: z.object({ foyer_order_id: z.uuid().optional() }).catch({}),
   invoice_address: z.object({ name: z.string().nullable() }).nullable(),
   payments: z.array(transferSchema),
-  refunds: z.array(transferSchema.extend({ comment: z.string().nullable() })),
+  refunds: z.array(transferSchema),
   positions: z.array(positionSchema),
 });
 

@@ -1,8 +1,9 @@
 /** Schedules the recurring reads from the shop, one at a time per organisation and kind. */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { ShopSyncErrorKind } from '@/domain/api/catalogue';
 import type { ServerContext } from '../context';
+import { getTimeFromNow } from '../database/time';
 import type { Interval } from '../jobs/intervals';
 import type { ShopClient } from './client';
 import { getShopClient } from './connection';
@@ -42,10 +43,6 @@ export function classifySyncError(error: unknown): ShopSyncErrorKind {
   return kind === 'unreachable' || kind === 'busy' || kind === 'unauthorized' ? kind : 'failed';
 }
 
-function getDueTime(delayMs: number): RawBuilder<Date> {
-  return sql`now() + ${delayMs} * interval '1 millisecond'`;
-}
-
 async function runAndRecord(
   context: ServerContext,
   organisationId: string,
@@ -67,7 +64,7 @@ async function runAndRecord(
     const retryAfterMs = isShopError(error) ? error.retryAfterMs : 0;
     await updateState
       .set({
-        dueAt: getDueTime(Math.max(RETRY_DELAY_MS, retryAfterMs)),
+        dueAt: getTimeFromNow(Math.max(RETRY_DELAY_MS, retryAfterMs)),
         failedAt: sql`now()`,
         errorKind: classifySyncError(error),
         errorMessage: isShopError(error) ? error.message : 'Internal error; see the server log',
@@ -77,7 +74,7 @@ async function runAndRecord(
   }
   await updateState
     .set({ succeededAt: sql`now()`, failedAt: null, errorKind: null, errorMessage: null })
-    .set({ dueAt: getDueTime(sync.periodMs) })
+    .set({ dueAt: getTimeFromNow(sync.periodMs) })
     .execute();
 }
 
@@ -110,7 +107,7 @@ export async function runShopSync(
 async function startDueRuns(context: ServerContext, sync: ShopSync): Promise<void> {
   const dueStates = await context.database
     .updateTable('shopSyncStates')
-    .set({ dueAt: getDueTime(sync.periodMs) })
+    .set({ dueAt: getTimeFromNow(sync.periodMs) })
     .where('kind', '=', sync.kind)
     .where('dueAt', '<=', sql<Date>`now()`)
     .returning('organisationId')
