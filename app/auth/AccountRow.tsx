@@ -7,6 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { selectCardOutcomeAccountId } from '@/core/card/selectors';
 import { selectAccountEntryCount } from '@/core/outbox/selectors';
 import { selectActiveAccountId } from '@/core/session/selectors';
 import { removeAccount } from '@/core/session/sign-out';
@@ -26,6 +27,7 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactElement 
   const { name } = session.organisation;
   const isActive = useAppSelector((state) => selectActiveAccountId(state) === id);
   const entryCount = useAppSelector((state) => selectAccountEntryCount(state, id));
+  const hasOpenCardOutcome = useAppSelector(selectCardOutcomeAccountId) === id;
   const [openDialog, setOpenDialog] = useState<'signOut' | 'remove' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
@@ -53,13 +55,19 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactElement 
           title={t('accounts.list.removeTitle', { name })}
           message={t('accounts.list.removeMessage')}
           confirmLabel={t('common.remove')}
-          isConfirmDisabled={entryCount > 0}
+          isConfirmDisabled={entryCount > 0 || hasOpenCardOutcome}
           onConfirm={() => dispatch(removeAccount(id))}
           onClose={closeDialog}
         >
           {unsyncedText ? (
             <Banner title={unsyncedText} message={t('accounts.list.syncFirst')} />
           ) : null}
+          {hasOpenCardOutcome && (
+            <Banner
+              title={t('card.unknown.blocksRemoval')}
+              message={t('card.unknown.blocksRemovalHint')}
+            />
+          )}
         </RequestDialog>
       )}
     </View>

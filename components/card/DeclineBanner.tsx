@@ -7,7 +7,9 @@ export function DeclineBanner({ result }: { result: CardResult }): ReactElement 
   const { t } = useTranslation();
   const { purpose, declineReason } = result;
   if (!declineReason) return null;
-  const nextStep = t(`card.nextStep.${purpose}`);
+  const nextStep = t(
+    `card.nextStep.${declineReason === 'already_reversed' ? 'alreadyReversed' : purpose}`,
+  );
   return declineReason === 'cancelled' ? (
     <Banner
       tone="warning"

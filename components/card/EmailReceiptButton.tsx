@@ -5,7 +5,7 @@ import { FormDialog } from '@/components/FormDialog';
 import { EmailReceiptField } from './EmailReceiptField';
 import { useEmailReceiptForm } from './use-email-receipt-form';
 
-export function EmailReceiptDialog({
+function EmailReceiptDialog({
   orderId,
   onClose,
 }: {

@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
 import { refundOnTerminal, selectIsRefundQueued } from '@/core/card/refund-on-terminal';
 import {
   selectActiveCardTransaction,
@@ -12,8 +11,7 @@ import {
 import { useFormat } from '@/hooks/use-format';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { ActiveTransactionActions } from './ActiveTransactionActions';
-import { ActiveTransactionStatus } from './ActiveTransactionStatus';
+import { ActiveTransactionDialog } from './ActiveTransactionDialog';
 import { DeclineBanner } from './DeclineBanner';
 
 interface TerminalRefundButtonProps {
@@ -39,7 +37,6 @@ export function TerminalRefundButton({
   const result = useAppSelector(selectCardResult);
   const [isDialogDismissed, setIsDialogDismissed] = useState(false);
   const ownResult = result?.subjectId === reversalId ? result : null;
-  const isWaiting = active?.phase === 'waiting';
   const isOwnTransaction = active?.transaction.subjectId === reversalId;
 
   function startRefund(): void {
@@ -74,28 +71,10 @@ export function TerminalRefundButton({
         isDisabled={active !== null && !isOwnTransaction}
         onPress={startRefund}
       />
-      {active && (
-        <Dialog
-          isVisible={isOwnTransaction && !isDialogDismissed}
-          title={t('card.title.refund')}
-          isDismissable={!isWaiting}
-          onDismiss={() => setIsDialogDismissed(true)}
-          footer={
-            <>
-              <ActiveTransactionActions active={active} />
-              {!isWaiting && (
-                <Button
-                  variant="text"
-                  label={t('common.close')}
-                  onPress={() => setIsDialogDismissed(true)}
-                />
-              )}
-            </>
-          }
-        >
-          <ActiveTransactionStatus active={active} />
-        </Dialog>
-      )}
+      <ActiveTransactionDialog
+        isVisible={isOwnTransaction && !isDialogDismissed}
+        onClose={() => setIsDialogDismissed(true)}
+      />
     </>
   );
 }

@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { closeDay } from '@/core/cash-book/day-close';
 import { payCash } from '@/core/checkout/commit-payment';
 import { selectIsPaymentLocked, selectOpenOrder } from '@/core/checkout/selectors';
 import { selectWaitingCount } from '@/core/outbox/selectors';
+import { flushPersistedState } from '@/core/flush-persisted-state';
+import { waitForState } from '@/core/wait-for-state';
 import { signInCashier } from '@/core/session/cashier-sign-in';
+import { switchAccount } from '@/core/session/organiser-sign-in';
+import { selectBinding } from '@/core/session/selectors';
+import { removeAccount } from '@/core/session/sign-out';
 import { callApi } from '@/core/api/call-api';
-import { startNodeStore } from '@/dev/backend/node-store';
+import { signInStore, startNodeStore } from '@/dev/backend/node-store';
+import { createFakeCardTerminal } from '@/dev/fakes/card-terminal';
 import { fillCart } from '@/dev/seed/cart';
+import { seedOrganisation } from '@/dev/seed/organisation';
 import { startCardTerminalSimulator } from '@/dev/simulators/card-terminal';
+import { endBindingEndpoint } from '@/domain/api/administration';
 import { cancelOrderEndpoint, listDueRefundsEndpoint } from '@/domain/api/order-cancellation';
 import { startTestBackend } from '@/tests/support/test-backend';
 import { startTestStore } from '@/tests/support/test-store';
@@ -212,6 +221,76 @@ describe('recordManagerFinding', () => {
   });
 });
 
+describe('an open outcome', () => {
+  let otherOrganisation;
+
+  async function signInManager({ login, cashiers, addRegister }) {
+    const { id: registerId } = await addRegister();
+    await signInStore(store, { login, cashier: cashiers.manager, registerId });
+  }
+
+  beforeAll(async () => {
+    const login = { email: 'studio@example.org', password: 'correct password' };
+    otherOrganisation = await seedOrganisation(backend, { login });
+  });
+
+  beforeEach(payWithoutResult);
+
+  it('blocks the day close', async () => {
+    await expect(store.dispatch(closeDay())).rejects.toMatchObject({
+      details: { blockers: [{ kind: 'card_outcome', count: 1 }] },
+    });
+  });
+
+  it('prevents the removal of its account', async () => {
+    await expect(store.dispatch(removeAccount(backend.organisation.id))).rejects.toThrow(
+      'open card outcome',
+    );
+  });
+
+  it('is recovered on its own terminal while another account is active', async () => {
+    await signInManager(otherOrganisation);
+    await store.dispatch(flushPersistedState());
+    await restartStore();
+    terminal.setBehaviour({ isOffline: false });
+
+    await waitUntil(() => !getActive());
+    store.dispatch(switchAccount(backend.organisation.id));
+    await waitUntilSettled();
+
+    expect(await getPaidCents()).toBe(4800);
+  });
+
+  it('shows its result to no other account', async () => {
+    await signInManager(otherOrganisation);
+    terminal.setBehaviour({ isOffline: false });
+
+    await waitUntil(() => !getActive());
+
+    expect(selectCardResult(store.getState())).toBeNull();
+  });
+
+  it("cannot be recorded by another account's manager", async () => {
+    await signInManager(otherOrganisation);
+    const finding = { transactionId: getActive().transaction.id, cardType: null, reason: 'None' };
+
+    await expect(store.dispatch(recordManagerFinding(finding))).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it('is left to a manager after the device was replaced', async () => {
+    const otherDevice = await backend.organisation.signInDevice();
+    const params = { id: selectBinding(store.getState()).id };
+    await otherDevice.call(endBindingEndpoint, { params });
+
+    await signInManager(backend.organisation);
+    await store.dispatch(waitForState((state) => state.card.active.phase === 'undecidable', 5000));
+
+    expect(getActive().phase).toBe('undecidable');
+  });
+});
+
 describe('refundOnTerminal', () => {
   let reversalId;
 
@@ -244,6 +323,17 @@ describe('refundOnTerminal', () => {
     await store.dispatch(refundOnTerminal(reversalId));
 
     expect(listBookingKinds()).toEqual(['payment', 'refund']);
+  });
+
+  it('refunds if the terminal refuses the reversal with a general error', async () => {
+    const reverse = async () => ({ outcome: 'declined', reason: 'terminal_error', receipts: [] });
+    store.dependencies.createCardTerminal = () => createFakeCardTerminal({ reverse });
+    await restartStore();
+
+    await store.dispatch(refundOnTerminal(reversalId));
+    await waitUntilSettled();
+
+    expect(await isRefundDue()).toBe(false);
   });
 
   it('leaves a declined refund due', async () => {

@@ -2,6 +2,7 @@ import { commitPayment } from '@/core/checkout/commit-payment';
 import { unlockPayment } from '@/core/checkout/payment-lock';
 import { selectIsPaymentLocked, selectOpenOrder } from '@/core/checkout/selectors';
 import { enqueueRequest } from '@/core/outbox/enqueue';
+import { selectActiveAccountId } from '@/core/session/selectors';
 import type { AppThunk } from '@/core/thunk';
 import { printTerminalReceipts } from './print-receipts';
 import { phaseChanged, transactionEnded, transactionUpdated } from './slice';
@@ -40,8 +41,8 @@ export function recordVerdict(
   transaction: CardTransaction,
   verdict: Verdict,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
-    const { id, purpose, subjectId, amountCents, attempt } = transaction;
+  return async (dispatch, getState, { storage }) => {
+    const { id, purpose, subjectId, amountCents, attempt, author } = transaction;
     dispatch(transactionUpdated({ ...transaction, verdict }));
     dispatch(phaseChanged('recording'));
     try {
@@ -59,6 +60,8 @@ export function recordVerdict(
       return;
     }
     const declineReason = verdict.isBooked ? null : verdict.reason;
-    dispatch(transactionEnded({ purpose, subjectId, amountCents, declineReason }));
+    const result = { purpose, subjectId, amountCents, declineReason };
+    const isAccountActive = author.caller.accountId === selectActiveAccountId(getState());
+    dispatch(transactionEnded(isAccountActive ? result : null));
   };
 }

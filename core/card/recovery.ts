@@ -1,11 +1,11 @@
 import { enqueueRequest } from '@/core/outbox/enqueue';
-import { selectHasRight } from '@/core/session/selectors';
+import { selectAccount } from '@/core/session/selectors';
 import type { AppThunk, RootState } from '@/core/thunk';
 import { waitForState } from '@/core/wait-for-state';
 import { ApiError } from '@/domain/api/errors';
 import type { CardType } from '@/domain/api/orders';
 import { recordVerdict } from './record-verdict';
-import { selectActiveCardTransaction, selectPairedTerminal } from './selectors';
+import { selectActiveCardTransaction, selectCanRecordCardOutcome } from './selectors';
 import { type CardPhase, phaseChanged } from './slice';
 import { createDriverOptions } from './storage';
 import { type CardTransaction, toVerdict, type Verdict } from './transaction';
@@ -15,6 +15,10 @@ const NOT_BOOKED: Verdict = { isBooked: false, reason: 'interrupted', receipts: 
 function selectTransactionInPhase(state: RootState, phases: CardPhase[]): CardTransaction | null {
   const active = selectActiveCardTransaction(state);
   return active && phases.includes(active.phase) ? active.transaction : null;
+}
+
+function selectIsDeviceReplaced(state: RootState, { author }: CardTransaction): boolean {
+  return selectAccount(state, author.caller.accountId)?.session.binding?.id !== author.bindingId;
 }
 
 /** Takes the next step towards the outcome of an interrupted transaction, if it is in `phases`. */
@@ -27,7 +31,12 @@ export function resolveCardTransaction(
     const { attempt, verdict } = transaction;
     if (verdict || !attempt) return dispatch(recordVerdict(transaction, verdict ?? NOT_BOOKED));
 
-    const settings = selectPairedTerminal(getState());
+    // The terminal now serves the new device, whose payment recovery could mistake and reverse.
+    if (selectIsDeviceReplaced(getState(), transaction)) {
+      dispatch(phaseChanged('undecidable'));
+      return;
+    }
+    const settings = getState().card.settings[transaction.registerId]?.terminal;
     if (!settings) return;
     dispatch(phaseChanged('checking'));
     const options = dispatch(createDriverOptions(transaction));
@@ -64,8 +73,11 @@ function toManagerVerdict({ attempt }: CardTransaction, cardType: CardType | nul
 /** Records what a manager read in the terminal's journal, unless the terminal has answered first. */
 export function recordManagerFinding(finding: ManagerFinding): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (!selectHasRight(getState(), 'manageUsers')) {
-      throw new ApiError('forbidden', 'Recording a card outcome needs the right manageUsers');
+    if (!selectCanRecordCardOutcome(getState())) {
+      throw new ApiError(
+        'forbidden',
+        "A card outcome needs the right manageUsers in the transaction's account",
+      );
     }
     await dispatch(waitForState((state) => !selectTransactionInPhase(state, ['checking'])));
     const transaction = selectTransactionInPhase(getState(), ['unreachable', 'undecidable']);

@@ -6,9 +6,13 @@ import type { AppThunk, RootState } from '@/core/thunk';
 import { ApiError } from '@/domain/api/errors';
 import { listDueRefundsEndpoint } from '@/domain/api/order-cancellation';
 import { getOrderEndpoint, type OrderDetail } from '@/domain/api/order-search';
+import type { DeclineReason } from '@/domain/card-terminal';
 import { calculateDayOffset } from '@/domain/dates';
 import { type AskTerminal, runCardTransaction } from './run-transaction';
 import { selectIsCardOutcomeOpen, selectPairedTerminal } from './selectors';
+
+/** A terminal that cannot reverse a payment answers B5, or a general error such as 83. */
+const REFUND_FALLBACK_REASONS: DeclineReason[] = ['not_reversible', 'terminal_error'];
 
 /** True from the terminal's approval until the server has stored it. */
 export function selectIsRefundQueued(state: RootState, reversalId: string): boolean {
@@ -38,7 +42,9 @@ function createRefundRequest(amountCents: number, receiptNumber: string | null):
   return async (terminal, options) => {
     if (receiptNumber) {
       const result = await terminal.reverse(amountCents, receiptNumber, options);
-      if (result.outcome !== 'declined' || result.reason !== 'not_reversible') return result;
+      if (result.outcome !== 'declined' || !REFUND_FALLBACK_REASONS.includes(result.reason)) {
+        return result;
+      }
     }
     return terminal.refund(amountCents, options);
   };

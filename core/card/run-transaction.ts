@@ -1,5 +1,6 @@
 import { getServerTime } from '@/core/connection/server-time';
 import { selectAuthor } from '@/core/outbox/selectors';
+import { selectRegister } from '@/core/session/selectors';
 import { addAppListener, type AppThunk } from '@/core/thunk';
 import type {
   CardTerminal,
@@ -25,11 +26,13 @@ export function runCardTransaction(
   return async (dispatch, getState, { createCardTerminal, createUuid }) => {
     const settings = selectPairedTerminal(getState());
     const author = selectAuthor(getState());
-    if (!settings || !author || selectActiveCardTransaction(getState())) return;
+    const registerId = selectRegister(getState())?.id;
+    if (!settings || !author || !registerId || selectActiveCardTransaction(getState())) return;
     const transaction: CardTransaction = {
       ...subject,
       id: createUuid(),
       author,
+      registerId,
       startedAtMs: dispatch(getServerTime()),
       attempt: null,
       verdict: null,

@@ -1,4 +1,4 @@
-import { selectRegister } from '@/core/session/selectors';
+import { selectActiveAccountId, selectHasRight, selectRegister } from '@/core/session/selectors';
 import type { RootState } from '@/core/thunk';
 import type { CardSettings } from '@/domain/api/card-terminal';
 import type { ActiveTransaction, CardResult } from './slice';
@@ -24,6 +24,18 @@ export function selectActiveCardTransaction(state: RootState): ActiveTransaction
 /** True while a payment or refund has no recorded outcome. It blocks the terminal and day close. */
 export function selectIsCardOutcomeOpen(state: RootState): boolean {
   return state.card.active !== null;
+}
+
+/** The account that started the open payment or refund. It need not be the active one. */
+export function selectCardOutcomeAccountId(state: RootState): string | undefined {
+  return state.card.active?.transaction.author.caller.accountId;
+}
+
+export function selectCanRecordCardOutcome(state: RootState): boolean {
+  return (
+    selectCardOutcomeAccountId(state) === selectActiveAccountId(state) &&
+    selectHasRight(state, 'manageUsers')
+  );
 }
 
 export function selectCardResult(state: RootState): CardResult | null {

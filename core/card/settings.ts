@@ -29,9 +29,8 @@ function keepSettings(request: AppThunk<Promise<CardSettings>>): AppThunk<Promis
   };
 }
 
-export function restoreCardSettings(): AppThunk<Promise<void>> {
+export function restoreCardSettings(registerId: string | undefined): AppThunk<Promise<void>> {
   return async (dispatch, getState, { secureStorage }) => {
-    const registerId = selectRegister(getState())?.id;
     if (!registerId || registerId in getState().card.settings) return;
     const json = await secureStorage.getItem(getSettingsKey(registerId));
     if (json) dispatch(cardSettingsLoaded({ registerId, settings: JSON.parse(json) }));

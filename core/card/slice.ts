@@ -66,7 +66,8 @@ export const cardSlice = createSlice({
     abortRequested(state) {
       if (state.active) state.active.isAbortRequested = true;
     },
-    transactionEnded(state, { payload: result }: PayloadAction<CardResult>) {
+    /** The payload is null if the result belongs to an account that is not active. */
+    transactionEnded(state, { payload: result }: PayloadAction<CardResult | null>) {
       state.active = null;
       state.result = result;
     },

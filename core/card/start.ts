@@ -2,9 +2,9 @@ import { unlockPayment } from '@/core/checkout/payment-lock';
 import { hasReconnected } from '@/core/connection/selectors';
 import { appForegrounded } from '@/core/lifecycle';
 import { startRecurringTask } from '@/core/recurring-task';
-import { selectCaller, selectRegister } from '@/core/session/selectors';
+import { selectRegister, selectSignedInRegisterId } from '@/core/session/selectors';
 import { accountRemoved } from '@/core/session/slice';
-import { addAppListener, type AppThunk, type RootState, type StopFunction } from '@/core/thunk';
+import { addAppListener, type AppThunk, type StopFunction } from '@/core/thunk';
 import { resolveCardTransaction } from './recovery';
 import { selectActiveCardTransaction } from './selectors';
 import { deleteCardSettings, loadCardSettings, restoreCardSettings } from './settings';
@@ -17,28 +17,27 @@ const SETTINGS_INTERVAL_MS = 5 * 60_000;
 function restoreTransaction(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
     const transaction = await loadTransaction(storage);
-    if (transaction) dispatch(transactionStarted({ transaction, phase: 'unreachable' }));
+    if (transaction) {
+      await dispatch(restoreCardSettings(transaction.registerId));
+      dispatch(transactionStarted({ transaction, phase: 'unreachable' }));
+    }
     // A payment is stored before the terminal is asked, so a lock without one protects nothing.
     if (transaction?.purpose !== 'payment') await dispatch(unlockPayment());
   };
 }
 
-function selectSignedInRegisterId(state: RootState): string | undefined {
-  return selectCaller(state) ? selectRegister(state)?.id : undefined;
-}
-
 /** While the server is unreachable, the stored settings stay in use. */
 function refreshSettings(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    await dispatch(restoreCardSettings());
+    await dispatch(restoreCardSettings(selectRegister(getState())?.id));
     if (selectSignedInRegisterId(getState()))
       await Promise.allSettled([dispatch(loadCardSettings())]);
   };
 }
 
 export function startCard(): AppThunk<Promise<StopFunction>> {
-  return async (dispatch) => {
-    await dispatch(restoreCardSettings());
+  return async (dispatch, getState) => {
+    await dispatch(restoreCardSettings(selectRegister(getState())?.id));
     await dispatch(restoreTransaction());
     const stopFunctions = [
       dispatch(

@@ -11,6 +11,8 @@ export interface CardTransaction {
   subjectId: string;
   amountCents: number;
   author: Author;
+  /** The register whose terminal was asked. Another account may be active by the time of recovery. */
+  registerId: string;
   /** Server time. */
   startedAtMs: number;
   /** Null until the terminal is about to be asked. */

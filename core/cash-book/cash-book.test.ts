@@ -5,6 +5,7 @@ import { loadPrinters } from '@/core/printing/printers';
 import { waitForState } from '@/core/wait-for-state';
 import { flushPersistedState } from '@/core/flush-persisted-state';
 import { type NodeStore, startNodeStore } from '@/dev/backend/node-store';
+import { createFakeCardTerminal } from '@/dev/fakes/card-terminal';
 import { seedCardTerminal } from '@/dev/seed/card-terminal';
 import { closeDayEndpoint } from '@/domain/api/day-close';
 import { recordCashMovementEndpoint } from '@/domain/api/cash-book';
@@ -182,8 +183,8 @@ describe('day close with a card terminal that is unreachable', () => {
     const { id: registerId } = await backend.organisation.addRegister();
     const settings = { ...backend.cardTerminal.settings, terminalId: String(randomInt(1e7, 1e8)) };
     await seedCardTerminal(backend, backend.organisation.id, registerId, { settings });
-    const runEndOfDay = async () => ({ isSuccessful: false, reason: 'unreachable' });
-    const overrides = { createCardTerminal: () => ({ runEndOfDay }) };
+    const runEndOfDay = async () => ({ isSuccessful: false, reason: 'terminal_unreachable' });
+    const overrides = { createCardTerminal: () => createFakeCardTerminal({ runEndOfDay }) };
     store.stop();
     store = await startTestStore(backend, { registerId, overrides });
     await store.dispatch(recordOpeningFloat(0));

@@ -1,15 +1,11 @@
 import { hasReconnected } from '@/core/connection/selectors';
 import { appForegrounded } from '@/core/lifecycle';
-import { selectCaller, selectRegister } from '@/core/session/selectors';
-import { addAppListener, type AppThunk, type RootState, type StopFunction } from '@/core/thunk';
+import { selectSignedInRegisterId } from '@/core/session/selectors';
+import { addAppListener, type AppThunk, type StopFunction } from '@/core/thunk';
 import { restoreJobs } from './job-storage';
 import { loadPrinters } from './printers';
 import { runPrintQueue } from './run-queue';
 import { printQueueToggled } from './slice';
-
-function selectSignedInRegisterId(state: RootState): string | undefined {
-  return selectCaller(state) ? selectRegister(state)?.id : undefined;
-}
 
 /** While the server is unreachable, the stored printers stay in use. */
 function resumePrinting(): AppThunk {

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Caller } from '@/core/api/tokens';
-import type { Binding, Cashier, Organisation, Register } from '@/domain/api/accounts';
+import type { Binding, BoundRegister, Cashier, Organisation } from '@/domain/api/accounts';
 import type { Right } from '@/domain/rights';
 import type { Account, SessionState } from './slice';
 
@@ -50,8 +50,13 @@ export function selectTimeZone(state: State): string {
   return selectOrganisation(state)?.timeZone ?? 'UTC';
 }
 
-export function selectRegister(state: State): Register | null {
+export function selectRegister(state: State): BoundRegister | null {
   return selectActiveAccount(state)?.session.register ?? null;
+}
+
+/** Undefined while the organiser is signed out or the device has no register. */
+export function selectSignedInRegisterId(state: State): string | undefined {
+  return selectCaller(state) ? selectRegister(state)?.id : undefined;
 }
 
 export function selectBinding(state: State): Binding | null {

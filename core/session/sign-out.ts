@@ -1,8 +1,10 @@
 /** Nothing here touches the outbox: its entries are sent after the account's next sign-in. */
 import { callApi } from '@/core/api/call-api';
 import { type Caller, getCashierTokenKey, getDeviceTokenKey } from '@/core/api/tokens';
+import { selectCardOutcomeAccountId } from '@/core/card/selectors';
 import { callWhileOnline } from '@/core/connection/call-while-online';
 import { selectAccountEntryCount } from '@/core/outbox/selectors';
+import { discardRegisterJobs } from '@/core/printing/print-queue';
 import type { AppThunk } from '@/core/thunk';
 import { getSessionEndpoint, logoutEndpoint } from '@/domain/api/accounts';
 import { deleteVerifier } from './offline-verifier';
@@ -37,20 +39,29 @@ export function signOut(accountId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Signs out and deletes the account's credentials. Rejects while it has outbox entries. */
+/**
+ * Signs out and deletes the account's credentials.
+ * Rejects while it has outbox entries or an open card outcome.
+ */
 export function removeAccount(accountId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const account = selectAccount(getState(), accountId);
     if (!account) return;
     const entryCount = selectAccountEntryCount(getState(), accountId);
     if (entryCount > 0) throw new Error(`Account ${accountId} has ${entryCount} outbox entries`);
+    if (selectCardOutcomeAccountId(getState()) === accountId) {
+      throw new Error(`Account ${accountId} has an open card outcome`);
+    }
 
     if (account.isSignedIn) await dispatch(signOut(accountId));
     for (const { id: cashierId } of account.session.cashiers) {
       await dispatch(deleteCashierCredentials({ accountId, cashierId }));
     }
+    const registerId = account.session.register?.id ?? null;
+    // Unprinted tickets hold buyers' names.
+    if (registerId) await dispatch(discardRegisterJobs(registerId));
     if (accountId === selectActiveAccountId(getState())) dispatch(activeAccountChanged(null));
-    dispatch(accountRemoved({ accountId, registerId: account.session.register?.id ?? null }));
+    dispatch(accountRemoved({ accountId, registerId }));
   };
 }
 

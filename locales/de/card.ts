@@ -24,6 +24,8 @@ export const card: typeof source = {
   nextStep: {
     payment: 'Es wurde nichts abgebucht. Erneut versuchen oder bar kassieren.',
     refund: 'Es wurde nichts ausgezahlt. Die Erstattung bleibt offen.',
+    alreadyReversed:
+      'Erstatten Sie nicht erneut. Die Kassenleitung prüft das Journal und erfasst die Erstattung.',
   },
   reasons: {
     declined_by_bank: 'Die Bank hat die Karte abgelehnt.',
@@ -63,6 +65,10 @@ export const card: typeof source = {
       refund: 'Das Terminal ist gesperrt, bis das Ergebnis einer Erstattung feststeht.',
     },
     reversalHint: 'Das Terminal muss diese Zahlung stornieren. Bitte die Karte erneut vorhalten.',
+    otherAccount:
+      'Der Vorgang gehört zu {{name}}. Nur die dortige Kassenleitung kann ihn erfassen.',
+    blocksRemoval: 'Eine Kartenzahlung oder Erstattung hat noch kein Ergebnis',
+    blocksRemovalHint: 'Melden Sie sich an und klären Sie das, bevor Sie das Konto entfernen.',
     details: 'Details',
     askAgain: 'Terminal erneut fragen',
     record: 'Ergebnis erfassen',

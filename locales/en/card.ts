@@ -21,6 +21,7 @@ export const card = {
   nextStep: {
     payment: 'Nothing was charged. Try again or take cash.',
     refund: 'Nothing was paid out. The refund stays due.',
+    alreadyReversed: 'Do not refund again. A manager checks its journal and records the refund.',
   },
   reasons: {
     declined_by_bank: 'The bank declined the card.',
@@ -56,6 +57,9 @@ export const card = {
       refund: 'The terminal is locked until the outcome of a refund is known.',
     },
     reversalHint: 'The terminal has to take this payment back. Please present the card again.',
+    otherAccount: 'This belongs to {{name}}. Only a manager of that account can record it.',
+    blocksRemoval: 'A card payment or refund has no result yet',
+    blocksRemovalHint: 'Sign in and settle it before you remove the account.',
     details: 'Details',
     askAgain: 'Ask the terminal again',
     record: 'Record the outcome',

@@ -3,6 +3,8 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineEditBanner } from '@/app/admin/OfflineEditBanner';
 import { Card } from '@/components/Card';
+import { ActiveTransactionDialog } from '@/components/card/ActiveTransactionDialog';
+import { OpenOutcomeBanner } from '@/components/card/OpenOutcomeBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListGroup } from '@/components/ListGroup';
@@ -11,7 +13,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SkeletonList } from '@/components/Skeleton';
 import { SwitchRow } from '@/components/SwitchRow';
-import { selectCardSettings } from '@/core/card/selectors';
+import { selectActiveCardTransaction, selectCardSettings } from '@/core/card/selectors';
 import { loadCardSettings, updateCardSettings } from '@/core/card/settings';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { selectRegister } from '@/core/session/selectors';
@@ -20,6 +22,17 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { PairedTerminalRows } from './PairedTerminalRows';
 import { PairTerminalDialog } from './PairTerminalDialog';
+
+function OpenOutcomeNotice(): ReactElement {
+  const active = useAppSelector(selectActiveCardTransaction);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      {active && <OpenOutcomeBanner active={active} onShowDetails={() => setIsDialogOpen(true)} />}
+      <ActiveTransactionDialog isVisible={isDialogOpen} onClose={() => setIsDialogOpen(false)} />
+    </>
+  );
+}
 
 function CardSettingsContent({ settings }: { settings: CardSettings }): ReactElement {
   const { t } = useTranslation();
@@ -95,6 +108,7 @@ export function CardTerminalScreen(): ReactElement {
       }
       banner={<OfflineEditBanner />}
     >
+      <OpenOutcomeNotice />
       {settings && <CardSettingsContent settings={settings} />}
       {!settings &&
         (loadError ? (

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { ActiveTransactionDialog } from '@/components/card/ActiveTransactionDialog';
 import type { IconName } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -16,8 +17,6 @@ const ICONS: Record<ShownBlocker['kind'], IconName> = {
   outage: 'shield-outline',
 };
 
-const FISCAL_KINDS: ShownBlocker['kind'][] = ['pending', 'refused', 'outage'];
-
 interface BlockerListProps {
   blockers: ShownBlocker[];
   onShowFiscalStatus: () => void;
@@ -26,6 +25,13 @@ interface BlockerListProps {
 /** Says what prevents the day close and what to do about it. */
 export function BlockerList({ blockers, onShowFiscalStatus }: BlockerListProps): ReactElement {
   const { t } = useTranslation();
+  const [isCardDialogOpen, setIsCardDialogOpen] = useState(false);
+  const actions: Partial<Record<ShownBlocker['kind'], () => void>> = {
+    card_outcome: () => setIsCardDialogOpen(true),
+    pending: onShowFiscalStatus,
+    refused: onShowFiscalStatus,
+    outage: onShowFiscalStatus,
+  };
   return (
     <>
       <Banner
@@ -40,10 +46,15 @@ export function BlockerList({ blockers, onShowFiscalStatus }: BlockerListProps):
             tone="warning"
             title={t(`cashBook.close.blockers.${kind}`, { count })}
             caption={t(`cashBook.close.remedies.${kind}`)}
-            {...(FISCAL_KINDS.includes(kind) && { hasChevron: true, onPress: onShowFiscalStatus })}
+            hasChevron={kind in actions}
+            onPress={actions[kind]}
           />
         ))}
       </ListGroup>
+      <ActiveTransactionDialog
+        isVisible={isCardDialogOpen}
+        onClose={() => setIsCardDialogOpen(false)}
+      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { TerminalRefundButton } from '@/components/card/TerminalRefundButton';
 import { FormDialog } from '@/components/FormDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { selectIsRefundQueued } from '@/core/card/refund-on-terminal';
+import { selectActiveCardTransaction } from '@/core/card/selectors';
 import { recordManualRefund } from '@/core/orders/cancel-order';
 import { selectRegister } from '@/core/session/selectors';
 import type { Reversal } from '@/domain/api/order-cancellation';
@@ -36,7 +37,10 @@ export function DueRefund({ order, reversal, permissions }: DueRefundProps): Rea
   });
   const isOwnRegister = useAppSelector(selectRegister)?.id === reversal.registerId;
   const isQueued = useAppSelector((state) => selectIsRefundQueued(state, reversal.id));
-  const canRecord = permissions.canManage && !isQueued;
+  // While the terminal may have paid, a refund by other means could be the second one.
+  const isOutcomeOpen =
+    useAppSelector(selectActiveCardTransaction)?.transaction.subjectId === reversal.id;
+  const canRecord = permissions.canManage && !isQueued && !isOutcomeOpen;
   const amount = formatMoney(-reversal.totalCents);
   const submitForm = handleSubmit(({ reason }) =>
     sendRequest(() => dispatch(recordManualRefund(order, reversal, reason))),
@@ -47,7 +51,11 @@ export function DueRefund({ order, reversal, permissions }: DueRefundProps): Rea
       <Banner
         icon="card-outline"
         title={t('orders.refund.due', { amount })}
-        message={t('orders.refund.dueHint', { register: reversal.registerName })}
+        message={
+          isOutcomeOpen
+            ? t('card.unknown.checkingHint.refund')
+            : t('orders.refund.dueHint', { register: reversal.registerName })
+        }
         action={
           canRecord
             ? { label: t('orders.refund.record'), onPress: () => setIsRecording(true) }

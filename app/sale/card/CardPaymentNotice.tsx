@@ -1,8 +1,7 @@
 import { type NavigationProp, useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
 import { DeclineBanner } from '@/components/card/DeclineBanner';
+import { OpenOutcomeBanner } from '@/components/card/OpenOutcomeBanner';
 import {
   selectActiveCardTransaction,
   selectApprovedPayment,
@@ -14,7 +13,6 @@ import { useAppSelector } from '@/hooks/use-store';
 
 /** The cart's view of a card payment. It opens Card Payment while that has something to show. */
 export function CardPaymentNotice(): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<SaleStackParamList>>();
   const isFocused = useIsFocused();
   const active = useAppSelector(selectActiveCardTransaction);
@@ -27,19 +25,10 @@ export function CardPaymentNotice(): ReactElement | null {
     if (isFocused && isScreenDue) navigation.navigate('CardPayment');
   }, [isFocused, isScreenDue, navigation]);
 
-  if (!active)
-    return result && result.subjectId === openOrderId ? <DeclineBanner result={result} /> : null;
-  const { phase, transaction } = active;
-  if (phase === 'waiting' || phase === 'recording') return null;
-  return (
-    <Banner
-      icon="lock-closed-outline"
-      title={t(`card.unknown.${phase === 'unreachable' ? 'checking' : phase}`)}
-      message={t(`card.unknown.bannerHint.${transaction.purpose}`)}
-      action={{
-        label: t('card.unknown.details'),
-        onPress: () => navigation.navigate('CardPayment'),
-      }}
-    />
-  );
+  if (active) {
+    return (
+      <OpenOutcomeBanner active={active} onShowDetails={() => navigation.navigate('CardPayment')} />
+    );
+  }
+  return result && result.subjectId === openOrderId ? <DeclineBanner result={result} /> : null;
 }

@@ -1,5 +1,9 @@
+import { payByCard } from '@/core/card/pay-by-card';
 import { pairTerminal } from '@/core/card/settings';
 import { recordOpeningFloat } from '@/core/cash-book/movements';
+import { selectRecentSales } from '@/core/checkout/selectors';
+import { selectPendingJobs } from '@/core/printing/selectors';
+import { waitForState } from '@/core/wait-for-state';
 import type { AppDriver } from '@/dev/browser/app-driver';
 import { fillCart } from '@/dev/seed/cart';
 import type { CardDecision } from '@/dev/simulators/card-terminal/state';
@@ -23,6 +27,18 @@ async function startPayment(app: AppDriver, { t }: SceneContext): Promise<void> 
 
 function decide({ backend }: SceneContext, decision: CardDecision): void {
   backend.cardTerminal.getWaitingTransaction()?.decide(decision);
+}
+
+/** Leaves the waiting transaction booked on a terminal that cannot repeat it. */
+function loseOutcome(context: SceneContext): void {
+  context.backend.cardTerminal.setBehaviour({ isRepeatReceiptSupported: false });
+  decide(context, 'approve_and_drop');
+}
+
+async function recordDebitBooking(app: AppDriver, { t }: SceneContext): Promise<void> {
+  await app.press(t('card.unknown.record'));
+  await app.press(t('card.finding.debit'));
+  await app.fill(t('card.finding.reason'), '0978');
 }
 
 export const scenes: Scenes = {
@@ -50,9 +66,7 @@ export const scenes: Scenes = {
     backend.cardTerminal.setBehaviour({ isOffline: false });
     await app.waitForText(t('card.unknown.undecidableHint'));
     await capture('undecidable');
-    await app.press(t('card.unknown.record'));
-    await app.press(t('card.finding.debit'));
-    await app.fill(t('card.finding.reason'), '0978');
+    await recordDebitBooking(app, context);
     await capture('manager-finding');
     await app.press(t('common.save'));
 
@@ -65,6 +79,79 @@ export const scenes: Scenes = {
     await app.press(t('card.email.send'));
     await app.waitForText(t('card.email.queued'));
     await capture('email-queued');
+  },
+
+  async refund(context) {
+    const { backend, openApp, capture, t, isTablet } = context;
+    const app = await openApp({
+      async prepare(store) {
+        await store.dispatch(pairTerminal(backend.cardTerminal.settings));
+        await store.dispatch(recordOpeningFloat(20_000));
+        await fillCart(store, 2, { eventTitle: 'Jazz Night', priceCents: 2400 });
+        await store.dispatch(payByCard());
+        await store.dispatch(
+          waitForState(
+            (state) =>
+              selectRecentSales(state)[0]?.printStep === 'done' &&
+              selectPendingJobs(state).length === 0,
+          ),
+        );
+      },
+    });
+    backend.cardTerminal.setBehaviour({ decision: 'wait' });
+    await app.selectTab('orders');
+    if (!isTablet) await app.press(/R\d+-\d+/);
+    await app.press(t('orders.cancel.action'));
+    await app.press(t('orders.cancel.reasons.mistake'));
+    await app.press(/48[.,]00.*stornieren|refund €48\.00/);
+    await app.waitForText(t('card.prompts.present_card'));
+    await capture('refund-waiting');
+    decide(context, 'decline');
+    await app.waitForText(t('card.declined.refund'));
+    await capture('refund-declined');
+
+    await app.press(t('common.close'));
+    await app.press(/48[.,]00.*Karte|€48\.00 to the card/);
+    await app.waitForText(t('card.prompts.present_card'));
+    loseOutcome(context);
+    await app.waitForText(t('card.unknown.undecidableHint'));
+    await capture('refund-undecidable');
+    await app.press(t('common.close'));
+    await capture('refund-outcome-open');
+    await app.press(t('card.unknown.checking'));
+    await recordDebitBooking(app, context);
+    await app.press(t('common.save'));
+    await app.getControl(t('card.unknown.checking')).waitFor({ state: 'hidden' });
+    await capture('refund-done');
+  },
+
+  async 'day close with an open outcome'(context) {
+    const { capture, t, isTablet } = context;
+    const app = await openCardCart(context);
+    await startPayment(app, context);
+    loseOutcome(context);
+    await app.waitForText(t('card.unknown.bannerHint.payment'));
+    await app.selectTab('more');
+    await app.press(new RegExp(`^${t('accounts.settings.title')}`));
+    await app.press(new RegExp(`^${t('card.settings.title')}`));
+    await app.waitForText(t('card.settings.test'));
+    await capture('open-outcome-settings');
+    if (!isTablet) {
+      await app.press(t('common.back'));
+      await app.press(t('common.back'));
+    }
+
+    await app.selectTab('cashBook');
+    await app.press(t('cashBook.close.title'));
+    await app.waitForText(t('cashBook.close.blockedTitle'));
+    await capture('open-outcome-blocked');
+    await app.press(new RegExp(t('cashBook.close.blockers.card_outcome')));
+    await app.waitForText(t('card.unknown.undecidableHint'));
+    await capture('open-outcome-details');
+    await recordDebitBooking(app, context);
+    await app.press(t('common.save'));
+    await app.press(t('cashBook.close.submit'));
+    await capture('open-outcome-confirm');
   },
 
   async settings({ backend, openApp, capture, t }) {

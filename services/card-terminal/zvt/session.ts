@@ -12,7 +12,7 @@ export interface Session {
   runCommand: RunCommand;
 }
 
-/** `onFailure` supplies the result if registration fails or the connection is lost. */
+/** `onFailure` supplies the result if registration, the connection or `work` fails. */
 export type WithSession = <Result>(
   work: (session: Session) => Promise<Result>,
   onFailure: (reason: DeclineReason) => Result,
@@ -39,7 +39,9 @@ export function createSessionRunner(
       return await work({ terminalId, password, runCommand });
     } catch (error) {
       if (error instanceof TransportError) return onFailure('terminal_unreachable');
-      throw error;
+      // A rejection would leave the caller's transaction waiting, with no way to its recovery.
+      console.warn('The ZVT driver failed', error);
+      return onFailure('terminal_error');
     } finally {
       transport?.close();
     }

@@ -92,6 +92,15 @@ describe('pay', () => {
     await expect(terminal.pay(2500)).resolves.toEqual({ outcome: 'timed_out' });
   });
 
+  it('resolves timed out after an unexpected error during the payment', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const onPrompt = () => {
+      throw new TypeError('onPrompt failed');
+    };
+
+    await expect(terminal.pay(2500, { onPrompt })).resolves.toEqual({ outcome: 'timed_out' });
+  });
+
   it('does not ask the terminal when the attempt cannot be stored', async () => {
     const result = await terminal.pay(2500, { persistAttempt: () => Promise.reject(new Error()) });
 
