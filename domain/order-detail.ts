@@ -1,5 +1,6 @@
 /** What can be done with an order that Customer Search has found. */
-import type { OrderDetail, OrderSummary, TicketDetail } from './api/order-search';
+import type { OrderDetail, OrderSummary, SaleDetail, TicketDetail } from './api/order-search';
+import type { ReceiptInput } from './documents/receipt';
 
 export function isOrderPaid({ state }: OrderSummary): boolean {
   return state === 'paid' || state === 'partly_cancelled';
@@ -24,6 +25,27 @@ export function getPrintableTickets(order: OrderDetail): ScheduledTicket[] {
 /** An online order has none: it is refunded in the shop. */
 export function getCancellableTickets(order: OrderDetail): TicketDetail[] {
   return order.sale ? order.tickets.filter(isTicketActive) : [];
+}
+
+/** The content of the sale's receipt, for a reprint or an e-mail. */
+export function toReceiptContent(
+  order: OrderDetail,
+  { registerName, registerSerialNumber, cashierName, fiscalResult, startedAt, payment }: SaleDetail,
+): Omit<ReceiptInput, 'organisation' | 'language'> {
+  return {
+    registerName,
+    registerSerialNumber,
+    cashierName,
+    fiscalResult,
+    orderNumber: order.number,
+    order: {
+      eventTitle: order.eventTitle,
+      startedAt,
+      paidAt: order.orderedAt,
+      payment,
+      tickets: order.tickets.filter(hasTimeSlot),
+    },
+  };
 }
 
 export function hasBuyerData({ buyerName, buyerEmail, tickets }: OrderDetail): boolean {

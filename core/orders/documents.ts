@@ -6,7 +6,7 @@ import type { PrintDocument } from '@/domain/documents/blocks';
 import { buildReceiptDocument } from '@/domain/documents/receipt';
 import { buildCardDocument, buildTicketDocument } from '@/domain/documents/ticket';
 import type { Language } from '@/domain/language';
-import { hasTimeSlot, type ScheduledTicket } from '@/domain/order-detail';
+import { hasTimeSlot, type ScheduledTicket, toReceiptContent } from '@/domain/order-detail';
 
 export type TicketMedium = 'ticket' | 'plastic_card';
 
@@ -28,23 +28,10 @@ export function buildOrderTicket(
 
 export function buildSaleReceipt(
   order: OrderDetail,
-  { registerName, cashierName, fiscalResult, startedAt, payment }: SaleDetail,
+  sale: SaleDetail,
   options: DocumentOptions,
 ): PrintDocument {
-  return buildReceiptDocument({
-    ...options,
-    registerName,
-    cashierName,
-    fiscalResult,
-    orderNumber: order.number,
-    order: {
-      ...order,
-      startedAt,
-      paidAt: order.orderedAt,
-      payment,
-      tickets: order.tickets.filter(hasTimeSlot),
-    },
-  });
+  return buildReceiptDocument({ ...options, ...toReceiptContent(order, sale) });
 }
 
 /** A refund's receipt must not show the terminal data of the original payment. */
@@ -61,10 +48,12 @@ export function buildReversalReceipt(
   reversal: Reversal,
   options: DocumentOptions,
 ): PrintDocument {
-  const { registerName, cashierName, fiscalResult, createdAt, ticketIds } = reversal;
+  const { registerName, registerSerialNumber, cashierName, fiscalResult, createdAt, ticketIds } =
+    reversal;
   return buildReceiptDocument({
     ...options,
     registerName,
+    registerSerialNumber,
     cashierName,
     fiscalResult,
     orderNumber: reversal.number,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ReceiptInput } from '@/domain/documents/receipt';
 import type { Language } from '@/domain/language';
+import { toReceiptContent } from '@/domain/order-detail';
 import { getOrganisation } from '../accounts/organisations';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
@@ -13,31 +14,20 @@ import { buildReceiptMail } from './build-mail';
 /** After this time the receipt is sent with "TSE failure", as on paper. */
 const SIGNATURE_WAIT_MS = 10 * 60_000;
 
+interface ReceiptRequest {
+  organisationId: string;
+  orderId: string;
+  language: Language;
+}
+
 async function loadReceipt(
   database: Database,
-  {
-    organisationId,
-    orderId,
-    language,
-  }: { organisationId: string; orderId: string; language: Language },
+  { organisationId, orderId, language }: ReceiptRequest,
 ): Promise<ReceiptInput> {
-  const { sale, ...order } = await getOrderDetail(database, organisationId, orderId);
-  if (!sale) throw new Error(`Order ${orderId} is not a box-office order`);
-  return {
-    ...sale,
-    language,
-    organisation: await getOrganisation(database, organisationId),
-    orderNumber: order.number,
-    order: {
-      ...sale,
-      eventTitle: order.eventTitle,
-      paidAt: order.orderedAt,
-      tickets: order.tickets.map((ticket) => ({
-        ...ticket,
-        slotStartsAt: ticket.slotStartsAt ?? order.orderedAt,
-      })),
-    },
-  };
+  const order = await getOrderDetail(database, organisationId, orderId);
+  if (!order.sale) throw new Error(`Order ${orderId} is not a box-office order`);
+  const organisation = await getOrganisation(database, organisationId);
+  return { ...toReceiptContent(order, order.sale), organisation, language };
 }
 
 async function sendReceiptEmail(context: ServerContext, { id }: { id: string }): Promise<void> {
