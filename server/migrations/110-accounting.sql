@@ -32,6 +32,8 @@ create table accounting_transfers (
   files jsonb not null,
   state text not null default 'pending'
     check (state in ('pending', 'succeeded', 'partial', 'failed')),
+  -- Set before the first request that could make DATEV book the files.
+  is_sent boolean not null default false,
   datev_job_id text,
   detail text,
   next_attempt_at timestamptz not null default now(),

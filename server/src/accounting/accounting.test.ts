@@ -265,3 +265,39 @@ describe.each(['connect', 'online_company'])('transfer as %s', (variant) => {
     expect(listNewImports()).toHaveLength(1);
   });
 });
+
+describe('a waiting transfer after a change of variant', () => {
+  async function switchToOnlineCompany() {
+    await saveSettings({ variant: 'online_company' });
+    backend.datev.clearFaults();
+    await linkDatev();
+    await waitUntil(async () => {
+      await runTransfers(backend.context, backend.organisation.id);
+      return (await getAccounting()).transfers[0].detail?.includes('no longer');
+    });
+  }
+
+  beforeEach(async () => {
+    await saveSettings({ variant: 'connect' });
+    await linkDatev();
+    backend.datev.setFaults({ isUnavailable: true });
+    await transfer(({ detail }) => detail?.includes('503'));
+  });
+
+  it('is uploaded in the new variant if it was never sent', async () => {
+    await switchToOnlineCompany();
+
+    await transfer();
+
+    expect(listNewImports()).toMatchObject([{ service: 'dxso' }]);
+  });
+
+  it('is not uploaded again if DATEV may have booked it', async () => {
+    await backend.database.updateTable('accountingTransfers').set({ isSent: true }).execute();
+    await switchToOnlineCompany();
+
+    await runExport(device, 'accounting');
+
+    expect((await getAccounting()).transfers).toMatchObject([{ state: 'pending' }]);
+  });
+});

@@ -2,7 +2,14 @@ import type { Accounting, AccountingSettings } from '@/domain/api/accounting';
 import { type AuditActor, writeAuditEntry } from '../accounts/audit-log';
 import type { ServerContext } from '../context';
 import { endLink } from './link';
-import { findSettings, getDatevClientId, listRegistersByAge, storeSettings } from './settings';
+import {
+  findSettings,
+  getDatevClientId,
+  hasTarget,
+  listRegistersByAge,
+  storeSettings,
+} from './settings';
+import { requestTransfers } from './transfer-queue';
 
 const LISTED_TRANSFER_COUNT = 24;
 
@@ -49,12 +56,11 @@ export async function saveAccountingSettings(
   settings: AccountingSettings,
 ): Promise<void> {
   const previous = await findSettings(context.database, actor.organisationId);
-  const isSameTarget =
-    previous?.variant === settings.variant &&
-    getDatevClientId(previous) === getDatevClientId(settings);
-  if (!isSameTarget) await endLink(context, actor);
+  const target = { variant: settings.variant, clientId: getDatevClientId(settings) };
+  if (!previous || !hasTarget(previous, target)) await endLink(context, actor);
   await context.database.transaction().execute(async (transaction) => {
     await storeSettings(transaction, actor.organisationId, settings);
     await writeAuditEntry(transaction, actor, 'accounting_settings_saved', settings);
   });
+  requestTransfers(context, actor.organisationId);
 }

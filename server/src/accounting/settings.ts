@@ -46,6 +46,14 @@ export function getDatevClientId({ consultantNumber, clientNumber }: AccountingS
   return `${consultantNumber}-${clientNumber}`;
 }
 
+/** Whether uploads under `settings` go to the DATEV client and service of `target`. */
+export function hasTarget(
+  settings: AccountingSettings,
+  target: Pick<AccountingSettings, 'variant'> & { clientId: string },
+): boolean {
+  return settings.variant === target.variant && getDatevClientId(settings) === target.clientId;
+}
+
 export function listRegistersByAge(
   database: Database,
   organisationId: string,

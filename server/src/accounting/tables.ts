@@ -24,6 +24,7 @@ export interface AccountingTables {
     closingCount: number;
     files: Json<{ name: string; contentBase64: string }[]>;
     state: Generated<AccountingTransfer['state']>;
+    isSent: Generated<boolean>;
     datevJobId: string | null;
     detail: string | null;
     nextAttemptAt: GeneratedTimestamp;

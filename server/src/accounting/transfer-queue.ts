@@ -1,5 +1,5 @@
 /** Uploads an organisation's months one at a time, oldest first, as a DATEV cash book requires. */
-import { type Selectable, sql } from 'kysely';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
 import type { Interval } from '../jobs/intervals';
@@ -7,12 +7,27 @@ import { createClientCaller } from './datev/http';
 import type { UploadResult } from './datev/uploader';
 import { UPLOADERS } from './datev/uploaders';
 import { getAccessToken } from './link';
+import { hasTarget, requireSettings } from './settings';
 import type { AccountingTables } from './tables';
 
 type TransferRow = Selectable<AccountingTables['accountingTransfers']>;
 
 const SWEEP_INTERVAL_MS = 5000;
 const MAX_DELAY_MS = 15 * 60_000;
+
+async function updateTransfer(
+  database: Database,
+  id: string,
+  changes: Updateable<AccountingTables['accountingTransfers']>,
+): Promise<void> {
+  await database.updateTable('accountingTransfers').set(changes).where('id', '=', id).execute();
+}
+
+/** Failing frees the closings for the new target, so it is safe only if DATEV has not got them. */
+function getOutdatedResult({ isSent, clientId, variant }: TransferRow): UploadResult {
+  const detail = `The settings no longer name DATEV client ${clientId} with variant ${variant}`;
+  return { state: isSent ? 'pending' : 'failed', detail };
+}
 
 async function advanceTransfer(
   context: ServerContext,
@@ -28,13 +43,8 @@ async function advanceTransfer(
         name,
         content: Buffer.from(contentBase64, 'base64'),
       })),
-      async storeJobId(datevJobId) {
-        await context.database
-          .updateTable('accountingTransfers')
-          .set({ datevJobId })
-          .where('id', '=', id)
-          .execute();
-      },
+      markSent: () => updateTransfer(context.database, id, { isSent: true }),
+      storeJobId: (datevJobId) => updateTransfer(context.database, id, { datevJobId }),
     });
   } catch (error) {
     context.logger.warn({ err: error, transferId: id }, 'A DATEV transfer is delayed');
@@ -51,11 +61,10 @@ function storeResult(
   // The delay grows with the transfer's age.
   const delayMs = Math.min((Date.now() - createdAt.getTime()) / 4, MAX_DELAY_MS);
   return database.transaction().execute(async (transaction) => {
-    await transaction
-      .updateTable('accountingTransfers')
-      .set({ ...result, nextAttemptAt: new Date(Date.now() + delayMs) })
-      .where('id', '=', id)
-      .execute();
+    await updateTransfer(transaction, id, {
+      ...result,
+      nextAttemptAt: new Date(Date.now() + delayMs),
+    });
     if (result.state === 'failed')
       await transaction.deleteFrom('transferredClosings').where('transferId', '=', id).execute();
   });
@@ -71,13 +80,15 @@ export function runTransfers(context: ServerContext, organisationId: string): Pr
       .orderBy('month')
       .orderBy('createdAt')
       .execute();
-    // A transfer to a client that is no longer linked must not hold up those to the current one.
-    const waitingClientIds = new Set<string>();
-    for (const transfer of transfers) {
-      if (waitingClientIds.has(transfer.clientId)) continue;
+    if (transfers.length === 0) return;
+    const settings = await requireSettings(context.database, organisationId);
+    for (const transfer of transfers.filter((row) => !hasTarget(settings, row))) {
+      await storeResult(context.database, transfer, getOutdatedResult(transfer));
+    }
+    for (const transfer of transfers.filter((row) => hasTarget(settings, row))) {
       const result = await advanceTransfer(context, transfer);
       await storeResult(context.database, transfer, result);
-      if (result.state === 'pending') waitingClientIds.add(transfer.clientId);
+      if (result.state === 'pending') return;
     }
   });
 }

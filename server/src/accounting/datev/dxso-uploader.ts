@@ -23,7 +23,7 @@ const protocolSchema = z.array(z.object({ text: z.string().optional() }));
 
 async function submitJob(
   callClient: CallClient,
-  { month, files, storeJobId }: Upload,
+  { month, files, markSent, storeJobId }: Upload,
 ): Promise<string> {
   const response = await callClient('dxso', '/dxso-jobs', {
     method: 'POST',
@@ -37,6 +37,7 @@ async function submitJob(
     body.append('files', new File([Uint8Array.from(content)], name, { type: 'application/xml' }));
     await (await callClient('dxso', `/dxso-jobs/${id}/files`, { method: 'POST', body })).text();
   }
+  await markSent();
   await callClient('dxso', `/dxso-jobs/${id}`, {
     method: 'PUT',
     headers: { 'content-type': 'application/merge-patch+json' },

@@ -30,8 +30,9 @@ async function findJobId(callClient: CallClient, referenceId: string): Promise<s
   }
 }
 
-async function sendFile(callClient: CallClient, { id, files }: Upload): Promise<string> {
+async function sendFile(callClient: CallClient, { id, files, markSent }: Upload): Promise<string> {
   const { name, content } = files[0] as AccountingFile;
+  await markSent();
   const response = await callClient('extf', '/extf-files/import', {
     method: 'POST',
     headers: { 'content-type': 'application/octet-stream', filename: name, 'reference-id': id },

@@ -7,7 +7,8 @@ export interface Upload {
   month: string;
   files: AccountingFile[];
   datevJobId: string | null;
-  /** Stores the job's id before the step that makes DATEV book it. */
+  /** Call it before a request that could make DATEV book the files. */
+  markSent(): Promise<void>;
   storeJobId(datevJobId: string): Promise<void>;
 }
 
