@@ -5,7 +5,7 @@ import { buildOrder, buildTicket, findCatalogueItem } from '@/dev/seed/orders';
 import { recordFloat, recordMovement } from '@/dev/seed/trading';
 import type { Availability } from '@/domain/api/catalogue';
 import type { Order, Payment } from '@/domain/api/orders';
-import { type Counter, openCounter } from './counter';
+import { type SampleRegister, openSampleRegister } from './sample-register';
 
 const DAY_MS = 24 * 3_600_000;
 
@@ -41,7 +41,7 @@ function buildMixedOrder(catalogue: Availability): Order {
 async function tradeFirstDay(
   { fiscal }: Backend,
   catalogue: Availability,
-  [first, second]: [Counter, Counter],
+  [first, second]: [SampleRegister, SampleRegister],
 ): Promise<Order> {
   const museum = findCatalogueItem(catalogue);
   // The float dates the business day, which then runs past midnight.
@@ -74,7 +74,7 @@ async function tradeFirstDay(
   await second.sell(buildOrder(museum, 4));
   fiscal.setFaults({ isTseDown: false });
 
-  for (const counter of [first, second]) await counter.waitForFiscalRecovery();
+  for (const register of [first, second]) await register.waitForFiscalRecovery();
   await first.closeDay(-500);
   await second.closeDay(0);
   return cashOrder;
@@ -83,7 +83,7 @@ async function tradeFirstDay(
 async function tradeSecondDay(
   { fiscal }: Backend,
   catalogue: Availability,
-  [first, second]: [Counter, Counter],
+  [first, second]: [SampleRegister, SampleRegister],
   previousOrder: Order,
 ): Promise<void> {
   await recordFloat(first.device, 10_000);
@@ -107,7 +107,7 @@ async function tradeSecondDay(
   await first.sell(buildMixedOrder(catalogue));
   fiscal.setFaults({ isUnreachable: false });
 
-  for (const counter of [first, second]) await counter.waitForFiscalRecovery();
+  for (const register of [first, second]) await register.waitForFiscalRecovery();
   await first.closeDay(0);
   await second.closeDay(150);
 }
@@ -116,17 +116,17 @@ async function tradeSecondDay(
 export async function tradeTwoDays(
   backend: Backend,
   organisation: SeededOrganisation,
-): Promise<Counter> {
+): Promise<SampleRegister> {
   addExemptEvent(backend);
   const catalogue = await organisation.syncCatalogue();
-  const counters: [Counter, Counter] = [
-    await openCounter(
+  const registers: [SampleRegister, SampleRegister] = [
+    await openSampleRegister(
       backend,
       await organisation.signInDevice({ registerId: organisation.register.id }),
     ),
-    await openCounter(backend, await organisation.signInDevice({ role: 'supervisor' })),
+    await openSampleRegister(backend, await organisation.signInDevice({ role: 'supervisor' })),
   ];
-  const previousOrder = await tradeFirstDay(backend, catalogue, counters);
-  await tradeSecondDay(backend, catalogue, counters, previousOrder);
-  return counters[0];
+  const previousOrder = await tradeFirstDay(backend, catalogue, registers);
+  await tradeSecondDay(backend, catalogue, registers, previousOrder);
+  return registers[0];
 }

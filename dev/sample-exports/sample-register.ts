@@ -23,7 +23,7 @@ import { buildDayReportDocument } from '@/domain/documents/z-report';
 
 const POLL_INTERVAL_MS = 100;
 
-export interface Counter {
+export interface SampleRegister {
   device: ApiDevice;
   sell(order: Order, payment?: Payment): Promise<Order>;
   abort(order: Order): Promise<void>;
@@ -33,8 +33,11 @@ export interface Counter {
   closeDay(differenceCents: number): Promise<void>;
 }
 
-export async function openCounter(backend: Backend, device: ApiDevice): Promise<Counter> {
-  const { organisation, register } = await device.call(getSessionEndpoint, {});
+export async function openSampleRegister(
+  backend: Backend,
+  device: ApiDevice,
+): Promise<SampleRegister> {
+  const { organisation } = await device.call(getSessionEndpoint, {});
   const options = { organisation, language: 'en', isReprint: false } as const;
   const printer = createDevPrinterDependencies(connectNodeTcp).getPrinter({
     connection: { type: 'lan', host: backend.printer.host, port: backend.printer.port },
@@ -82,11 +85,13 @@ export async function openCounter(backend: Backend, device: ApiDevice): Promise<
     async closeDay(differenceCents) {
       const { balanceCents } = await device.call(getCashBalanceEndpoint, {});
       const report = await closeDay(device, balanceCents + differenceCents);
+      const { register } = await device.call(getSessionEndpoint, {});
       const printedAt = new Date().toISOString();
       await print(
         buildDayReportDocument({
           ...options,
           registerName: register?.name ?? '',
+          registerSerialNumber: register?.serialNumber ?? null,
           report,
           printedAt,
         }),
