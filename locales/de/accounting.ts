@@ -78,7 +78,7 @@ export const accounting: typeof source = {
   },
   transferRemedies: {
     partial: 'Bitten Sie Ihre Steuerberatung, den Import in DATEV zu prüfen.',
-    failed: 'Der nächste Export dieses Monats überträgt sie erneut.',
+    failed: 'Der nächste Export dieses Monats versucht es erneut.',
   },
   callback: {
     linked: {

@@ -5,7 +5,7 @@ export const accounting = {
   emptyMessage:
     'Ask your tax advisor for the DATEV consultant number, the client number and the chart of accounts.',
   setUp: 'Set up accounting',
-  settings: 'Accounting settings',
+  settings: 'Settings',
   edit: 'Edit settings and accounts',
   export: 'Export postings',
   variant: 'Variant',
@@ -73,7 +73,7 @@ export const accounting = {
   },
   transferRemedies: {
     partial: 'Ask your tax advisor to check the import in DATEV.',
-    failed: 'The next export of this month sends them again.',
+    failed: 'The next export of this month tries again.',
   },
   callback: {
     linked: { title: 'DATEV is linked', message: 'You can close this page and return to Foyer.' },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -52,7 +53,13 @@ function JobFailure({ job: { id, failure, closing } }: { job: ExportJob }): Reac
         tone="error"
         title={t('exportArchive.failed')}
         message={closing ? `${reason} ${t('exportArchive.retriesItself')}` : reason}
-        action={{ label: t('common.retry'), onPress: retryJob }}
+      />
+      <Button
+        variant="outline"
+        size="small"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={retryJob}
       />
     </View>
   );

@@ -13,6 +13,8 @@ import {
 import { startDatevLinkEndpoint } from '@/domain/api/accounting';
 import { revokeGrantEndpoint } from '@/domain/api/advisor';
 import type { ExportJob } from '@/domain/api/exports';
+import { type DateRange, getPresetRange } from '@/domain/date-range';
+import { toIsoDate } from '@/domain/dates';
 import type { SceneContext, Scenes } from '../scene';
 
 async function seedClosedDay({ backend }: SceneContext): Promise<ApiDevice> {
@@ -31,6 +33,10 @@ async function seedClosedDay({ backend }: SceneContext): Promise<ApiDevice> {
   await payAndSign(device, buildOrder(item, 6), { method: 'card_external', cardType: 'debit' });
   await closeDay(device, 19_950);
   return device;
+}
+
+function getThisYear(): DateRange {
+  return getPresetRange('thisYear', toIsoDate(Date.now(), 'Europe/Berlin'));
 }
 
 /** Presses the last visible element with this text, such as the title of a row. */
@@ -74,10 +80,7 @@ export const scenes: Scenes = {
     await app.press(t('exportArchive.presets.thisMonth'));
     await capture('new export');
 
-    await runExport(await seedClosedDay(scene), 'tse_tar', {
-      from: '2026-01-01',
-      to: '2099-12-31',
-    });
+    await runExport(await seedClosedDay(scene), 'tse_tar', getThisYear());
     backend.fiscal.setFaults({ isUnreachable: true });
     await holdJobRunning(app);
     await app.press(t('exportArchive.start'));
@@ -85,8 +88,12 @@ export const scenes: Scenes = {
     await capture('archive running and failed');
     backend.fiscal.setFaults({ isUnreachable: false });
     await app.page.unrouteAll({ behavior: 'wait' });
-    await app.press(t('common.retry'));
-    await app.page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+    await app.page
+      .getByRole('button', { name: t('common.retry') })
+      .first()
+      .click();
+    const downloadName = new RegExp(`^${t('exportArchive.download')}: TSE-TAR, [^·]*$`);
+    await app.page.getByRole('button', { name: downloadName }).nth(1).waitFor();
     await capture('archive');
     await pressText(app, t('exportArchive.formats.dsfinvk.title'));
     await capture('file');
@@ -138,7 +145,7 @@ export const scenes: Scenes = {
   async 'tax advisor'(scene) {
     const { backend, capture, t, language } = scene;
     const device = await seedClosedDay(scene);
-    const job = await runExport(device, 'dsfinvk', { from: '2026-01-01', to: '2099-12-31' });
+    const job = await runExport(device, 'dsfinvk', getThisYear());
     const app = await openArchive(scene);
     await pressText(app, t('advisor.title'));
     await app.waitForText(t('advisor.emptyTitle'));
