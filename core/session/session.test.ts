@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { callApi } from '@/core/api/call-api';
 import { getDeviceTokenKey } from '@/core/api/tokens';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { healthCheckRequested } from '@/core/connection/slice';
@@ -15,12 +16,19 @@ import {
   endBindingEndpoint,
   updateCashierEndpoint,
 } from '@/domain/api/administration';
+import { getCashBalanceEndpoint } from '@/domain/api/cash-book';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { startTestStore } from '@/tests/support/test-store';
 import { waitUntil } from '@/tests/support/wait-until';
 import { lockRegister, signInCashier } from './cashier-sign-in';
 import { signInOrganiser, switchAccount } from './organiser-sign-in';
-import { selectBinding, selectCashier, selectHasRight, selectSessionStep } from './selectors';
+import {
+  selectBinding,
+  selectCaller,
+  selectCashier,
+  selectHasRight,
+  selectSessionStep,
+} from './selectors';
 import { removeAccount, signOut } from './sign-out';
 import { syncSession, trySyncSession } from './sync-session';
 
@@ -196,6 +204,12 @@ describe('a sync', () => {
     const { session } = store.getState();
     await store.dispatch(syncSession());
     expect(store.getState().session).toBe(session);
+  });
+
+  it('keeps the device signed in when a cashier call starts on a locked register', async () => {
+    store.dispatch(lockRegister());
+    await expect(store.dispatch(callApi(getCashBalanceEndpoint, {}))).rejects.toThrow();
+    expect(selectCaller(store.getState())?.accountId).toBe(backend.organisation.id);
   });
 
   it('returns to the login after a 401', async () => {

@@ -33,6 +33,8 @@ export function startSession(): AppThunk<Promise<StopFunction>> {
         actionCreator: apiCallFailed,
         effect: async ({ payload: { failure, access, caller } }) => {
           if (failure.code !== 'unauthenticated' || !caller) return;
+          // A call that began after the register was locked had no token that could be refused.
+          if (access !== 'device' && caller.cashierId === null) return;
           const cashierId = access === 'device' ? null : caller.cashierId;
           await dispatch(discardRefusedToken({ accountId: caller.accountId, cashierId }));
         },
