@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import { Client } from 'pg';
 import type { Logger } from 'pino';
-import { getClientConfig } from './connection';
+import { type LockConnection, openLockConnection } from './lock-connection';
 import type { DatabaseTransaction } from './schema';
 
 /** Waits for the lock named `key` and holds it until `transaction` ends. */
@@ -27,25 +26,10 @@ export interface AdvisoryLocks {
 export function createAdvisoryLocks(databaseUrl: string, logger: Logger): AdvisoryLocks {
   // PostgreSQL grants a session the same lock twice, so this instance tracks its own keys.
   const heldKeys = new Set<string>();
-  let connection: Promise<Client> | undefined;
-  let lastQuery: Promise<unknown> = Promise.resolve();
+  let connection: Promise<LockConnection> | undefined;
 
-  async function connect(): Promise<Client> {
-    const client = new Client(getClientConfig(databaseUrl));
-    client.on('error', (error) => logger.warn({ err: error }, 'Lock connection lost'));
-    client.on('end', () => (connection = undefined));
-    await client.connect();
-    return client;
-  }
-
-  /** A connection executes one query at a time. */
-  function callLockFunction(client: Client, name: string, key: string): Promise<boolean> {
-    const text = `select ${name}(hashtextextended($1, 0)) as result`;
-    const query = lastQuery.then(() =>
-      client.query<{ result: boolean }>({ name, text, values: [key] }),
-    );
-    lastQuery = Promise.allSettled([query]);
-    return query.then(({ rows }) => rows[0]?.result === true);
+  function getConnection(): Promise<LockConnection> {
+    return (connection ??= openLockConnection(databaseUrl, logger, () => (connection = undefined)));
   }
 
   return {
@@ -53,21 +37,19 @@ export function createAdvisoryLocks(databaseUrl: string, logger: Logger): Adviso
       if (heldKeys.has(key)) return { isAcquired: false };
       heldKeys.add(key);
       try {
-        const client = await (connection ??= connect());
-        if (!(await callLockFunction(client, 'pg_try_advisory_lock', key))) {
-          return { isAcquired: false };
-        }
+        const { tryLock, unlock } = await getConnection();
+        if (!(await tryLock(key))) return { isAcquired: false };
         try {
           return { isAcquired: true, value: await work() };
         } finally {
-          await callLockFunction(client, 'pg_advisory_unlock', key);
+          await unlock(key);
         }
       } finally {
         heldKeys.delete(key);
       }
     },
     async close() {
-      await (await connection)?.end();
+      await (await connection)?.close();
     },
   };
 }

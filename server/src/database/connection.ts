@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { type ClientConfig, defaults, Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error';
+import { createPreparingPool } from './prepared-statements';
 import type { Database, Tables } from './schema';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -50,7 +51,7 @@ export async function connectPool(
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
