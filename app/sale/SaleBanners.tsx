@@ -12,6 +12,7 @@ import {
 import { selectTimeZone } from '@/core/session/selectors';
 import { calculateDayOffset } from '@/domain/dates';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useAppSelector } from '@/hooks/use-store';
 import { useSaleNavigation } from './use-sale-navigation';
@@ -81,6 +82,7 @@ function BacklogBanner(): ReactElement {
 function FloatPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useSaleNavigation();
+  const { isNarrow } = useLayout();
   const isDue = useAppSelector(
     (state) => selectHasLoadedCashBook(state) && !selectIsDayOpen(state),
   );
@@ -91,7 +93,7 @@ function FloatPrompt(): ReactElement | null {
       tone="primary"
       icon="wallet-outline"
       title={t('sale.banners.floatTitle')}
-      message={t('sale.banners.floatMessage')}
+      message={isNarrow ? undefined : t('sale.banners.floatMessage')}
       action={{
         label: t('sale.banners.floatAction'),
         onPress: () => navigation.navigate('OpeningFloat'),

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '@/core/thunk';
 import { calculateCartTotalCents, type CartLine, countTickets } from '@/domain/cart';
 import type { CartState } from './slice';
@@ -31,10 +30,6 @@ export function selectCartTicketCount(state: RootState): number {
 export function selectCartTotalCents(state: RootState): number {
   return calculateCartTotalCents(state.cart.lines);
 }
-
-export const selectSeatLines = createSelector(selectCartLines, (lines) =>
-  lines.filter((line) => line.seat !== null),
-);
 
 export function selectIsPersonalised(state: RootState): boolean {
   return state.cart.lines.some(({ holders }) => holders.some(({ name, email }) => name ?? email));

@@ -25,7 +25,6 @@ export function createSale(paymentEntry: OutboxEntry, cartId: string): Sale {
     cartId,
     fiscalResult: null,
     printStep: 'tickets',
-    hasDroppedHolders: false,
   };
 }
 

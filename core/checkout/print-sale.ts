@@ -2,7 +2,7 @@ import type { NewPrintJob } from '@/core/printing/print-job';
 import { enqueuePrintJobs } from '@/core/printing/print-queue';
 import { selectOrganisation, selectRegister } from '@/core/session/selectors';
 import type { AppThunk } from '@/core/thunk';
-import type { Organisation, Register } from '@/domain/api/accounts';
+import type { BoundRegister, Organisation } from '@/domain/api/accounts';
 import { buildReceiptDocument } from '@/domain/documents/receipt';
 import { buildTicketDocument } from '@/domain/documents/ticket';
 import type { Sale } from './sale';
@@ -10,7 +10,7 @@ import { selectSale } from './selectors';
 import { waitForSignature } from './signing';
 import { printStepReached } from './slice';
 
-type BuildJobs = (sale: Sale, organisation: Organisation, register: Register) => NewPrintJob[];
+type BuildJobs = (sale: Sale, organisation: Organisation, register: BoundRegister) => NewPrintJob[];
 
 const buildTicketJobs: BuildJobs = ({ order, number }, organisation) =>
   order.tickets.map((ticket) => ({
@@ -33,6 +33,7 @@ const buildReceiptJobs: BuildJobs = (sale, organisation, register) => [
       organisation,
       language: sale.order.language,
       registerName: register.name,
+      registerSerialNumber: register.serialNumber,
       cashierName: sale.cashierName,
       orderNumber: sale.number,
       order: sale.order,

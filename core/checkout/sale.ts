@@ -5,6 +5,7 @@ import { calculateTotalCents } from '@/domain/order';
 
 /** One of this device's recent sales, kept for crash recovery, signing and offline reprints. */
 export interface Sale {
+  /** Its tickets lose their holders once the sale is printed and stored. */
   order: PaidOrder;
   number: string;
   accountId: string;
@@ -14,8 +15,6 @@ export interface Sale {
   fiscalResult: FiscalResult | null;
   /** The next document to hand to the print queue. */
   printStep: 'tickets' | 'receipt' | 'done';
-  /** The tickets had holders, which were dropped once the sale was printed and stored. */
-  hasDroppedHolders: boolean;
 }
 
 export function needsSignature({ fiscalResult }: Sale): boolean {

@@ -1,8 +1,7 @@
 import { callWhileOnline } from '@/core/connection/call-while-online';
 import { selectIsOnline } from '@/core/connection/selectors';
-import { selectIsBacklogged } from '@/core/outbox/selectors';
-import type { AppThunk, RootState } from '@/core/thunk';
-import { waitForState } from '@/core/wait-for-state';
+import { waitUntilStored } from '@/core/outbox/wait-until-stored';
+import type { AppThunk } from '@/core/thunk';
 import { SIGNATURE_TIMEOUT_MS } from '@/domain/api/fiscal';
 import { signOrderEndpoint } from '@/domain/api/orders';
 import { needsSignature, type Sale } from './sale';
@@ -20,21 +19,12 @@ function requestSignature({ order, accountId }: Sale): AppThunk<Promise<void>> {
   };
 }
 
-function isAboutToBeStored(state: RootState, orderId: string): boolean {
-  return (
-    selectIsOnline(state) &&
-    !selectIsBacklogged(state) &&
-    selectPaymentEntry(state, orderId)?.rejection === null
-  );
-}
-
 function signOnceStored(sale: Sale): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const orderId = sale.order.id;
-    await dispatch(
-      waitForState((state) => !isAboutToBeStored(state, orderId), SIGNATURE_TIMEOUT_MS),
+  return async (dispatch) => {
+    const isStored = await dispatch(
+      waitUntilStored((state) => selectPaymentEntry(state, sale.order.id), SIGNATURE_TIMEOUT_MS),
     );
-    if (!selectPaymentEntry(getState(), orderId)) await dispatch(requestSignature(sale));
+    if (isStored) await dispatch(requestSignature(sale));
   };
 }
 

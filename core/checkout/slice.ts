@@ -125,7 +125,6 @@ export const checkoutSlice = createSlice({
     holdersDropped(state, { payload: orderId }: PayloadAction<string>) {
       const sale = findSale(state, orderId);
       if (!sale) return;
-      sale.hasDroppedHolders = true;
       for (const ticket of sale.order.tickets) {
         ticket.holderName = null;
         ticket.holderEmail = null;

@@ -31,7 +31,7 @@ const SESSION: Session = {
     venueAddress: null,
   },
   cashiers: [{ id: 'mara', name: 'Mara Keller', rights: ['sell'], isActive: true, pinVersion: 1 }],
-  register: { id: 'register', name: 'Register 1' },
+  register: { id: 'register', name: 'Register 1', serialNumber: null },
   binding: { id: 'binding', numberPrefix: 'R1', lastRecordNumber: 0 },
 };
 

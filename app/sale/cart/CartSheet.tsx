@@ -9,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { selectCartLines, selectIsCartEmpty } from '@/core/cart/selectors';
 import { selectLastSale } from '@/core/checkout/selectors';
 import { calculateCartTotalCents, countTickets, hasSeats } from '@/domain/cart';
+import { summariseSeatLabels } from '@/domain/seating/seat-label';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
@@ -74,9 +75,11 @@ function SheetContent({ hasQuickTender, emptyHint }: CartSheetProps): ReactEleme
 
   const isEmpty = lines.length === 0;
   const total = formatMoney(calculateCartTotalCents(lines));
+  const seatLabels = lines.flatMap(({ seat }) => seat?.label ?? []);
+  const seatSummary = seatLabels.length === lines.length ? summariseSeatLabels(seatLabels) : null;
   const title = isEmpty
     ? t('sale.cart.empty')
-    : t('sale.ticketCount', { count: countTickets(lines) });
+    : (seatSummary ?? t('sale.ticketCount', { count: countTickets(lines) }));
   const contents = lines.map(({ quantity, offer }) => `${quantity} ${offer.categoryName}`);
   const slotLabels = [...new Set(lines.map(({ offer }) => offer.slotStartsAt))].map(getSlotLabel);
   const swipe = Gesture.Pan()
@@ -101,7 +104,7 @@ function SheetContent({ hasQuickTender, emptyHint }: CartSheetProps): ReactEleme
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
             <View style={styles.summaryRow}>
               <View style={styles.summaryTexts}>
-                <Text variant="bodyStrong" numberOfLines={1}>
+                <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="head">
                   {title}
                 </Text>
                 {hasSeats(lines) ? (

@@ -5,12 +5,15 @@ import { Dialog } from '@/components/Dialog';
 import { selectCheckoutBlock, selectCheckoutRefusal } from '@/core/checkout/selectors';
 import { checkoutNoticeDismissed } from '@/core/checkout/slice';
 import { type ApiFailure, isTransientFailure } from '@/domain/api/errors';
+import { getRefusedSeatIds } from '@/domain/api/seats';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 
-/** A taken seat has its own dialog, and a transient failure a toast with Retry. */
+/** A refused seat has its own dialog, and a transient failure a toast with Retry. */
 function needsDialog(refusal: ApiFailure | null): boolean {
-  return refusal !== null && refusal.code !== 'seat_taken' && !isTransientFailure(refusal);
+  return (
+    refusal !== null && getRefusedSeatIds(refusal).length === 0 && !isTransientFailure(refusal)
+  );
 }
 
 /** Says why a sale was stopped before its payment. */

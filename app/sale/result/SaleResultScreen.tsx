@@ -68,11 +68,9 @@ function SaleAmount({ sale }: { sale: Sale }): ReactElement {
 
   return (
     <View accessible style={[styles.amount, !isNarrow && styles.spaciousAmount]}>
-      {!isNarrow && (
-        <View style={styles.badge}>
-          <IconBadge icon="checkmark" tone="success" shape="circle" size={88} />
-        </View>
-      )}
+      <View style={styles.badge}>
+        <IconBadge icon="checkmark" tone="success" shape="circle" size={isNarrow ? 44 : 88} />
+      </View>
       <Text variant="label" color="muted">
         {t(changeCents === null ? 'sale.result.paid' : 'sale.result.change')}
       </Text>

@@ -10,6 +10,7 @@ import { selectPaymentEntry } from '@/core/checkout/selectors';
 import { retryPrintJobs } from '@/core/printing/print-queue';
 import { selectDrawerResult, selectPrintProgress } from '@/core/printing/selectors';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 
 const STATUS_TONES = {
@@ -97,8 +98,10 @@ interface PrintRowProps {
 function PrintRow({ sale: { order, printStep }, kind, caption }: PrintRowProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isNarrow } = useLayout();
   const progress = useAppSelector((state) => selectPrintProgress(state, order.id, kind));
   const status = progress.status === 'none' && printStep !== 'done' ? 'printing' : progress.status;
+  const icon = kind === 'receipt' ? 'receipt-outline' : 'ticket-outline';
   const count = progress.pendingCount || progress.printedCount || order.tickets.length;
   const title =
     kind === 'receipt'
@@ -107,7 +110,7 @@ function PrintRow({ sale: { order, printStep }, kind, caption }: PrintRowProps):
 
   return (
     <ListRow
-      icon={kind === 'receipt' ? 'receipt-outline' : 'ticket-outline'}
+      icon={isNarrow && status === 'failed' ? undefined : icon}
       tone={STATUS_TONES[status]}
       title={title}
       caption={progress.fault ? t(`printing.faults.${progress.fault}`) : caption}

@@ -28,20 +28,20 @@ async function openDay(store: NodeStore): Promise<void> {
 }
 
 type Labels = (typeof NAMES)['en'] &
-  Record<'adultTile' | 'reducedTile' | 'payFifty' | 'addTwenty', string> &
-  Record<'lastSale' | 'showCart' | 'hideCart' | 'day', RegExp>;
+  Record<'adultTile' | 'reducedTile' | 'addTwenty', string> &
+  Record<'quickTender' | 'lastSale' | 'showCart' | 'hideCart' | 'day', RegExp>;
 
 /** The accessible names of the controls that the scenes press. */
 function getLabels({ t, language }: SceneContext): Labels {
   const names = NAMES[language];
   const getTile = (name: string, priceCents: number): string =>
     t('sale.tiles.add', { name, price: formatCents(priceCents, language) });
-  const fifty = formatCompactCents(5000, language);
+
   return {
     ...names,
     adultTile: getTile(names.adult, 1250),
     reducedTile: getTile(names.reduced, 800),
-    payFifty: t('sale.payment.payWith', { amount: fifty }),
+    quickTender: new RegExp(`^${t('sale.payment.payWith', { amount: '.+' })}$`),
     addTwenty: t('sale.cash.addNote', { amount: formatCompactCents(2000, language) }),
     lastSale: new RegExp(`^${t('sale.lastSale.title', { number: '' })}`),
     showCart: new RegExp(`^${t('sale.cart.expand', { summary: '' })}`),
@@ -119,7 +119,7 @@ export const scenes: Scenes = {
     await app.press(t('common.tomorrow'));
     await app.press(labels.adultTile);
     backend.gateway.setNetworkState('silent');
-    await app.press(labels.payFifty);
+    await app.press(labels.quickTender);
     await capture('busy');
     await app.getControl(labels.lastSale).waitFor();
     await app.press(labels.adultTile);
@@ -130,7 +130,7 @@ export const scenes: Scenes = {
     await app.press(t('common.close'));
 
     await backend.printer.setFault('paper_out');
-    await app.press(labels.payFifty);
+    await app.press(labels.quickTender);
     await app.waitForText(t('sale.result.tseFailure'));
     await app.waitForText(t('sale.result.receipt.failed'));
     await capture('result-needs-attention');
