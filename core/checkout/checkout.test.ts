@@ -1,11 +1,12 @@
 import { changeQuantity, clearCart, setHolders } from '@/core/cart/edit-cart';
 import { selectCartTicketCount, selectCartTotalCents } from '@/core/cart/selectors';
+import { refreshCatalogue } from '@/core/catalogue/poll';
 import { selectWaitingCount } from '@/core/outbox/selectors';
 import { activeAccountChanged } from '@/core/session/slice';
 import { availabilityEndpoint } from '@/domain/api/catalogue';
 import { ApiError, type ErrorCode } from '@/domain/api/errors';
 import { abortOrderEndpoint, submitOrderEndpoint } from '@/domain/api/orders';
-import { buildMuseumCatalogue } from '@/tests/support/museum-catalogue';
+import { buildDelta, buildMuseumCatalogue, buildQuota } from '@/tests/support/museum-catalogue';
 import {
   advanceTime,
   type ScriptedRegister,
@@ -99,6 +100,19 @@ describe('cash payment', () => {
     expect(listSubmissions()[1].tickets[0].holderName).toBe('Anna Müller');
     expect([...register.store.dependencies.storage.values.values()].join()).not.toMatch(/anna/i);
   });
+});
+
+it('does not sell over capacity on the second tap after a server error', async () => {
+  const quotas = [buildQuota({ availableCount: 1 })];
+  register.api.setHandler(availabilityEndpoint, () => buildDelta({ version: '2', quotas }));
+  await register.store.dispatch(refreshCatalogue());
+  refuseOrders('unavailable');
+  await register.store.dispatch(payCash(3000));
+
+  const sale = await register.store.dispatch(payCash(3000));
+
+  expect(sale).toBeNull();
+  expect(selectCheckoutBlock(getState())).toBe('over_capacity');
 });
 
 describe('failed storage write', () => {

@@ -111,9 +111,9 @@ export function ensureOpenOrder(method: PaymentMethod): AppThunk<Promise<Order |
     }
 
     const existingOrder = selectOpenOrder(getState());
-    if (existingOrder && (existingOrder.isReserved || !needsReservation(getState(), method))) {
-      return existingOrder.order;
-    }
+    const canSkipServer =
+      !needsReservation(getState(), method) && !exceedsCachedCapacity(getState());
+    if (existingOrder && (existingOrder.isReserved || canSkipServer)) return existingOrder.order;
     const openOrder = existingOrder ?? (await dispatch(storeNewOrder()));
     if (!openOrder) return null;
 

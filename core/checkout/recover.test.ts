@@ -58,6 +58,33 @@ describe.each([1, 2, 3, 4])('a crash after %i of the 4 values of a payment', (it
   });
 });
 
+describe.each([1, 2, 3, 4])('a restart after a write failed at %i of 4 values', (itemCount) => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    await register.store.dispatch(openOrder('cash'));
+    const { storage } = register.store.dependencies;
+    jest.spyOn(storage, 'multiSet').mockImplementationOnce(async (items) => {
+      for (const item of items.slice(0, itemCount)) await storage.setItem(...item);
+      throw new Error('Database or disk is full');
+    });
+    await register.store.dispatch(payCash(3000));
+    await register.restart();
+    await advanceTime();
+  });
+
+  it('prints nothing and keeps the cart', () => {
+    expect(register.printer.getEvents()).toEqual([]);
+    expect(getCartTicketCount()).toBe(2);
+  });
+
+  it('pays the same order under the same number', async () => {
+    const sale = await register.store.dispatch(payCash(3000));
+
+    expect(sale?.number).toBe('R1-000001');
+    expect(sale?.order.id).toBe(register.api.getInputs(submitOrderEndpoint)[0].body.id);
+  });
+});
+
 it('keeps the cart and its open order after a crash before the write', async () => {
   await crashDuringPayment(0);
 

@@ -6,7 +6,7 @@ import type { Author, OutboxEntry } from './entry';
 import type { OutboxRequest } from './requests';
 import { selectAuthor, selectLastRecordNumber } from './selectors';
 import { outboxEntryAdded, outboxWriteFailed, outboxWriteStarted } from './slice';
-import { getEntryKey, type StorageItem, toCounterItem, toEntryItem } from './storage';
+import { type StorageItem, toCounterItem, toEntryItem, writeAllOrNone } from './storage';
 
 export interface EnqueueOptions {
   /** Default: the signed-in cashier. */
@@ -46,10 +46,8 @@ function writeEntry(
     ];
     dispatch(outboxWriteStarted());
     try {
-      await storage.multiSet(items);
+      await writeAllOrNone(storage, items);
     } catch (error) {
-      // A write that failed halfway must not turn into a sale at the next start.
-      await Promise.allSettled([storage.removeItem(getEntryKey(entry))]);
       dispatch(outboxWriteFailed());
       throw error;
     }

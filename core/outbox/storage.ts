@@ -29,6 +29,28 @@ export function toCounterItem(bindingId: string, lastRecordNumber: number): Stor
   return [`${COUNTER_KEY_PREFIX}${bindingId}`, String(lastRecordNumber)];
 }
 
+/**
+ * Restores the previous values if the write fails. On iOS it can fail for some items only, and at
+ * the next start those that remain would count as a sale or as a used record number.
+ */
+export async function writeAllOrNone(
+  storage: KeyValueStorage,
+  items: StorageItem[],
+): Promise<void> {
+  const previousItems = await storage.multiGet(items.map(([key]) => key));
+  try {
+    await storage.multiSet(items);
+  } catch (error) {
+    // The first item goes last: after a crash in between, it restores the others as written.
+    for (const [key, value] of [...previousItems].reverse()) {
+      await Promise.allSettled([
+        value === null ? storage.removeItem(key) : storage.setItem(key, value),
+      ]);
+    }
+    throw error;
+  }
+}
+
 /** Returns null if `value` is missing or damaged. */
 export function parseStoredValue<Value>(value: string | null): Value | null {
   try {
