@@ -88,10 +88,10 @@ export const scenes: Scenes = {
     await capture('archive running and failed');
     backend.fiscal.setFaults({ isUnreachable: false });
     await app.page.unrouteAll({ behavior: 'wait' });
+    // The day's automatic TSE-TAR export can have failed too.
     await app.page
       .getByRole('button', { name: t('common.retry') })
-      .first()
-      .click();
+      .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
     const downloadName = new RegExp(`^${t('exportArchive.download')}: TSE-TAR, [^·]*$`);
     await app.page.getByRole('button', { name: downloadName }).nth(1).waitFor();
     await capture('archive');

@@ -38,7 +38,7 @@ main { display: grid; grid-template-columns: minmax(0, 1fr); gap: ${xl}px; }
 .heading { display: flex; flex-wrap: wrap; align-items: end; gap: ${lg}px ${xxl}px; margin-top: ${sm}px; }
 .heading > div { flex: 1 1 320px; }
 .heading p { margin-top: ${xs}px; }
-form { display: flex; flex-wrap: wrap; align-items: end; gap: ${sm}px; }
+form { display: flex; align-items: end; gap: ${sm}px; }
 form label { flex: 1 1 140px; }
 input { display: block; width: 100%; height: ${MIN_TOUCH_SIZE}px; margin-top: ${xs}px; padding: 0 ${sm}px; border: 1px solid var(--border); border-radius: ${radii.control}px; background: var(--card); color: inherit; font: inherit; }
 .figures { display: grid; grid-template-columns: repeat(auto-fit, minmax(130px, 1fr)); gap: ${md}px; }
@@ -60,6 +60,7 @@ footer { text-align: center; }
 .notice { justify-items: center; gap: ${md}px; max-width: ${maxWidths.narrow}px; margin: 15vh auto 0; padding: ${xxl}px ${xl}px; text-align: center; }
 
 @media screen and (max-width: ${TABLET_MIN_WIDTH - 1}px) {
+  form { flex: 1 1 100%; flex-wrap: wrap; }
   .tabs, form .button { flex: 1 1 100%; }
   .tabs a { flex: 1; }
   .summaries :is(th, td) { padding-inline: ${md}px 0; }
