@@ -164,6 +164,36 @@ create index shop_orders_refused on shop_orders (organisation_id)
   where refusal is not null and target_state = 'paid';
 create unique index shop_orders_code on shop_orders (organisation_id, code);
 
+-- Locks an order id until the commit, then reads its state. One statement cannot do both, because
+-- its snapshot is older than the lock. A function does it in one round trip.
+create function lock_order(caller_organisation_id uuid, locked_id uuid)
+returns table (
+  open_order json, paid_order json, is_aborted boolean, has_fiscal_record boolean, is_foreign boolean
+) language plpgsql as $$
+begin
+  perform pg_advisory_xact_lock(hashtextextended('order:' || locked_id, 0));
+  return query select
+    (
+      select json_build_object('registerId', register_id, 'startedAt', started_at, 'tickets', tickets)
+      from open_orders where id = locked_id
+    ),
+    (
+      select json_build_object(
+        'number', number, 'recordNumber', record_number, 'totalCents', total_cents
+      ) from orders where id = locked_id
+    ),
+    exists (
+      select from order_aborts
+      where order_id = locked_id and organisation_id = caller_organisation_id
+    ),
+    exists (select from fiscal_records where id = locked_id),
+    exists (
+      select from shop_orders
+      where order_id = locked_id and organisation_id <> caller_organisation_id
+    );
+end;
+$$;
+
 do $$
 declare table_name text;
 begin

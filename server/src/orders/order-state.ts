@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { ApiError } from '@/domain/api/errors';
 import type { Ticket } from '@/domain/api/orders';
-import { lockInTransaction } from '../database/advisory-locks';
 import type { DatabaseTransaction } from '../database/schema';
 import type { AnonymousTicket } from './tables';
 
@@ -25,25 +24,8 @@ export async function lockOrder(
   organisationId: string,
   orderId: string,
 ): Promise<OrderState> {
-  await lockInTransaction(transaction, `order:${orderId}`);
   const { rows } = await sql<OrderState & { isForeign: boolean }>`
-    select
-      (
-        select json_build_object('registerId', register_id, 'startedAt', started_at, 'tickets', tickets)
-        from open_orders where id = ${orderId}
-      ) as open_order,
-      (
-        select json_build_object(
-          'number', number, 'recordNumber', record_number, 'totalCents', total_cents
-        ) from orders where id = ${orderId}
-      ) as paid_order,
-      exists (
-        select from order_aborts where order_id = ${orderId} and organisation_id = ${organisationId}
-      ) as is_aborted,
-      exists (select from fiscal_records where id = ${orderId}) as has_fiscal_record,
-      exists (
-        select from shop_orders where order_id = ${orderId} and organisation_id <> ${organisationId}
-      ) as is_foreign`.execute(transaction);
+    select * from lock_order(${organisationId}, ${orderId})`.execute(transaction);
   const [state] = rows;
   if (!state || state.isForeign) throw createOrderNotFoundError(orderId);
   return state;
