@@ -6,6 +6,7 @@ import { createScriptedApi } from '@/dev/fakes/scripted-api';
 import { fillCart } from '@/dev/seed/cart';
 import { renderApp, renderSignedInApp, startAppTestBackend } from '@/tests/support/render-app';
 import type { TestBackend } from '@/tests/support/test-backend';
+import { listPermittedTabs } from './navigation/tabs';
 
 let backend: TestBackend;
 
@@ -29,6 +30,10 @@ describe('tabs', () => {
   ] as const)('shows the %s only the tabs of their rights', async (role, expectedLabels) => {
     await renderSignedInApp(backend, { role });
     expect(await findTabLabels()).toEqual(expectedLabels);
+  });
+
+  it.each(['sell', 'manageUsers'] as const)('includes Orders for the right %s alone', (right) => {
+    expect(listPermittedTabs([right]).map(({ name }) => name)).toContain('OrdersTab');
   });
 
   it('hides the tab bar on a nested screen of a phone', async () => {

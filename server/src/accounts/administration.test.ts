@@ -13,6 +13,7 @@ import {
   updateCashierEndpoint,
   updateCompanyEndpoint,
 } from '@/domain/api/administration';
+import { checkFiscalConnectionEndpoint } from '@/domain/api/fiscal';
 import { submitOrderEndpoint } from '@/domain/api/orders';
 import { countStatuses } from '@/tests/support/count-statuses';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
@@ -124,6 +125,14 @@ describe('registers', () => {
       .where('registerId', '=', body.id)
       .execute();
     expect(records).toEqual([{ type: 'initial_operation' }]);
+  });
+
+  it("gives the device its register's serial number, for receipts without a signature", async () => {
+    const { notification } = await manager.call(checkFiscalConnectionEndpoint, {});
+    const { register } = await manager.call(getSessionEndpoint, {});
+    expect(register).toMatchObject({
+      serialNumber: notification.commissioning!.registerSerialNumber,
+    });
   });
 
   it('binds only one of two devices that ask at once', async () => {

@@ -41,7 +41,7 @@ async function createCashierSession(
   return { token, cashier };
 }
 
-/** The row lock makes parallel attempts take turns, so that each one is counted. */
+/** The row lock serialises parallel attempts, so that each one is counted. */
 function recordPinAttempt(
   { config, database }: ServerContext,
   organisationId: string,

@@ -109,7 +109,7 @@ describe('outcomes', () => {
     expect(await getOutcome(await sellOnline({ isPaid: false }))).toBe('unpaid');
   });
 
-  it('says wrong_event without using the ticket up', async () => {
+  it('says wrong_event and records no entry', async () => {
     const code = await sellOnline();
     expect(await getOutcome(code, { eventId: randomUUID() })).toBe('wrong_event');
     expect(await getOutcome(code)).toBe('valid');
@@ -195,7 +195,7 @@ describe('the shop', () => {
     expect(await getOutcome(code)).toBe(expected);
   });
 
-  it('does not keep out a box-office ticket that it has refused, which is admitted once', async () => {
+  it('does not prevent the single admission of a box-office ticket whose order it has refused', async () => {
     backend.shop.refuseNextOrder();
     const { code } = await sellAtBoxOffice();
     expect([await getOutcome(code), await getOutcome(code)]).toEqual(['valid', 'already_scanned']);
@@ -249,7 +249,7 @@ describe("a rule of the shop's check-in list", () => {
     backend.shop.refuseNextRequest(/redeem/, 400, { status: 'error', reason: 'rules' });
   }
 
-  it('refuses the ticket without using up its entry', async () => {
+  it('refuses the ticket and records no entry', async () => {
     const code = await sellOnline();
     refuseByRule();
 

@@ -8,7 +8,7 @@ import { isShopError } from '../shop/errors';
 import type { ShopCheckInList, ShopRedeemResult } from '../shop/order-schemas';
 import { findTicket, type ScannedTicket } from './find-ticket';
 
-/** A queue at the door does not wait longer for the shop. */
+/** After this time a scan is answered without the shop's result. */
 export const SHOP_TIMEOUT_MS = 1500;
 export const PUSH_RETRY_MS = 5000;
 const LIST_CACHE_MS = 10 * 60_000;

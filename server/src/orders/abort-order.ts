@@ -38,7 +38,7 @@ function createAlreadyPaidError(orderId: string): ApiError {
   return new ApiError('order_already_paid', `Order ${orderId} is paid and can only be cancelled`);
 }
 
-/** Also records an abort that a manager has forestalled: the device has used its record number. */
+/** Also records an abort of an order that a manager has already aborted: the device has used its record number. */
 export async function abortOrder(
   context: ServerContext,
   principal: CashierPrincipal,

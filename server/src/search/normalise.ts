@@ -1,4 +1,4 @@
-/** Stored names and typed queries pass through the same functions, so their spellings meet. */
+/** Stored names and typed queries pass through the same functions, so spelling variants compare equal. */
 import { transliterate } from 'transliteration';
 
 const MAX_WORD_LENGTH = 40;

@@ -61,7 +61,7 @@ describe('GET /time-slots/:id/seats', () => {
     expect((await pollWithSync()).availability?.states).toBe('ffff');
   });
 
-  it('does not take the own hold in the shop for an online buyer', async () => {
+  it('does not report the own cart position as an online hold', async () => {
     const body = { priceCategoryId: event.item.priceCategory.id };
     await register.call(holdSeatEndpoint, { params: { id: event.getSeatId(0) }, body });
 

@@ -190,7 +190,7 @@ it('clears the names of an aborted order in the shop', async () => {
   ]);
 });
 
-describe('a paid order that the shop refuses for good', () => {
+describe('a paid order that the shop refuses permanently', () => {
   async function sellInactiveItem() {
     const itemId = backend.shop.listItems(event.eventSlug)[0]!.id;
     backend.shop.updateItem(event.eventSlug, itemId, { active: false });
