@@ -26,6 +26,14 @@ const NODE_ESM_PACKAGES = [
 
 const ignoredPaths = ['/node_modules/', '/dist/'];
 
+const nodeProject = {
+  testEnvironment: 'node',
+  testPathIgnorePatterns: ignoredPaths,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: { [SOURCE_PATTERN]: '<rootDir>/tests/support/esbuild-transformer.js' },
+  transformIgnorePatterns: [`/node_modules/(?!${NODE_ESM_PACKAGES})`],
+};
+
 /** Tests of the native component tree (`*.test.tsx`), compiled as for the phone. */
 function createAppProject(platform, testMatch) {
   const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
@@ -54,13 +62,16 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
+      ...nodeProject,
       displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ignoredPaths,
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-      transform: { [SOURCE_PATTERN]: '<rootDir>/tests/support/esbuild-transformer.js' },
-      transformIgnorePatterns: [`/node_modules/(?!${NODE_ESM_PACKAGES})`],
+      testMatch: ['<rootDir>/**/*.test.ts', '!**/tests/browser/**'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/tests/browser/*.test.ts'],
+      globalSetup: '<rootDir>/tests/support/browser-setup.js',
+      globalTeardown: '<rootDir>/tests/support/browser-teardown.js',
     },
     createAppProject('ios', ['<rootDir>/**/*.test.tsx']),
     // The acceptance checks run once; every other component test runs on both platforms.

@@ -1,4 +1,4 @@
-import { formatDateRange, getPresetRange, toDateRange } from './date-range';
+import { formatDateRange, getPresetRange, parseTypedDate } from './date-range';
 
 describe('getPresetRange', () => {
   it.each([
@@ -12,10 +12,16 @@ describe('getPresetRange', () => {
   });
 });
 
-describe('toDateRange', () => {
-  it('orders its two days', () => {
-    const range = toDateRange(new Date(2027, 4, 9, 23, 59), new Date(2027, 4, 2));
-    expect(range).toEqual({ from: '2027-05-02', to: '2027-05-09' });
+describe('parseTypedDate', () => {
+  it.each(['01.02.2027', '1.2.27', ' 1. 2. 2027 ', '1,2,2027', '01022027', '2027-02-01'])(
+    'reads %j',
+    (text) => {
+      expect(parseTypedDate(text)).toBe('2027-02-01');
+    },
+  );
+
+  it.each(['31.02.2027', '01/02/2027', '1.13.2027', '1.2.', ''])('refuses %j', (text) => {
+    expect(parseTypedDate(text)).toBeNull();
   });
 });
 

@@ -25,6 +25,7 @@ const DATE_PATTERNS = {
   dayMonthTime: { en: 'd MMMM HH:mm', de: 'd. MMMM HH:mm' },
   weekdayDayMonth: { en: 'EEE d MMM', de: 'EEE d. MMM' },
   date: { en: 'd MMM yyyy', de: 'dd.MM.yyyy' },
+  numericDate: { en: 'dd.MM.yyyy', de: 'dd.MM.yyyy' },
   weekdayDate: { en: 'EEE d MMM yyyy', de: 'EEE dd.MM.yyyy' },
   dateTime: { en: 'd MMM yyyy HH:mm', de: 'dd.MM.yyyy HH:mm' },
   dateTimeSeconds: { en: 'd MMM yyyy HH:mm:ss', de: 'dd.MM.yyyy HH:mm:ss' },

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { centsSchema, idSchema, timestampSchema, vatRatePercentSchema } from './fields';
 
-export const catalogueErrorStatuses = {} as const;
-
 /** The server fills a language that the shop lacks from one that it has. */
 export const localizedTextSchema = z.object({ en: z.string(), de: z.string() });
 

@@ -4,8 +4,6 @@ import { defineEndpoint } from './endpoint';
 import { idSchema, timestampSchema } from './fields';
 
 /** A ticket that is not admitted is a result, not an error. */
-export const checkInErrorStatuses = {} as const;
-
 /** The shop's column for a ticket code holds 255 characters. */
 export const MAX_SCAN_LENGTH = 255;
 /** A typed code can stop here if no other ticket starts the same. */

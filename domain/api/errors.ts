@@ -4,13 +4,10 @@ import { accountErrorStatuses } from './accounts';
 import { advisorErrorStatuses } from './advisor';
 import { cardTerminalErrorStatuses } from './card-terminal';
 import { cashBookErrorStatuses } from './cash-book';
-import { catalogueErrorStatuses } from './catalogue';
-import { checkInErrorStatuses } from './check-in';
 import { exportErrorStatuses } from './exports';
 import { fiscalErrorStatuses } from './fiscal';
 import { orderSearchErrorStatuses } from './order-search';
 import { orderErrorStatuses } from './orders';
-import { printerErrorStatuses } from './printers';
 import { seatErrorStatuses } from './seats';
 
 /** The HTTP status of each error code. The app translates the code, never the message. */
@@ -32,13 +29,10 @@ const ERROR_STATUSES = {
   ...advisorErrorStatuses,
   ...cardTerminalErrorStatuses,
   ...cashBookErrorStatuses,
-  ...catalogueErrorStatuses,
-  ...checkInErrorStatuses,
   ...exportErrorStatuses,
   ...fiscalErrorStatuses,
   ...orderSearchErrorStatuses,
   ...orderErrorStatuses,
-  ...printerErrorStatuses,
   ...seatErrorStatuses,
 } as const;
 

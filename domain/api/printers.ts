@@ -3,8 +3,6 @@ import { isHost, MAX_PORT } from '@/domain/network-address';
 import { defineEndpoint } from './endpoint';
 import { idParamsSchema, idSchema, textSchema } from './fields';
 
-export const printerErrorStatuses = {} as const;
-
 export const PRINTER_KINDS = ['receipt', 'ticket', 'card'] as const;
 export const DEFAULT_PRINTER_PORT = 9100;
 

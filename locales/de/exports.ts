@@ -12,6 +12,9 @@ export const exportArchive: typeof source = {
   from: 'Von',
   to: 'Bis',
   chooseDates: 'Zeitraum wählen',
+  dateHint: 'Tag.Monat.Jahr',
+  dateInvalid: 'Geben Sie ein Datum wie 31.12.2026 ein.',
+  dateOrder: 'Das Ende darf nicht vor dem Anfang liegen.',
   presets: {
     thisMonth: 'Dieser Monat',
     lastMonth: 'Letzter Monat',

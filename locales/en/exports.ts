@@ -10,6 +10,9 @@ export const exportArchive = {
   from: 'From',
   to: 'To',
   chooseDates: 'Choose dates',
+  dateHint: 'Day.month.year',
+  dateInvalid: 'Enter a date such as 31.12.2026.',
+  dateOrder: 'The end must not be before the start.',
   presets: {
     thisMonth: 'This month',
     lastMonth: 'Last month',

@@ -3,32 +3,25 @@ import { type Backend, startBackend } from '@/dev/backend/backend';
 import { fillCompanyData, fillNewPin, submitLogin } from '@/dev/browser/account-steps';
 import type { AppDriver } from '@/dev/browser/app-driver';
 import { launchChromium } from '@/dev/browser/chromium';
-import { type ServedPreview, servePreview } from '@/dev/browser/exported-preview';
 import { openApp } from '@/dev/browser/open-app';
 import { getTranslator } from '@/locales';
 import { runAdmin } from '@/tests/support/run-admin';
 import { waitUntil } from '@/tests/support/wait-until';
 
-const START_TIMEOUT_MS = 300_000;
 const TEST_TIMEOUT_MS = 180_000;
 const LOGIN = { email: 'kasse@kammerspiele.example', password: 'a password with spaces' };
 const t = getTranslator('en');
 
 let backend: Backend;
 let browser: Browser;
-let preview: ServedPreview;
 
 beforeAll(async () => {
-  [backend, browser, preview] = await Promise.all([
-    startBackend(),
-    launchChromium(),
-    servePreview(),
-  ]);
-}, START_TIMEOUT_MS);
+  [backend, browser] = await Promise.all([startBackend(), launchChromium()]);
+});
 
 afterAll(async () => {
   await browser.close();
-  await Promise.all([preview.stop(), backend.stop()]);
+  await backend.stop();
 });
 
 async function runCommand(command: string, options: Record<string, string>, secret: string) {
@@ -101,7 +94,10 @@ it(
   'goes from an empty database through the CLI and the checklist to a printed sale',
   async () => {
     await runProviderCommands();
-    const app = await openApp({ browser, backend, previewUrl: preview.url }, { role: null });
+    const app = await openApp(
+      { browser, backend, previewUrl: process.env.FOYER_PREVIEW_URL },
+      { role: null },
+    );
     await submitLogin(app, t, LOGIN);
     await completeChecklist(app);
     await sellOneTicket(app);

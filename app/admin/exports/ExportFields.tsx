@@ -12,7 +12,7 @@ import { formatDateRange, RANGE_PRESETS } from '@/domain/date-range';
 import { useLanguage } from '@/hooks/use-language';
 import { ChipGroup } from './ChipGroup';
 import { FORMAT_ICONS } from './format-icons';
-import { RangePicker } from './RangePicker';
+import { RangeDialog } from './RangeDialog';
 import type { ExportForm } from './use-export-form';
 
 export function ExportFields({ form }: { form: ExportForm }): ReactElement {
@@ -56,9 +56,8 @@ export function ExportFields({ form }: { form: ExportForm }): ReactElement {
       </ListGroup>
 
       {isPicking && (
-        <RangePicker
+        <RangeDialog
           initialRange={form.range}
-          today={form.today}
           onChange={form.setPeriod}
           onClose={() => setIsPicking(false)}
         />

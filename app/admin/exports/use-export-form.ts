@@ -15,7 +15,6 @@ export type Period = RangePreset | DateRange;
 
 export interface ExportForm {
   /** In the organisation's time zone, as an ISO date. */
-  today: string;
   period: Period;
   setPeriod: (period: Period) => void;
   range: DateRange;
@@ -54,7 +53,6 @@ export function useExportForm(initialChoice: FormatChoice, onStarted?: () => voi
 
   const isUnchanged = submitted?.choice === choice && submitted.period === period;
   return {
-    today,
     period,
     setPeriod,
     range,

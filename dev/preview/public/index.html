@@ -18,6 +18,16 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: 'Bundling the app. The first time takes about a minute.';
+        margin: auto;
+        padding: 48px;
+        color: #5b6b82;
+        font:
+          15px/1.5 system-ui,
+          sans-serif;
+        text-align: center;
+      }
       /* As on a phone: no scroll bars, and a text field draws its own focus border. */
       * {
         scrollbar-width: none;

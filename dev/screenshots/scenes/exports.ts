@@ -75,8 +75,14 @@ export const scenes: Scenes = {
     await app.waitForText(t('errors.no_closed_day'));
     await capture('no closed day');
     await pressText(app, t('exportArchive.chooseDates'));
-    await capture('date picker');
+    await app.fill(t('exportArchive.from'), '1.2.25');
+    await app.fill(t('exportArchive.to'), '31.02.2025');
     await app.press(t('common.done'));
+    await app.waitForText(t('exportArchive.dateInvalid'));
+    await capture('dates invalid');
+    await app.fill(t('exportArchive.to'), '28022025');
+    await app.press(t('common.done'));
+    await app.waitForText(/^(1 Feb 2025 – 28 Feb|01\.02\.2025 – 28\.02)/);
     await app.press(t('exportArchive.presets.thisMonth'));
     await capture('new export');
 
