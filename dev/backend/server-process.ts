@@ -5,6 +5,8 @@ import getPort from 'get-port';
 import { PROJECT_ROOT } from './project-root';
 
 const POLL_INTERVAL_MS = 50;
+const SOURCE_ARGUMENTS = ['--require', 'tsx/cjs', 'server/src/main.ts'];
+const BUILD_ARGUMENTS = ['--enable-source-maps', 'server/dist/main.js'];
 
 export interface ServerProcess {
   url: string;
@@ -23,16 +25,23 @@ async function isReady(url: string): Promise<boolean> {
   );
 }
 
+export interface ServerProcessOptions {
+  port?: number;
+  nodeArguments?: string[];
+  /** Runs the output of `npm run build` as `npm start` does, instead of the sources. */
+  isBuilt?: boolean;
+}
+
 /** Runs the production entry point as a child process, with `settings` as its environment. */
 export async function startServerProcess(
   settings: Record<string, string>,
-  { port, nodeArguments = [] }: { port?: number; nodeArguments?: string[] } = {},
+  { port, nodeArguments = [], isBuilt = false }: ServerProcessOptions = {},
 ): Promise<ServerProcess> {
   port ??= await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(
     process.execPath,
-    [...nodeArguments, '--require', 'tsx/cjs', 'server/src/main.ts'],
+    [...nodeArguments, ...(isBuilt ? BUILD_ARGUMENTS : SOURCE_ARGUMENTS)],
     {
       cwd: PROJECT_ROOT,
       env: { ...process.env, ...settings, PORT: String(port) },

@@ -25,7 +25,7 @@ import { seedPrinter } from './printers';
 
 const ADDRESS = { street: 'Theaterplatz 1', postalCode: '04177', city: 'Leipzig' };
 
-const COMPANY = {
+export const COMPANY = {
   name: 'Stadttheater Lindenau',
   address: ADDRESS,
   taxNumber: '232/118/04567',

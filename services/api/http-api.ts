@@ -5,13 +5,13 @@ import type { Api, CallOptions } from './api';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-interface RequestParts {
+export interface RequestParts {
   params?: Record<string, string | number>;
   query?: unknown;
   body?: unknown;
 }
 
-function buildPath(path: string, params: RequestParts['params'] = {}): string {
+export function buildPath(path: string, params: RequestParts['params'] = {}): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
 }
 
