@@ -16,9 +16,9 @@ function withAndroidStorageLimit(config) {
 
 /** Adds the settings that differ between builds to app.json. */
 module.exports = ({ config }) => {
-  const { FOYER_SERVER_URL: serverUrl, FOYER_BUILD_PROFILE, EAS_BUILD } = process.env;
-  const isHttpAllowed = FOYER_BUILD_PROFILE === 'development';
-  if (EAS_BUILD && !isHttpAllowed && !serverUrl?.startsWith('https://')) {
+  const serverUrl = process.env.FOYER_SERVER_URL;
+  const isHttpAllowed = process.env.FOYER_BUILD_PROFILE === 'development';
+  if (process.env.EAS_BUILD && !isHttpAllowed && !serverUrl?.startsWith('https://')) {
     throw new Error(`FOYER_SERVER_URL must start with https://, but is "${serverUrl ?? ''}"`);
   }
   return withAndroidStorageLimit({

@@ -7,10 +7,10 @@ import { StartupError } from '@/server/src/startup-error';
 const DISPOSABLE_MARKER = 'Foyer test data; recreated by each start of npm run dev';
 
 export function getDevelopmentDatabaseUrl(): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432' } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   // Without a host in the address, pg reads PGHOST, which may be a socket directory, and PGPORT.
-  return `postgres://${PGHOST ? '' : `127.0.0.1:${PGPORT}`}/foyer_dev`;
+  if (process.env.PGHOST) return 'postgres:///foyer_dev';
+  return `postgres://127.0.0.1:${process.env.PGPORT ?? 5432}/foyer_dev`;
 }
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {
