@@ -9,7 +9,7 @@ import {
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { getAvailability } from './availability';
 import { checkOffers, type OfferedTicket } from './check-offers';
-import { markQuotasIncludedInShop, releaseQuotas, reserveQuotas } from './quota-reservations';
+import { buildQuotaInclusion, releaseQuotas, reserveQuotas } from './quota-reservations';
 
 let backend: TestBackend;
 
@@ -96,7 +96,7 @@ describe("the shop's number", () => {
     const orderId = randomUUID();
     await reserve(await syncTickets(), { orderId });
     backend.shop.sellOnline({ eventSlug });
-    await markQuotasIncludedInShop(backend.database, orderId);
+    await buildQuotaInclusion(backend.database, orderId).execute();
     await backend.organisation.syncCatalogue();
     expect(await getAvailableCounts()).toEqual([24]);
   });

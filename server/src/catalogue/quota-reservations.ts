@@ -2,8 +2,8 @@
  * Availability is the shop's number minus our changes that it does not include yet. A change is
  * recorded here, marked once the shop has it, and dropped by the next read of that quota.
  */
-import { sql } from 'kysely';
-import type { Database, DatabaseTransaction } from '../database/schema';
+import { type QueryCreator, sql, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
+import type { DatabaseTransaction, Tables } from '../database/schema';
 
 export interface QuotaDemand {
   timeSlotId: string;
@@ -72,12 +72,17 @@ export async function releaseQuotas(
   await changeReservedCounts(transaction, orderId, tickets, { sign: -1, isForced: true });
 }
 
-/** Call whenever the shop has reached our state of the order: created, expired or cancelled. */
-export async function markQuotasIncludedInShop(database: Database, orderId: string): Promise<void> {
-  await database
+/**
+ * Builds the update that marks the order's changes as included. Run it whenever the shop has
+ * reached our state of the order: created, expired or cancelled.
+ */
+export function buildQuotaInclusion(
+  creator: QueryCreator<Tables>,
+  orderId: string,
+): UpdateQueryBuilder<Tables, 'quotaReservations', 'quotaReservations', UpdateResult> {
+  return creator
     .updateTable('quotaReservations')
     .set({ includedAt: sql`clock_timestamp()` })
     .where('orderId', '=', orderId)
-    .where('includedAt', 'is', null)
-    .execute();
+    .where('includedAt', 'is', null);
 }

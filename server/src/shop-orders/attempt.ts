@@ -1,9 +1,9 @@
 /** One attempt to reconcile a shop order, and the record of its outcome. */
 import { sql } from 'kysely';
-import { markQuotasIncludedInShop } from '../catalogue/quota-reservations';
+import { buildQuotaInclusion } from '../catalogue/quota-reservations';
 import type { ServerContext } from '../context';
 import { getTimeFromNow } from '../database/time';
-import { getShopClient } from '../shop/connection';
+import { createStoredShopClient } from '../shop/connection';
 import { isShopError, type ShopError } from '../shop/errors';
 import { getValidPositions, type ShopOrderTarget } from './load-target';
 import { reconcileShopOrder } from './reconcile';
@@ -48,9 +48,10 @@ async function getOutcome(context: ServerContext, target: ShopOrderTarget): Prom
   const { database, logger } = context;
   const { orderId, organisationId, failureCount } = target;
   try {
-    const shop = await getShopClient(context, organisationId, { timeoutMs: SHOP_TIMEOUT_MS });
+    const shop = createStoredShopClient(context, organisationId, target.connection, {
+      timeoutMs: SHOP_TIMEOUT_MS,
+    });
     const presence = await reconcileShopOrder(database, shop, target);
-    await markQuotasIncludedInShop(database, orderId);
     if (presence === 'present') return { isCreated: true };
     const canStillAppear =
       !target.refusal && Date.now() - target.changedAt.getTime() < LATE_CREATION_WINDOW_MS;
@@ -76,7 +77,11 @@ export async function attemptShopOrder(
   const { isCreated = false, refusal, retryDelayMs, hasFailed } = await getOutcome(context, target);
   const isCurrent = sql<boolean>`revision = ${target.revision}`;
   const retryAt = getTimeFromNow(retryDelayMs ?? null);
+  const isReconciled = !refusal && !hasFailed;
   return context.database
+    .with('included', (creator) =>
+      buildQuotaInclusion(creator, target.orderId).where(sql.lit(isReconciled)),
+    )
     .updateTable('shopOrders')
     .set({
       isCreated: isCreated || target.isCreated,

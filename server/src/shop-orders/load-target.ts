@@ -1,5 +1,6 @@
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { selectShopConnection, type StoredShopConnection } from '../shop/connection';
 import type { PositionTarget, ShopOrderTables } from './tables';
 
 export interface ResolvedPosition extends PositionTarget {
@@ -15,6 +16,7 @@ export interface ResolvedPosition extends PositionTarget {
 /** Our current state of an order, with the shop's ids. */
 export interface ShopOrderTarget extends Selectable<ShopOrderTables['shopOrders']> {
   positions: ResolvedPosition[];
+  connection: StoredShopConnection | null;
   eventSlug: string;
   isEventWithdrawn: boolean;
   paidAt: Date | null;
@@ -28,6 +30,7 @@ export async function loadShopOrderTarget(
   const { rows } = await sql<ShopOrderTarget>`
     select order_id, organisation_id, event_id, code, cart_ids, target_state, revision, is_created,
       next_attempt_at, failure_count, refusal_count, refusal, changed_at,
+      ${selectShopConnection(sql.ref('shopOrders.organisationId'))} as connection,
       (select shop_slug from events where id = event_id) as event_slug,
       (select is_withdrawn from events where id = event_id) as is_event_withdrawn,
       (select paid_at from orders where id = order_id) as paid_at,

@@ -1,3 +1,4 @@
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { createShopClient, type ShopClient } from './client';
@@ -47,26 +48,48 @@ function getRateLimit(context: ServerContext, organisationId: string): RateLimit
   return rateLimit;
 }
 
-/** Throws the `ShopError` `unauthorized` if the organisation has no connection. */
-export async function getShopClient(
+export type StoredShopConnection = Omit<ShopConnection, 'token'> & { encryptedToken: string };
+type ClientOptions = Pick<ShopTransportOptions, 'timeoutMs' | 'rateLimitWaitSignal'>;
+
+/** A subquery, so that a sale reads the connection with its order. */
+export function selectShopConnection(
+  organisationId: Expression<string>,
+): RawBuilder<StoredShopConnection | null> {
+  return sql`(
+    select json_build_object('baseUrl', base_url, 'organizerSlug', organizer_slug,
+      'encryptedToken', encrypted_token, 'salesChannel', sales_channel)
+    from shop_connections where shop_connections.organisation_id = ${organisationId}
+  )`;
+}
+
+/** Throws the `ShopError` `unauthorized` if `connection` is null. */
+export function createStoredShopClient(
   context: ServerContext,
   organisationId: string,
-  options: Pick<ShopTransportOptions, 'timeoutMs' | 'rateLimitWaitSignal'> = {},
-): Promise<ShopClient> {
-  const row = await context.database
-    .selectFrom('shopConnections')
-    .select(['baseUrl', 'organizerSlug', 'encryptedToken', 'salesChannel'])
-    .where('organisationId', '=', organisationId)
-    .executeTakeFirst();
-  if (!row) {
+  connection: StoredShopConnection | null,
+  options: ClientOptions,
+): ShopClient {
+  if (!connection) {
     throw new ShopError('unauthorized', `organisation ${organisationId} has no shop connection`);
   }
   return createShopClient(
-    { ...row, token: context.secretCipher.decrypt(row.encryptedToken) },
+    { ...connection, token: context.secretCipher.decrypt(connection.encryptedToken) },
     {
       ...options,
       dispatcher: context.httpDispatcher,
       rateLimit: getRateLimit(context, organisationId),
     },
   );
+}
+
+/** Throws the `ShopError` `unauthorized` if the organisation has no connection. */
+export async function getShopClient(
+  context: ServerContext,
+  organisationId: string,
+  options: ClientOptions = {},
+): Promise<ShopClient> {
+  const { connection } = await context.database
+    .selectNoFrom(selectShopConnection(sql.val(organisationId)).as('connection'))
+    .executeTakeFirstOrThrow();
+  return createStoredShopClient(context, organisationId, connection, options);
 }
