@@ -1,11 +1,11 @@
-import type { ReceiptInput } from '@/domain/documents/receipt';
-import { buildReceiptDocument } from '@/domain/documents/receipt';
+import { buildReceiptDocument, type ReceiptInput } from '@/domain/documents/receipt';
 import { formatInstant } from '@/domain/dates';
 import { formatCents } from '@/domain/money';
 import { calculateTotalCents } from '@/domain/order';
 import { getTranslator } from '@/locales';
 import { renderMail } from '../mail/render-mail';
 import type { Mail } from '../mail/send-mail';
+import { renderPdf } from './render-pdf';
 
 /** A short summary in the body, and the full fiscal receipt as a PDF. */
 export async function buildReceiptMail(receipt: ReceiptInput, to: string): Promise<Mail> {
@@ -36,8 +36,6 @@ export async function buildReceiptMail(receipt: ReceiptInput, to: string): Promi
       t('card.mail.privacy'),
     ],
   });
-  // Loaded on first use: the PDF library's font tables would slow every start of server and CLI.
-  const { renderPdf } = await import('./render-pdf');
   const attachment = {
     filename: `${t('card.mail.fileName')}-${orderNumber}.pdf`,
     contentType: 'application/pdf',

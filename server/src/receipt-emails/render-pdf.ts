@@ -1,5 +1,5 @@
+import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import type { Alignment, DocumentBlock, PrintDocument, TextSize } from '@/domain/documents/blocks';
 
@@ -15,8 +15,9 @@ const BLOCK_GAP = 2;
 const QR_WIDTH = 150;
 const FONT_SIZES: Record<TextSize, number> = { normal: 8.5, tall: 13, large: 18 };
 
-const REGULAR_FONT = require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
-const BOLD_FONT = require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+const FONT_DIRECTORY = path.dirname(require.resolve('@expo-google-fonts/inter'));
+const REGULAR_FONT = path.join(FONT_DIRECTORY, '400Regular/Inter_400Regular.ttf');
+const BOLD_FONT = path.join(FONT_DIRECTORY, '700Bold/Inter_700Bold.ttf');
 
 interface Cell {
   text: string;
@@ -108,7 +109,10 @@ function drawBlock(pdf: Pdf, block: DocumentBlock): void {
   }
 }
 
-export function renderPdf(document: PrintDocument, title: string): Promise<Buffer> {
+export async function renderPdf(document: PrintDocument, title: string): Promise<Buffer> {
+  // Loaded on first use: the library's font tables would slow every start of server and CLI.
+  const { default: PDFDocument } = await import('pdfkit');
+
   function drawPage(pageHeight: number): Pdf {
     const pdf = new PDFDocument({
       size: [PAGE_WIDTH, pageHeight],
