@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +24,7 @@ type CardPaymentScreenProps = NativeStackScreenProps<SaleStackParamList, 'CardPa
 export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
   const { playSuccess, playError } = useHaptics();
   const active = useAppSelector(selectActiveCardTransaction);
   const approvedPayment = useAppSelector(selectApprovedPayment);
@@ -43,26 +44,27 @@ export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): React
   const isApproved = approvedPayment !== null;
   const isFinished = isApproved ? !isPromptEnabled : !active || hasTimedOut;
 
+  // Before the effect that leaves, which a guard from the previous render would stop.
+  usePreventRemove(isWaiting, () => dispatch(abortRequested()));
+
   function leave(): void {
     if (soldEventId) navigation.popTo('Sale', { eventId: soldEventId });
     else navigation.goBack();
   }
 
   const handleOutcome = useEffectEvent(() => {
-    if (!navigation.isFocused()) return;
     if (isApproved) playSuccess();
     else playError();
     if (isFinished) leave();
   });
+  // An outcome that arrives while another tab is shown is handled on return.
   useEffect(() => {
-    if (isFinished || isApproved) handleOutcome();
-  }, [isFinished, isApproved]);
+    if (isFocused && (isFinished || isApproved)) handleOutcome();
+  }, [isFocused, isFinished, isApproved]);
 
   // However the screen closes, its approval has been seen.
   const dismissApproval = useEffectEvent(() => isApproved && dispatch(cardResultDismissed()));
   useEffect(() => navigation.addListener('beforeRemove', () => dismissApproval()), [navigation]);
-
-  usePreventRemove(isWaiting, () => dispatch(abortRequested()));
 
   if (approvedPayment && isPromptEnabled)
     return <EmailPrompt payment={approvedPayment} onDone={leave} />;

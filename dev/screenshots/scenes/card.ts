@@ -43,7 +43,7 @@ async function recordDebitBooking(app: AppDriver, { t }: SceneContext): Promise<
 
 export const scenes: Scenes = {
   async payment(context) {
-    const { backend, capture, t } = context;
+    const { backend, capture, t, isTablet } = context;
     const app = await openCardCart(context);
     await startPayment(app, context);
     await capture('waiting');
@@ -52,7 +52,10 @@ export const scenes: Scenes = {
     await capture('cancelled');
 
     await startPayment(app, context);
+    // The rail stays visible, so the outcome can arrive while another tab is shown.
+    if (isTablet) await app.selectTab('orders');
     decide(context, 'decline');
+    if (isTablet) await app.selectTab('sell');
     await app.waitForText(t('card.declined.payment'));
     await capture('declined');
 
