@@ -3,7 +3,7 @@
  * recorded here, marked once the shop has it, and dropped by the next read of that quota.
  */
 import { type QueryCreator, sql, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
-import type { DatabaseTransaction, Tables } from '../database/schema';
+import type { Database, DatabaseTransaction, Tables } from '../database/schema';
 
 export interface QuotaDemand {
   timeSlotId: string;
@@ -85,4 +85,20 @@ export function buildQuotaInclusion(
     .set({ includedAt: sql`clock_timestamp()` })
     .where('orderId', '=', orderId)
     .where('includedAt', 'is', null);
+}
+
+/** Whether a quota of the order has fewer than `ticketCount` tickets left. */
+export async function hasFewerTicketsLeft(
+  database: Database,
+  orderId: string,
+  ticketCount: number,
+): Promise<boolean> {
+  const quota = await database
+    .selectFrom('quotaReservations')
+    .innerJoin('quotas', 'quotas.id', 'quotaId')
+    .select('quotaId')
+    .where('orderId', '=', orderId)
+    .where(sql`shop_available_count - reserved_count`, '<', ticketCount)
+    .executeTakeFirst();
+  return quota !== undefined;
 }

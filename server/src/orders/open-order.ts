@@ -3,13 +3,14 @@ import { ApiError } from '@/domain/api/errors';
 import type { Order } from '@/domain/api/orders';
 import { calculateTotalCents } from '@/domain/order';
 import { requireBinding } from '../accounts/record-origin';
-import { reserveQuotas } from '../catalogue/quota-reservations';
+import { hasFewerTicketsLeft, reserveQuotas } from '../catalogue/quota-reservations';
 import { refreshQuotas } from '../catalogue/refresh-quotas';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/schema';
 import type { CashierPrincipal } from '../http/principal';
 import { claimSeats, createSeatTakenError, withdrawSeatClaims } from '../seats/claims';
 import { markSeatsTakenInShop } from '../seats/shop-seat-states';
+import type { ShopOrderState } from '../shop-orders/attempt';
 import { syncShopOrder } from '../shop-orders/sync';
 import type { ShopRefusal } from '../shop-orders/tables';
 import { saveShopOrder } from '../shop-orders/targets';
@@ -18,9 +19,10 @@ import { assertOnSale } from './offer-problems';
 import { assertSameTickets, lockOrder, removeHolder } from './order-state';
 import { saveTicketHolders } from './ticket-holders';
 
-// An unseated order falls back to the cached quotas. A seated one depends on the shop's answer.
-const UNSEATED_SHOP_TIMEOUT_MS = 1500;
-const SEATED_SHOP_TIMEOUT_MS = 8000;
+const SHORT_SHOP_TIMEOUT_MS = 1500;
+const LONG_SHOP_TIMEOUT_MS = 8000;
+/** Online buyers may have taken this many tickets since the quotas were last read. */
+const SCARCE_TICKET_COUNT = 20;
 
 function getSeatIds({ tickets }: Order): string[] {
   return tickets.flatMap(({ seatId }) => seatId ?? []);
@@ -112,6 +114,20 @@ async function withdrawOpenOrder(
   return toRefusalError(order, refusal);
 }
 
+/**
+ * A seat depends on the shop's answer, and so do the last tickets of a quota. Any other order soon
+ * falls back to the cached quotas. Resolves to null without an answer.
+ */
+async function waitForShop(context: ServerContext, order: Order): Promise<ShopOrderState | null> {
+  const shopOrder = await syncShopOrder(context, order.id, SHORT_SHOP_TIMEOUT_MS);
+  if (shopOrder) return shopOrder;
+  const isContested =
+    getSeatIds(order).length > 0 ||
+    (await hasFewerTicketsLeft(context.database, order.id, SCARCE_TICKET_COUNT));
+  if (!isContested) return null;
+  return syncShopOrder(context, order.id, LONG_SHOP_TIMEOUT_MS - SHORT_SHOP_TIMEOUT_MS);
+}
+
 export async function openOrder(
   context: ServerContext,
   principal: CashierPrincipal,
@@ -126,8 +142,7 @@ export async function openOrder(
     .execute((transaction) => storeOpenOrder(transaction, principal, order));
 
   const isSeated = getSeatIds(order).length > 0;
-  const timeoutMs = isSeated ? SEATED_SHOP_TIMEOUT_MS : UNSEATED_SHOP_TIMEOUT_MS;
-  const shopOrder = await syncShopOrder(context, order.id, timeoutMs);
+  const shopOrder = await waitForShop(context, order);
   const isReserved = isSeated ? shopOrder?.isCreated : !shopOrder?.refusal;
   if (isReserved && shopOrder?.targetState !== 'abandoned') return;
 

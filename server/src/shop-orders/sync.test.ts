@@ -101,6 +101,16 @@ it('opens an unseated order before a slow shop has answered', async () => {
   expect(await waitForShopOrders(backend, order)).toMatchObject([{ status: 'p' }]);
 });
 
+it('waits for a slow shop to refuse the last ticket', async () => {
+  const scarceEvent = await addTestEvent(backend, { capacity: 1 });
+  backend.shop.setDelay(2000);
+  backend.shop.sellOnline({ eventSlug: scarceEvent.eventSlug, ticketCount: 1 });
+
+  const opening = submitOrder(device, buildOrder(scarceEvent, 1));
+
+  await expect(opening).rejects.toMatchObject({ code: 'sold_out' });
+});
+
 describe('after a lost reply', () => {
   it.each([
     ['creation', /^POST .*\/orders\/$/],
