@@ -1,3 +1,4 @@
+/** Each row spreads its key last: Node 20 builds a literal that starts with a spread far slower. */
 import type { FiscalRecordType } from '@/domain/api/fiscal';
 import { calculateVatCents } from '@/domain/money';
 import type { FiscalLine } from '../../fiscal/tables';
@@ -32,7 +33,6 @@ function addLineRows(
   }: FiscalLine,
 ): void {
   addRow('lines', {
-    ...key,
     ARTIKELTEXT: eventTitle ? `${eventTitle}: ${description}` : description,
     GV_TYP: businessCase,
     P_STORNO: 0,
@@ -42,15 +42,16 @@ function addLineRows(
     WARENGR: eventTitle,
     MENGE: `${quantity},000`,
     STK_BR: formatAmount(unitPriceCents),
+    ...key,
   });
   const grossCents = quantity * unitPriceCents;
   const vatMillicents = calculateVatCents(1000 * grossCents, vatRatePercent);
   addRow('lines_vat', {
-    ...key,
     UST_SCHLUESSEL: getVatKey(businessCase, vatRatePercent),
     POS_BRUTTO: formatPreciseAmount(1000 * grossCents),
     POS_NETTO: formatPreciseAmount(1000 * grossCents - vatMillicents),
     POS_UST: formatPreciseAmount(vatMillicents),
+    ...key,
   });
 }
 
@@ -58,11 +59,10 @@ function addLineRows(
 function addTseRow({ addRow, tseDevices }: ClosingScope, key: ReceiptKey, receipt: Receipt): void {
   const { signature, failureReason, outageCause } = receipt;
   if (!signature) {
-    addRow('transactions_tse', { ...key, TSE_TA_FEHLER: `TSE-Ausfall: ${failureReason}` });
+    addRow('transactions_tse', { TSE_TA_FEHLER: `TSE-Ausfall: ${failureReason}`, ...key });
     return;
   }
   addRow('transactions_tse', {
-    ...key,
     TSE_ID:
       tseDevices.findIndex(({ serialNumber }) => serialNumber === signature.tseSerialNumber) + 1,
     TSE_TANR: signature.transactionNumber,
@@ -73,17 +73,17 @@ function addTseRow({ addRow, tseDevices }: ClosingScope, key: ReceiptKey, receip
     TSE_TA_SIG: signature.signature,
     TSE_TA_FEHLER: outageCause && `Nach Ausfall signiert: ${outageCause}`,
     TSE_VORGANGSDATEN: signature.processData,
+    ...key,
   });
 }
 
 export function addReceiptRows(scope: ClosingScope, receipt: Receipt): void {
   const { addRow, formatTimestamp } = scope;
   const { type, lines, paymentType, original } = receipt;
-  const key = { ...scope.key, BON_ID: receipt.bonId };
+  const key = { BON_ID: receipt.bonId, ...scope.key };
   const total = formatAmount(receipt.totalCents);
 
   addRow('transactions', {
-    ...key,
     BON_NR: receipt.bonNr,
     BON_TYP: type === 'abort' ? 'AVBelegabbruch' : 'Beleg',
     BON_NAME: RECEIPT_NAMES[type],
@@ -94,30 +94,31 @@ export function addReceiptRows(scope: ClosingScope, receipt: Receipt): void {
     BEDIENER_NAME: receipt.cashierName,
     UMS_BRUTTO: total,
     BON_NOTIZ: `Belegnummer ${receipt.receiptNumber}`,
+    ...key,
   });
   lines.forEach((line, index) =>
-    addLineRows(scope, { ...key, POS_ZEILE: index + 1 }, receipt, line),
+    addLineRows(scope, { POS_ZEILE: index + 1, ...key }, receipt, line),
   );
   for (const { vatRatePercent, grossCents, netCents, vatCents } of receipt.vatTotals) {
     addRow('transactions_vat', {
-      ...key,
       UST_SCHLUESSEL: getVatKey(getBusinessCase(receipt), vatRatePercent),
       BON_BRUTTO: formatAmount(grossCents),
       BON_NETTO: formatAmount(netCents),
       BON_UST: formatAmount(vatCents),
+      ...key,
     });
   }
   if (paymentType) {
-    addRow('datapayment', { ...key, ...PAYMENT_COLUMNS[paymentType], BASISWAEH_BETRAG: total });
+    addRow('datapayment', { BASISWAEH_BETRAG: total, ...PAYMENT_COLUMNS[paymentType], ...key });
   }
   if (original) {
     addRow('references', {
-      ...key,
       REF_TYP: 'Transaktion',
       REF_DATUM: formatTimestamp(new Date(original.timestamp)),
       REF_Z_KASSE_ID: original.registerId,
       REF_Z_NR: original.zNumber,
       REF_BON_ID: original.bonId,
+      ...key,
     });
   }
   addTseRow(scope, key, receipt);
