@@ -36,11 +36,15 @@ export function createCsvWriter(
       buffer?.records.push(buffer.columns.map(([name, column]) => formatValue(column, row[name])));
     },
     async flush() {
-      for (const [tableName, { records }] of buffers) {
-        if (records.length === 0) continue;
-        const filePath = path.join(outputDirectory, `${tableName}.csv`);
-        await appendFile(filePath, stringify(records.splice(0), CSV_DIALECT));
-      }
+      const filledBuffers = [...buffers].filter(([, { records }]) => records.length > 0);
+      await Promise.all(
+        filledBuffers.map(([tableName, { records }]) =>
+          appendFile(
+            path.join(outputDirectory, `${tableName}.csv`),
+            stringify(records.splice(0), CSV_DIALECT),
+          ),
+        ),
+      );
     },
   };
 }

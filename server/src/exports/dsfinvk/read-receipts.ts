@@ -5,8 +5,8 @@ import type { VatTotal } from '@/domain/money';
 import type { Database } from '../../database/schema';
 import type { FiscalLine } from '../../fiscal/tables';
 
-/** Small enough that building one batch does not hold up a sale. */
-const BATCH_SIZE = 400;
+/** Small enough that building one batch does not hold up a sale or outlive the young heap. */
+const BATCH_SIZE = 100;
 
 export interface OriginalReceipt {
   registerId: string;
@@ -75,7 +75,7 @@ export async function* readReceipts(
       left join fiscal_results on record_id = record.id
       where business_day_id = ${businessDayId} and bon_id > ${lastBonId}
       order by bon_id
-      limit ${BATCH_SIZE}`.execute(database);
+      limit ${sql.lit(BATCH_SIZE)}`.execute(database);
     const lastReceipt = rows.at(-1);
     if (lastReceipt) yield rows;
     if (!lastReceipt || rows.length < BATCH_SIZE) return;
