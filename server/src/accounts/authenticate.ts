@@ -7,8 +7,7 @@ interface PrincipalRow extends Omit<Principal, 'cashier'> {
   cashier: (PrincipalCashier & { isActive: boolean }) | null;
 }
 
-// Every request runs this query, and planning it costs more than executing it. A named statement
-// is planned once per connection, which the query builder cannot express.
+// Every request runs this query, so it is a named statement that skips the query builder.
 const PRINCIPAL_QUERY = {
   name: 'select-principal',
   text: `

@@ -62,7 +62,7 @@ const PROBE_QUERY = `
     ${probeTable('quotas')} as "hasQuotaChanges"
   from pg_current_snapshot() as snapshot`;
 
-/** Answers an unchanged poll with one prepared statement, which Kysely cannot send. */
+/** Answers an unchanged poll with one named statement that skips the query builder. */
 export async function probeChanges(
   pool: Pool,
   organisationId: string,
