@@ -1,31 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement, ReactNode } from 'react';
-import { PaperProvider, type ProviderProps } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider, useToast } from 'react-native-toast-notifications';
-import type { IconName } from '@/components/Icon';
 import { ToastCard } from '@/components/ToastCard';
 import { useTheme } from '@/hooks/use-theme';
 import { spacing } from '@/theme/layout';
 import { createPaperTheme } from './paper-theme';
-
-// The Material icon names that Paper's own components ask for.
-const ICONS_BY_MATERIAL_NAME: Record<string, IconName> = {
-  calendar: 'calendar-outline',
-  check: 'checkmark',
-  'chevron-down': 'chevron-down',
-  'chevron-left': 'chevron-back',
-  'chevron-right': 'chevron-forward',
-  'chevron-up': 'chevron-up',
-  close: 'close',
-  pencil: 'pencil-outline',
-};
-
-const PAPER_SETTINGS: ProviderProps['settings'] = {
-  icon: ({ name, size, color }) => (
-    <Ionicons aria-hidden name={ICONS_BY_MATERIAL_NAME[name]} size={size} color={color} />
-  ),
-};
 
 /** `ToastProvider` has no methods until it has mounted, and a screen may show a toast at once. */
 function ToastGate({ children }: { children: ReactNode }): ReactNode {
@@ -44,7 +24,7 @@ export function KitProvider({ children }: { children: ReactNode }): ReactElement
         <ToastCard {...data} message={message} onHide={onHide} />
       )}
     >
-      <PaperProvider theme={createPaperTheme(theme)} settings={PAPER_SETTINGS}>
+      <PaperProvider theme={createPaperTheme(theme)}>
         <ToastGate>{children}</ToastGate>
       </PaperProvider>
     </ToastProvider>
