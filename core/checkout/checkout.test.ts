@@ -1,4 +1,4 @@
-import { changeQuantity, clearCart, setHolders } from '@/core/cart/edit-cart';
+import { changeQuantity, clearCart, setHolders, setSeat } from '@/core/cart/edit-cart';
 import { selectCartTicketCount, selectCartTotalCents } from '@/core/cart/selectors';
 import { refreshCatalogue } from '@/core/catalogue/poll';
 import { selectWaitingCount } from '@/core/outbox/selectors';
@@ -113,6 +113,24 @@ it('does not sell over capacity on the second tap after a server error', async (
 
   expect(sale).toBeNull();
   expect(selectCheckoutBlock(getState())).toBe('over_capacity');
+});
+
+it('takes no payment if a seat loses its hold while the order is being stored', async () => {
+  const { store } = register;
+
+  store.dispatch(setSeat(register.getOffer(), { id: 'seat', label: 'A5', holdExpiresAt: null }));
+  const { storage } = store.dependencies;
+  const { setItem } = storage;
+  storage.setItem = async (key, value) => {
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    await setItem(key, value);
+  };
+  register.network = 'silent';
+
+  const sale = store.dispatch(payCash(5000));
+  await advanceTime(5000);
+
+  expect(await sale).toBeNull();
 });
 
 describe('failed storage write', () => {

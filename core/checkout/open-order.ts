@@ -118,6 +118,11 @@ export function ensureOpenOrder(method: PaymentMethod): AppThunk<Promise<Order |
     if (!openOrder) return null;
 
     const failure = await dispatch(requestReservation(openOrder.order));
+    // A seat that lost its hold in the meantime has left the cart, but the order still contains it.
+    if (selectIsOpenOrderOutdated(getState())) {
+      await dispatch(enqueueAbort(openOrder));
+      return null;
+    }
     if (!failure) {
       dispatch(orderReserved());
       return openOrder.order;
