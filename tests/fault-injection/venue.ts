@@ -12,7 +12,7 @@ import { type Register, startRegister } from './register';
 import type { Tally } from './tally';
 
 export const REGISTER_COUNT = 4;
-const SEAT_ROWS = Array<string>(20).fill('x'.repeat(30));
+const SEAT_ROWS = Array<string>(20).fill('x'.repeat(40));
 
 export interface Venue {
   backend: Backend;
