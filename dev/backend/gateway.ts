@@ -32,7 +32,7 @@ export async function startGateway({ serverUrl, relayedPorts }: GatewayOptions):
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 600,
   });
-  await app.register(replyFrom, { base: serverUrl, retryMethods: [] });
+  await app.register(replyFrom, { base: serverUrl, retryMethods: [], destroyAgent: true });
 
   await app.register(async (proxy) => {
     proxy.removeAllContentTypeParsers();

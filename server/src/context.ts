@@ -45,7 +45,7 @@ export async function openContext(
 
 export async function closeContext(context: ServerContext): Promise<void> {
   await context.backgroundWork.stop();
-  await context.httpDispatcher.close();
+  await context.httpDispatcher.destroy();
   await context.advisoryLocks.close();
   await context.database.destroy();
 }

@@ -1,4 +1,8 @@
 import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
 import { createTemporaryDatabase, dropDatabase } from '@/dev/backend/databases';
 import { PROJECT_ROOT } from '@/dev/backend/project-root';
@@ -90,6 +94,23 @@ describe('start-up', () => {
 });
 
 describe('shutdown', () => {
+  it('answers a running request and then closes its keep-alive connection', async () => {
+    const server = await startServer(readConfig(settings));
+    const socket = connect(new URL(server.url).port, '127.0.0.1').setEncoding('utf8');
+    socket.write(
+      'POST /auth/login HTTP/1.1\r\nHost: foyer\r\nExpect: 100-continue\r\n' +
+        'Content-Type: application/json\r\nContent-Length: 2\r\n\r\n',
+    );
+    await once(socket, 'data');
+
+    const stopping = server.stop();
+    await sleep(200);
+    socket.write('{}');
+
+    const [response] = await Promise.all([text(socket), stopping]);
+    expect(response).toMatch(/^HTTP\/1.1 400/);
+  }, 30_000);
+
   it('exits with 0 on SIGTERM', async () => {
     const serverProcess = await startServerProcess(settings);
 

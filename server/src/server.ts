@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
 import { closeContext, openContext, type ServerContext } from './context';
@@ -7,11 +8,23 @@ import { startInterval } from './jobs/intervals';
 import { startWorker } from './jobs/worker';
 import { StartupError } from './startup-error';
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+const SHUTDOWN_GRACE_MS = 10_000;
+
 export interface RunningServer {
   url: string;
   context: ServerContext;
   /** Stops accepting requests, waits for running requests and jobs, and disconnects. */
   stop(): Promise<void>;
+}
+
+/** By itself, `close` would wait for the keep-alive timeout of each connection that was busy. */
+async function closeHttpServer(app: FastifyInstance): Promise<void> {
+  const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const graceTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(idleTimer);
+  clearTimeout(graceTimer);
 }
 
 /** Starts one instance: HTTP routes, the job worker and the intervals of every feature. */
@@ -31,7 +44,7 @@ export async function startServer(config: ServerConfig, logger?: Logger): Promis
     url,
     context,
     async stop() {
-      await app.close();
+      await closeHttpServer(app);
       await Promise.all([worker.stop(), context.backgroundWork.stop()]);
       await closeContext(context);
     },

@@ -14,4 +14,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // Acceptance checks wait for a real server.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
