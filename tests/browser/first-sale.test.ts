@@ -8,7 +8,6 @@ import { getTranslator } from '@/locales';
 import { runAdmin } from '@/tests/support/run-admin';
 import { waitUntil } from '@/tests/support/wait-until';
 
-const TEST_TIMEOUT_MS = 180_000;
 const LOGIN = { email: 'kasse@kammerspiele.example', password: 'a password with spaces' };
 const t = getTranslator('en');
 
@@ -90,25 +89,21 @@ async function sellOneTicket(app: AppDriver) {
   await app.press('Pay exactly €12.50 in cash');
 }
 
-it(
-  'goes from an empty database through the CLI and the checklist to a printed sale',
-  async () => {
-    await runProviderCommands();
-    const app = await openApp(
-      { browser, backend, previewUrl: process.env.FOYER_PREVIEW_URL },
-      { role: null },
-    );
-    await submitLogin(app, t, LOGIN);
-    await completeChecklist(app);
-    await sellOneTicket(app);
+it('goes from an empty database through the CLI and the checklist to a printed sale', async () => {
+  await runProviderCommands();
+  const app = await openApp(
+    { browser, backend, previewUrl: process.env.FOYER_PREVIEW_URL },
+    { role: null },
+  );
+  await submitLogin(app, t, LOGIN);
+  await completeChecklist(app);
+  await sellOneTicket(app);
 
-    const [, ticket, receipt] = await waitUntil(
-      () => backend.printer.getPrintouts().length === 3 && backend.printer.getPrintouts(),
-    );
-    expect(ticket.text).toContain('Light and Shadow');
-    expect(receipt.text).toMatch(/Kammerspiele Leipzig.*Gottschedstraße 16.*R1-000001.*12\.50/s);
-    expect(receipt.qrCodes).toEqual([expect.stringMatching(/^V0;/)]);
-    expect(backend.printer.getDrawerPulses()).toHaveLength(1);
-  },
-  TEST_TIMEOUT_MS,
-);
+  const [, ticket, receipt] = await waitUntil(
+    () => backend.printer.getPrintouts().length === 3 && backend.printer.getPrintouts(),
+  );
+  expect(ticket.text).toContain('Light and Shadow');
+  expect(receipt.text).toMatch(/Kammerspiele Leipzig.*Gottschedstraße 16.*R1-000001.*12\.50/s);
+  expect(receipt.qrCodes).toEqual([expect.stringMatching(/^V0;/)]);
+  expect(backend.printer.getDrawerPulses()).toHaveLength(1);
+});
