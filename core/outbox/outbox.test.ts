@@ -55,8 +55,8 @@ it('replays in order after a restart', async () => {
 
 it('lets no entry overtake one that met a server error', async () => {
   await enqueueFloats(2);
-  const answer = jest.fn().mockRejectedValueOnce(new ApiError('unavailable', 'No database'));
-  register.api.setHandler(recordFloatEndpoint, answer);
+  const handleFloat = jest.fn().mockRejectedValueOnce(new ApiError('unavailable', 'No database'));
+  register.api.setHandler(recordFloatEndpoint, handleFloat);
   register.network = 'connected';
 
   await advanceTime(10_000);

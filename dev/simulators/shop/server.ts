@@ -52,7 +52,7 @@ export function createServer(routes: readonly ShopRoute[], faults: FaultState): 
   }
 
   /** Returns null to close the connection without a reply. */
-  async function answer(route: ShopRoute, request: ShopRequest): Promise<Reply | null> {
+  async function handleRequest(route: ShopRoute, request: ShopRequest): Promise<Reply | null> {
     const requestLine = `${request.method} ${request.url}`;
     logRequest(faults, requestLine);
     if (faults.isDown) return null;
@@ -75,7 +75,7 @@ export function createServer(routes: readonly ShopRoute[], faults: FaultState): 
       url: `/api/v1/organizers/:organizer/${route.path}`,
       async handler(request: ShopRequest, response) {
         response.header('x-page-generated', new Date().toISOString());
-        const reply = await answer(route, request);
+        const reply = await handleRequest(route, request);
         if (reply) sendReply(response, reply);
         else response.hijack().raw.destroy();
         return response;
