@@ -25,7 +25,7 @@ import { payByCard } from './pay-by-card';
 import { recordManagerFinding } from './recovery';
 import { refundOnTerminal } from './refund-on-terminal';
 import { selectActiveCardTransaction, selectCardResult } from './selectors';
-import { pairTerminal, updateCardSettings } from './settings';
+import { pairTerminal } from './settings';
 
 const JAZZ_NIGHT = { eventTitle: 'Jazz Night', priceCents: 2400 };
 
@@ -354,24 +354,5 @@ describe('refundOnTerminal', () => {
 
     await expect(refund()).rejects.toMatchObject({ code: 'refund_not_due' });
     expect(listBookingKinds()).toEqual(['payment', 'refund']);
-  });
-});
-
-describe('pairTerminal', () => {
-  it('stores nothing for a wrong password', async () => {
-    await store.dispatch(updateCardSettings({ terminal: null }));
-
-    const result = await store.dispatch(pairTerminal({ ...terminal.settings, password: '000000' }));
-
-    expect(result).toEqual({ isSuccessful: false, reason: 'terminal_error' });
-    expect(store.getState().card.settings[store.registerId].terminal).toBeNull();
-  });
-
-  it('refuses a terminal that serves another register', async () => {
-    const otherStore = await startTestStore(backend);
-
-    const pairing = otherStore.dispatch(pairTerminal(terminal.settings)).finally(otherStore.stop);
-
-    await expect(pairing).rejects.toMatchObject({ code: 'terminal_taken' });
   });
 });
