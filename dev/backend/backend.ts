@@ -19,6 +19,9 @@ import { createHttpApi } from '@/services/api/http-api';
 import { createTemporaryDatabase, dropDatabase } from './databases';
 import { type Gateway, startGateway } from './gateway';
 
+/** Lets the server's worker threads load its TypeScript sources. */
+const WORKER_EXEC_ARGV = ['--require', 'tsx/cjs'];
+
 export interface Simulators {
   shop: ShopSimulator;
   fiscal: FiscalSimulator;
@@ -77,7 +80,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
     ...simulators.datev.settings,
     ...options.settings,
   };
-  const server = await startServer(readConfig(settings));
+  const server = await startServer(readConfig(settings), { workerExecArgv: WORKER_EXEC_ARGV });
 
   const gateway = await startGateway({
     serverUrl: server.url,

@@ -8,6 +8,7 @@ import { migrateDatabase } from './database/migrate';
 import type { Database } from './database/schema';
 import { type BackgroundWork, createBackgroundWork } from './jobs/background-work';
 import { createLogger } from './logger';
+import { createPdfRenderer, type PdfRenderer } from './pdf/renderer';
 import { createSecretCipher, type SecretCipher } from './secret-cipher';
 
 /** What services share within one server instance. */
@@ -21,12 +22,19 @@ export interface ServerContext {
   secretCipher: SecretCipher;
   /** The connection pool for calls to outside services. */
   httpDispatcher: Dispatcher;
+  pdfRenderer: PdfRenderer;
+}
+
+export interface ContextOptions {
+  logger?: Logger;
+  /** The Node options of worker threads. Default: those of this process. */
+  workerExecArgv?: string[];
 }
 
 /** Connects to the database and migrates it. */
 export async function openContext(
   config: ServerConfig,
-  logger: Logger = createLogger(config.LOG_LEVEL),
+  { logger = createLogger(config.LOG_LEVEL), workerExecArgv }: ContextOptions = {},
 ): Promise<ServerContext> {
   const pool = await connectPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   const database = createDatabase(pool);
@@ -40,11 +48,13 @@ export async function openContext(
     backgroundWork: createBackgroundWork(logger),
     secretCipher: createSecretCipher(config.SECRET_KEY),
     httpDispatcher: new Agent(),
+    pdfRenderer: createPdfRenderer(workerExecArgv),
   };
 }
 
 export async function closeContext(context: ServerContext): Promise<void> {
   await context.backgroundWork.stop();
+  await context.pdfRenderer.close();
   await context.httpDispatcher.destroy();
   await context.advisoryLocks.close();
   await context.database.destroy();

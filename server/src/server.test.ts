@@ -46,7 +46,7 @@ beforeAll(async () => {
     LOG_LEVEL: 'error',
   };
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  servers = await Promise.all([1, 2, 3].map(() => startServer(readConfig(settings), logger)));
+  servers = await Promise.all([1, 2, 3].map(() => startServer(readConfig(settings), { logger })));
 });
 
 afterAll(async () => {

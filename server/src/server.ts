@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
-import { closeContext, openContext, type ServerContext } from './context';
+import { closeContext, type ContextOptions, openContext, type ServerContext } from './context';
 import { FEATURES } from './features';
 import { buildApp } from './http/app';
 import { startInterval } from './jobs/intervals';
@@ -28,8 +27,11 @@ async function closeHttpServer(app: FastifyInstance): Promise<void> {
 }
 
 /** Starts one instance: HTTP routes, the job worker and the intervals of every feature. */
-export async function startServer(config: ServerConfig, logger?: Logger): Promise<RunningServer> {
-  const context = await openContext(config, logger);
+export async function startServer(
+  config: ServerConfig,
+  options?: ContextOptions,
+): Promise<RunningServer> {
+  const context = await openContext(config, options);
   const app = await buildApp(context, FEATURES);
   await app.ready();
   const url = await app.listen({ host: config.HOST, port: config.PORT }).catch((error: Error) => {

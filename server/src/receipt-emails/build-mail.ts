@@ -5,10 +5,14 @@ import { calculateTotalCents } from '@/domain/order';
 import { getTranslator } from '@/locales';
 import { renderMail } from '../mail/render-mail';
 import type { Mail } from '../mail/send-mail';
-import { renderPdf } from './render-pdf';
+import type { PdfRenderer } from '../pdf/renderer';
 
 /** A short summary in the body, and the full fiscal receipt as a PDF. */
-export async function buildReceiptMail(receipt: ReceiptInput, to: string): Promise<Mail> {
+export async function buildReceiptMail(
+  pdfRenderer: PdfRenderer,
+  receipt: ReceiptInput,
+  to: string,
+): Promise<Mail> {
   const { organisation, language, orderNumber, order } = receipt;
   const { name: senderName, address, timeZone } = organisation;
   const t = getTranslator(language);
@@ -39,7 +43,7 @@ export async function buildReceiptMail(receipt: ReceiptInput, to: string): Promi
   const attachment = {
     filename: `${t('card.mail.fileName')}-${orderNumber}.pdf`,
     contentType: 'application/pdf',
-    content: await renderPdf(buildReceiptDocument(receipt), subject),
+    content: await pdfRenderer.render({ document: buildReceiptDocument(receipt), title: subject }),
   };
   return { ...bodies, senderName, to, subject, attachments: [attachment] };
 }

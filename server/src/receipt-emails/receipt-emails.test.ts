@@ -10,7 +10,7 @@ let backend;
 let device;
 let item;
 
-async function sell(overrides = {}) {
+async function sellOrder(overrides = {}) {
   const order = buildPaidOrder(device, { ...buildOrder(item, 2), ...overrides });
   const { number } = await device.call(submitOrderEndpoint, { body: order });
   await device.call(signOrderEndpoint, { params: { id: order.id } });
@@ -50,7 +50,7 @@ afterAll(() => backend.stop());
 
 describe('POST /orders/:id/receipt-emails', () => {
   it('sends the total with the receipt attached as a PDF', async () => {
-    const order = await sell();
+    const order = await sellOrder();
 
     const message = await waitForMessage((await requestEmail(order)).email);
 
@@ -60,7 +60,7 @@ describe('POST /orders/:id/receipt-emails', () => {
   });
 
   it('writes in the requested language', async () => {
-    const order = await sell();
+    const order = await sellOrder();
 
     const message = await waitForMessage((await requestEmail(order, { language: 'de' })).email);
 
@@ -68,7 +68,7 @@ describe('POST /orders/:id/receipt-emails', () => {
   });
 
   it('keeps markup in an event title as text (F17)', async () => {
-    const order = await sell({ eventTitle: '<script>alert(1)</script>' });
+    const order = await sellOrder({ eventTitle: '<script>alert(1)</script>' });
 
     const message = await waitForMessage((await requestEmail(order)).email);
 
@@ -76,7 +76,7 @@ describe('POST /orders/:id/receipt-emails', () => {
   });
 
   it('drops the address once the message is sent', async () => {
-    const { id } = await requestEmail(await sell());
+    const { id } = await requestEmail(await sellOrder());
 
     await waitUntil(async () => (await getRow(id)).sentAt);
 
@@ -84,19 +84,19 @@ describe('POST /orders/:id/receipt-emails', () => {
   });
 
   it('sends one message for a repeated request', async () => {
-    const order = await sell();
+    const order = await sellOrder();
     const request = await requestEmail(order);
     await waitUntil(async () => (await getRow(request.id)).sentAt);
 
     await requestEmail(order, request);
-    await waitForMessage((await requestEmail(await sell())).email);
+    await waitForMessage((await requestEmail(await sellOrder())).email);
 
     expect(listMails(request.email)).toHaveLength(1);
   });
 
   it('retries after the mail server was unavailable', async () => {
     backend.mail.setUnavailable(true);
-    const { email } = await requestEmail(await sell());
+    const { email } = await requestEmail(await sellOrder());
     const failedJobsQuery = 'select from graphile_worker.jobs where last_error is not null';
     await waitUntil(async () => (await backend.context.pool.query(failedJobsQuery)).rowCount);
 
@@ -107,7 +107,7 @@ describe('POST /orders/:id/receipt-emails', () => {
 
   it("drops a waiting address when the order's buyer data is erased", async () => {
     backend.mail.setUnavailable(true);
-    const order = await sell();
+    const order = await sellOrder();
     const { id } = await requestEmail(order);
 
     await device.call(eraseBuyerDataEndpoint, { params: { id: order.id } });
@@ -116,7 +116,7 @@ describe('POST /orders/:id/receipt-emails', () => {
   });
 
   it('refuses an address with a second header', async () => {
-    const request = requestEmail(await sell(), {
+    const request = requestEmail(await sellOrder(), {
       email: 'a@buyer.example\r\nBcc: b@buyer.example',
     });
 

@@ -1,5 +1,6 @@
-import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { openSync } from 'fontkit';
+import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import type { Alignment, DocumentBlock, PrintDocument, TextSize } from '@/domain/documents/blocks';
 
@@ -15,14 +16,25 @@ const BLOCK_GAP = 2;
 const QR_WIDTH = 150;
 const FONT_SIZES: Record<TextSize, number> = { normal: 8.5, tall: 13, large: 18 };
 
-const FONT_DIRECTORY = path.dirname(require.resolve('@expo-google-fonts/inter'));
-const REGULAR_FONT = path.join(FONT_DIRECTORY, '400Regular/Inter_400Regular.ttf');
-const BOLD_FONT = path.join(FONT_DIRECTORY, '700Bold/Inter_700Bold.ttf');
+// Opened once for all documents: parsing a font's kerning table costs more than drawing a receipt.
+const REGULAR_FONT = openFont('400Regular/Inter_400Regular.ttf');
+const BOLD_FONT = openFont('700Bold/Inter_700Bold.ttf');
+
+export interface PdfInput {
+  document: PrintDocument;
+  title: string;
+}
 
 interface Cell {
   text: string;
   width: number;
   align: Alignment;
+}
+
+/** PDFKit accepts a fontkit font, which its type declarations do not list. */
+function openFont(fileName: string): PDFKit.Mixins.PDFFontSource {
+  const font: unknown = openSync(require.resolve(`@expo-google-fonts/inter/${fileName}`));
+  return font as PDFKit.Mixins.PDFFontSource;
 }
 
 function setFont(
@@ -109,22 +121,20 @@ function drawBlock(pdf: Pdf, block: DocumentBlock): void {
   }
 }
 
-export async function renderPdf(document: PrintDocument, title: string): Promise<Buffer> {
-  // Loaded on first use: the library's font tables would slow every start of server and CLI.
-  const { default: PDFDocument } = await import('pdfkit');
+function drawPage({ document, title }: PdfInput, pageHeight: number): Pdf {
+  const pdf = new PDFDocument({
+    size: [PAGE_WIDTH, pageHeight],
+    margin: MARGIN,
+    info: { Title: title, Creator: 'Foyer' },
+  });
+  document.forEach((block) => drawBlock(pdf, block));
+  return pdf;
+}
 
-  function drawPage(pageHeight: number): Pdf {
-    const pdf = new PDFDocument({
-      size: [PAGE_WIDTH, pageHeight],
-      margin: MARGIN,
-      info: { Title: title, Creator: 'Foyer' },
-    });
-    document.forEach((block) => drawBlock(pdf, block));
-    pdf.end();
-    return pdf;
-  }
-
+export function renderPdf(input: PdfInput): Promise<Buffer> {
   // The first pass only measures the height.
-  const contentBottom = drawPage(MAX_PAGE_HEIGHT).y;
-  return buffer(drawPage(contentBottom + 2 * MARGIN));
+  const contentBottom = drawPage(input, MAX_PAGE_HEIGHT).y;
+  const pdf = drawPage(input, contentBottom + 2 * MARGIN);
+  pdf.end();
+  return buffer(pdf);
 }

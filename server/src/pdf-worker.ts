@@ -1,0 +1,2 @@
+/** The entry point of the worker thread that `createPdfRenderer` starts. */
+export { renderPdf as default } from './pdf/render-pdf';
