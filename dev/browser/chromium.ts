@@ -23,6 +23,8 @@ export function launchChromium(): Promise<Browser> {
     args: [
       // Text gets its unhinted width, as on a phone.
       '--font-render-hinting=none',
+      // Without a graphics card, the emulated GPU is slower than software rendering.
+      '--disable-gpu',
       '--use-fake-device-for-media-stream',
       // Pages reach loopback only.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',

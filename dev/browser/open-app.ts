@@ -67,20 +67,21 @@ async function createStorageEntries(
 }
 
 /**
- * Sets the padding of the element that react-native-safe-area-context measures. Chromium's own
- * emulation would also pad the toast library's empty containers, which then cover the controls.
+ * Sets the padding of the element that react-native-safe-area-context measures, to the insets of
+ * the device with the viewport's width. Chromium's own emulation would also pad the toast
+ * library's empty containers, which then cover the controls.
  */
-async function emulateSafeAreas(
-  page: Page,
-  insets: { top: number; bottom: number },
-): Promise<void> {
-  await page.addInitScript(({ top, bottom }) => {
+async function emulateSafeAreas(page: Page): Promise<void> {
+  const rules = Object.values(DEVICES).map(
+    ({ width, insets }) => `@media (width: ${width}px) {
+      [style*="safe-area-inset"] { padding: ${insets.top}px 0 ${insets.bottom}px !important }
+    }`,
+  );
+  await page.addInitScript((css) => {
     const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync(
-      `[style*="safe-area-inset"] { padding: ${top}px 0 ${bottom}px !important }`,
-    );
+    styleSheet.replaceSync(css);
     document.adoptedStyleSheets = [styleSheet];
-  }, insets);
+  }, rules.join('\n'));
 }
 
 /** Opens the preview in a new browser context and resolves when its first screen has rendered. */
@@ -89,7 +90,7 @@ export async function openApp(
   options: OpenAppOptions = {},
 ): Promise<AppDriver> {
   const { browser, backend, previewUrl, device = 'phone', language = 'en', scale } = environment;
-  const { width, height, insets } = DEVICES[device];
+  const { width, height } = DEVICES[device];
   const localStorage = await createStorageEntries(environment, options);
   const context = await browser.newContext({
     viewport: { width, height },
@@ -100,7 +101,7 @@ export async function openApp(
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
   const page = await context.newPage();
-  await emulateSafeAreas(page, insets);
+  await emulateSafeAreas(page);
 
   const app = createAppDriver(page, getTranslator(language));
   await options.beforeLoad?.(app);

@@ -9,6 +9,7 @@ import { createDevPrinterDependencies } from '@/dev/fakes/printer-dependencies';
 import { createRelayTcp } from '@/dev/transport/relay-tcp';
 import { createHttpApi } from '@/services/api/http-api';
 import { createZvtTerminal } from '@/services/card-terminal/zvt/zvt-terminal';
+import { installBarcodeDetectorStandIn } from './barcode-detector';
 import { readPreviewOptions } from './options';
 import { clearStaleStorage } from './stale-storage';
 
@@ -35,4 +36,5 @@ function Preview(): ReactElement {
   return createElement(App, { dependencies });
 }
 
+installBarcodeDetectorStandIn();
 registerRootComponent(Preview);

@@ -21,7 +21,8 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'
   .concat('input', 'textarea')
   .join(',');
 
-async function findAxeViolations(page: Page): Promise<string[]> {
+/** Returns one line for each missing label, low contrast and nested control on `page`. */
+export async function findAxeViolations(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async (rules) => {
     const pageAxe = (window as unknown as { axe: typeof axe }).axe;
@@ -29,6 +30,8 @@ async function findAxeViolations(page: Page): Promise<string[]> {
       runOnly: rules,
       resultTypes: ['violations'],
       elementRef: true,
+      selectors: false,
+      preload: false,
     });
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(
@@ -39,7 +42,8 @@ async function findAxeViolations(page: Page): Promise<string[]> {
   }, AXE_RULES);
 }
 
-function findSmallTouchTargets(page: Page): Promise<string[]> {
+/** Returns one line for each control on `page` that is smaller than `MIN_TOUCH_SIZE`. */
+export function findSmallTouchTargets(page: Page): Promise<string[]> {
   return page.locator(CONTROL_SELECTOR).evaluateAll(
     (controls: HTMLElement[], minSize) =>
       controls
@@ -51,9 +55,4 @@ function findSmallTouchTargets(page: Page): Promise<string[]> {
         ),
     MIN_TOUCH_SIZE,
   );
-}
-
-/** Returns one line for each missing label, low contrast and small touch target on `page`. */
-export async function findAccessibilityProblems(page: Page): Promise<string[]> {
-  return [...(await findAxeViolations(page)), ...(await findSmallTouchTargets(page))];
 }

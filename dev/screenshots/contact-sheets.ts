@@ -1,12 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Browser } from 'playwright-core';
-import type { DeviceName } from '@/dev/browser/devices';
+import type { Page } from 'playwright-core';
+import { launchChromium } from '@/dev/browser/chromium';
+import type { Picture } from './play-scene';
 
-const GRIDS: Record<DeviceName, { columnCount: number; rowCount: number; imageWidth: number }> = {
+interface Grid {
+  columnCount: number;
+  rowCount: number;
+  imageWidth: number;
+}
+
+const GRIDS: Record<Picture['medium'], Grid> = {
   phone: { columnCount: 5, rowCount: 2, imageWidth: 330 },
   small: { columnCount: 5, rowCount: 2, imageWidth: 320 },
   tablet: { columnCount: 2, rowCount: 2, imageWidth: 850 },
+  portrait: { columnCount: 4, rowCount: 2, imageWidth: 460 },
+  paper: { columnCount: 5, rowCount: 1, imageWidth: 360 },
 };
 
 async function renderFigure(imagePath: string, imageWidth: number): Promise<string> {
@@ -17,31 +26,36 @@ async function renderFigure(imagePath: string, imageWidth: number): Promise<stri
   </figure>`;
 }
 
-/** Arranges `imagePaths` in grids, saved as `<pathPrefix>-1.png` and so on. Returns those paths. */
-export async function writeContactSheets(
-  browser: Browser,
-  imagePaths: string[],
-  device: DeviceName,
-  pathPrefix: string,
-): Promise<string[]> {
-  const { columnCount, rowCount, imageWidth } = GRIDS[device];
-  const sheetSize = columnCount * rowCount;
-  const page = await browser.newPage();
-  const sheetPaths: string[] = [];
+async function writeSheet(
+  page: Page,
+  pictures: Picture[],
+  { columnCount, imageWidth }: Grid,
+  sheetPath: string,
+): Promise<void> {
+  const figures = await Promise.all(
+    pictures.map((picture) => renderFigure(picture.path, imageWidth)),
+  );
+  await page.setContent(`<main style="display: inline-grid; gap: 14px; padding: 14px;
+    grid-template-columns: repeat(${Math.min(columnCount, figures.length)}, max-content);
+    background: #c5cedb; font: 600 13px sans-serif; text-align: center">${figures.join('')}</main>`);
+  await page.locator('main').screenshot({ path: sheetPath });
+}
 
-  for (let startIndex = 0; startIndex < imagePaths.length; startIndex += sheetSize) {
-    const figures = await Promise.all(
-      imagePaths
-        .slice(startIndex, startIndex + sheetSize)
-        .map((imagePath) => renderFigure(imagePath, imageWidth)),
-    );
-    await page.setContent(`<main style="display: inline-grid; gap: 14px; padding: 14px;
-      grid-template-columns: repeat(${Math.min(columnCount, figures.length)}, max-content);
-      background: #c5cedb; font: 600 13px sans-serif; text-align: center">${figures.join('')}</main>`);
-    const sheetPath = `${pathPrefix}-${sheetPaths.length + 1}.png`;
-    await page.locator('main').screenshot({ path: sheetPath });
-    sheetPaths.push(sheetPath);
+/** Arranges `pictures` in grids, saved in `directory` as `sheet-<medium>-<number>.png`. */
+export async function writeContactSheets(pictures: Picture[], directory: string): Promise<void> {
+  const browser = await launchChromium();
+  try {
+    const page = await browser.newPage();
+    for (const [medium, grid] of Object.entries(GRIDS)) {
+      const remainingPictures = pictures.filter((picture) => picture.medium === medium);
+      for (let sheetNumber = 1; remainingPictures.length > 0; sheetNumber++) {
+        const sheetPictures = remainingPictures.splice(0, grid.columnCount * grid.rowCount);
+        const sheetPath = path.join(directory, `sheet-${medium}-${sheetNumber}.png`);
+        await writeSheet(page, sheetPictures, grid, sheetPath);
+        console.log(sheetPath);
+      }
+    }
+  } finally {
+    await browser.close();
   }
-  await page.close();
-  return sheetPaths;
 }

@@ -1,11 +1,13 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { LANGUAGES } from '@/domain/language';
+import { listAreas } from './load-scenes';
 
-const USAGE = `Usage: npm run screenshots -- DIRECTORY [--area NAME] [--scene TEXT]
-  [--device phone,tablet,small] [--scheme light,dark] [--language en,de]
-  [--scale NUMBER] [--sheet] [--preview-url URL]`;
+const USAGE = `Usage: npm run screenshots -- DIRECTORY [--area NAME,NAME] [--scene TEXT]
+  [--device phone,small,tablet,portrait] [--scheme light,dark] [--language en,de]
+  [--scale NUMBER] [--jobs COUNT] [--sheet] [--preview-url URL]`;
 
 /** A comma-separated subset of `values`; all of them by default. */
 function createListSchema<const Value extends string>(
@@ -22,12 +24,13 @@ const optionsSchema = z.object({
   directory: z
     .string()
     .transform((directory) => path.resolve(process.env.INIT_CWD ?? '', directory)),
-  area: z.string().optional(),
+  area: createListSchema(listAreas()),
   scene: z.string().default(''),
-  device: createListSchema(['phone', 'tablet', 'small']),
+  device: createListSchema(['phone', 'small', 'tablet', 'portrait']),
   scheme: createListSchema(['light', 'dark']),
   language: createListSchema(LANGUAGES),
   scale: z.coerce.number().min(1).max(3).default(1),
+  jobs: z.coerce.number().int().min(1).default(availableParallelism()),
   sheet: z.boolean().default(false),
   'preview-url': z.url().optional(),
 });
@@ -45,6 +48,7 @@ export function parseScreenshotOptions(): ScreenshotOptions {
       scheme: text,
       language: text,
       scale: text,
+      jobs: text,
       sheet: { type: 'boolean' },
       'preview-url': text,
     },

@@ -1,62 +1,62 @@
 import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import { startBackend } from '@/dev/backend/backend';
-import type { DeviceName } from '@/dev/browser/devices';
+import { DEVICES, type DeviceName } from '@/dev/browser/devices';
 import { openApp } from '@/dev/browser/open-app';
 import { seedOrganisation } from '@/dev/seed/organisation';
 import { renderPrintoutSvg } from '@/dev/simulators/printer/printout-svg';
 import type { Language } from '@/domain/language';
 import { getTranslator } from '@/locales';
-import { findAccessibilityProblems } from './accessibility';
+import { TABLET_MIN_WIDTH } from '@/theme/layout';
+import { captureState, type DeviceGroup } from './capture-state';
+import type { NamedScene } from './load-scenes';
 import type { ScreenshotOptions } from './options';
-import type { Scene, SceneContext } from './scene';
+import type { SceneContext } from './scene';
 
-export interface SceneRun {
-  area: string;
-  sceneName: string;
-  scene: Scene;
-  device: DeviceName;
+export interface SceneRun extends NamedScene {
+  devices: DeviceGroup;
   language: Language;
 }
 
+export interface Picture {
+  path: string;
+  /** The device, or "paper" for a printout. */
+  medium: DeviceName | 'paper';
+}
+
 export interface SceneResult {
-  imagePaths: string[];
+  pictures: Picture[];
   problems: string[];
 }
 
-// Longer than the app's transitions and the repaint after a change of color scheme.
-const SETTLE_TIME_MS = 350;
 const PRINTOUT_WIDTH = 420;
 
 /** Runs one scene on its own backend. A failure becomes a problem and a "failed" picture. */
 export async function playScene(
-  { area, sceneName, scene, device, language }: SceneRun,
+  { area, sceneName, scene, devices, language }: SceneRun,
   browser: Browser,
   previewUrl: string,
   { directory, scheme: schemes, scale }: ScreenshotOptions,
 ): Promise<SceneResult> {
-  const result: SceneResult = { imagePaths: [], problems: [] };
+  const [device] = devices;
+  const result: SceneResult = { pictures: [], problems: [] };
   const emptyBackend = await startBackend();
   let page: Page | undefined;
 
-  function addImagePath(...nameParts: string[]): string {
-    const fileName = [area, ...nameParts].join('-').replace(/[^\w-]+/g, '-');
-    const imagePath = path.join(directory, `${fileName}.png`);
-    result.imagePaths.push(imagePath);
+  /** Returns the path to save the picture at. */
+  function addPicture(name: string, medium: Picture['medium'], ...variants: string[]): string {
+    const fileName = [area, name, medium, ...variants, language].join('-');
+    const imagePath = path.join(directory, `${fileName.replace(/[^\w-]+/g, '-')}.png`);
+    result.pictures.push({ path: imagePath, medium });
     return imagePath;
   }
 
   const capture: SceneContext['capture'] = async (name) => {
     if (!page) throw new Error(`capture("${name}") was called before openApp`);
-    // Moves the pointer off the last control, which would keep its hover color.
-    await page.mouse.move(0, 0);
-    for (const scheme of schemes) {
-      await page.emulateMedia({ colorScheme: scheme });
-      await page.waitForTimeout(SETTLE_TIME_MS);
-      await page.screenshot({ path: addImagePath(name, device, scheme, language) });
-      const problems = await findAccessibilityProblems(page);
-      result.problems.push(...problems.map((problem) => `${name} (${scheme}): ${problem}`));
-    }
+    const problems = await captureState(page, devices, schemes, (medium, scheme) =>
+      addPicture(name, medium, scheme),
+    );
+    result.problems.push(...problems.map((problem) => `${name} ${problem}`));
   };
 
   const capturePrintout: SceneContext['capturePrintout'] = async (name, printout) => {
@@ -64,7 +64,7 @@ export async function playScene(
     await paperPage.setContent(
       `<div style="width: ${PRINTOUT_WIDTH}px">${renderPrintoutSvg(printout)}</div>`,
     );
-    await paperPage.locator('svg').screenshot({ path: addImagePath(name, 'paper', language) });
+    await paperPage.locator('svg').screenshot({ path: addPicture(name, 'paper') });
   };
 
   try {
@@ -73,7 +73,7 @@ export async function playScene(
       backend,
       language,
       t: getTranslator(language),
-      isTablet: device === 'tablet',
+      isTablet: DEVICES[device].width >= TABLET_MIN_WIDTH,
       capture,
       capturePrintout,
       openApp: (options) =>
@@ -96,7 +96,7 @@ export async function playScene(
     });
   } catch (error) {
     result.problems.push(`failed: ${error instanceof Error ? error.stack : String(error)}`);
-    await page?.screenshot({ path: addImagePath(sceneName, 'failed', device, language) });
+    await page?.screenshot({ path: addPicture(`${sceneName}-failed`, device) });
   } finally {
     await Promise.all(browser.contexts().map((context) => context.close()));
     await emptyBackend.stop();

@@ -1,78 +1,76 @@
 /** Drives the preview through the scenes in scenes/ and saves each state as a PNG. */
-import { mkdir, readdir } from 'node:fs/promises';
-import path from 'node:path';
-import type { Browser } from 'playwright-core';
+import { mkdir } from 'node:fs/promises';
 import { launchChromium } from '@/dev/browser/chromium';
+import type { DeviceName } from '@/dev/browser/devices';
 import { servePreview } from '@/dev/browser/exported-preview';
+import type { DeviceGroup } from './capture-state';
 import { writeContactSheets } from './contact-sheets';
+import { loadScenes } from './load-scenes';
 import { parseScreenshotOptions, type ScreenshotOptions } from './options';
-import { playScene, type SceneRun } from './play-scene';
-import type { Scenes } from './scene';
+import { playScene, type SceneResult, type SceneRun } from './play-scene';
 
-const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+const DEVICE_GROUPS: DeviceName[][] = [
+  ['phone', 'small'],
+  ['tablet', 'portrait'],
+];
 
-type NamedScene = Pick<SceneRun, 'area' | 'sceneName' | 'scene'>;
-
-async function loadScenes(options: ScreenshotOptions): Promise<NamedScene[]> {
-  const areas = (await readdir(SCENE_DIRECTORY))
-    .filter((fileName) => fileName.endsWith('.ts'))
-    .map((fileName) => path.basename(fileName, '.ts'));
-  const namedScenes: NamedScene[] = [];
-  for (const area of areas.filter((name) => name === (options.area ?? name))) {
-    const { scenes }: { scenes: Scenes } = await import(`./scenes/${area}.ts`);
-    for (const [sceneName, scene] of Object.entries(scenes)) {
-      if (sceneName.includes(options.scene)) namedScenes.push({ area, sceneName, scene });
-    }
-  }
-  if (namedScenes.length === 0)
-    throw new Error(`No scene matches. The areas are ${areas.join(', ')}.`);
-  return namedScenes;
+async function listRuns(options: ScreenshotOptions): Promise<SceneRun[]> {
+  const scenes = await loadScenes(options.area, options.scene);
+  return DEVICE_GROUPS.map((group) => group.filter((device) => options.device.includes(device)))
+    .filter((devices): devices is DeviceGroup => devices.length > 0)
+    .flatMap((devices) =>
+      options.language.flatMap((language) =>
+        scenes.map((scene) => ({ ...scene, devices, language })),
+      ),
+    );
 }
 
-/** Returns the number of problems. */
-async function playScenes(
-  scenes: NamedScene[],
-  browser: Browser,
+function logResult(run: SceneRun, { pictures, problems }: SceneResult, durationMs: number): void {
+  const title = `${run.area}: ${run.sceneName} (${[...run.devices, run.language].join(', ')})`;
+  console.log(`${title}: ${pictures.length} pictures in ${Math.round(durationMs / 1000)} s`);
+  new Set(problems).forEach((problem) => console.log(`  ${problem}`));
+}
+
+/** Plays `options.jobs` runs at a time, each job in its own browser. Keeps the order of `runs`. */
+async function playRuns(
+  runs: SceneRun[],
   previewUrl: string,
   options: ScreenshotOptions,
-): Promise<number> {
-  let problemCount = 0;
-  for (const device of options.device) {
-    const devicePaths: string[] = [];
-    const runs = options.language.flatMap((language) =>
-      scenes.map((scene) => ({ ...scene, device, language })),
-    );
-    for (const run of runs) {
-      const { imagePaths, problems } = await playScene(run, browser, previewUrl, options);
-      console.log(
-        `${run.area}: ${run.sceneName} (${device}, ${run.language}): ${imagePaths.length} pictures`,
-      );
-      new Set(problems).forEach((problem) => console.log(`  ${problem}`));
-      devicePaths.push(...imagePaths);
-      problemCount += new Set(problems).size;
-    }
-    if (options.sheet) {
-      const pathPrefix = path.join(options.directory, `sheet-${options.area ?? 'all'}-${device}`);
-      console.log((await writeContactSheets(browser, devicePaths, device, pathPrefix)).join('\n'));
+): Promise<SceneResult[]> {
+  const results: SceneResult[] = [];
+  // The jobs share this iterator, so each run is taken once.
+  const pendingRuns = runs.entries();
+
+  async function runJob(): Promise<void> {
+    const browser = await launchChromium();
+    try {
+      for (const [index, run] of pendingRuns) {
+        const startTime = performance.now();
+        const result = await playScene(run, browser, previewUrl, options);
+        logResult(run, result, performance.now() - startTime);
+        results[index] = result;
+      }
+    } finally {
+      await browser.close();
     }
   }
-  return problemCount;
+
+  await Promise.all(Array.from({ length: Math.min(options.jobs, runs.length) }, runJob));
+  return results;
 }
 
 async function takeScreenshots(): Promise<void> {
   const options = parseScreenshotOptions();
-  const scenes = await loadScenes(options);
+  const runs = await listRuns(options);
   await mkdir(options.directory, { recursive: true });
-  const browser = await launchChromium();
-  try {
-    const preview = await servePreview(options['preview-url']);
-    const problemCount = await playScenes(scenes, browser, preview.url, options).finally(
-      preview.stop,
-    );
-    if (problemCount > 0) throw new Error(`Problems found: ${problemCount}`);
-  } finally {
-    await browser.close();
-  }
+  const preview = await servePreview(options['preview-url']);
+  const results = await playRuns(runs, preview.url, options).finally(preview.stop);
+
+  const pictures = results.flatMap((result) => result.pictures);
+  if (options.sheet) await writeContactSheets(pictures, options.directory);
+  const failedRunCount = results.filter(({ problems }) => problems.length > 0).length;
+  if (failedRunCount > 0) throw new Error(`${failedRunCount} of ${runs.length} runs had problems.`);
+  console.log(`${pictures.length} pictures from ${runs.length} runs, without problems.`);
 }
 
 takeScreenshots().catch((error: Error) => {

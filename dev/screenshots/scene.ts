@@ -11,7 +11,7 @@ export interface SceneContext {
   t: Translator;
   isTablet: boolean;
   openApp(options?: OpenAppOptions): Promise<AppDriver>;
-  /** Saves the app that was opened last in each color scheme, and checks its accessibility. */
+  /** Saves the app that was opened last in each size and color scheme, and checks its accessibility. */
   capture(name: string): Promise<void>;
   /** Saves a printed document as it looks on paper. */
   capturePrintout(name: string, printout: Printout): Promise<void>;

@@ -1,7 +1,6 @@
 import { recordOpeningFloat } from '@/core/cash-book/movements';
 import { refreshCatalogue } from '@/core/catalogue/poll';
 import type { NodeStore } from '@/dev/backend/node-store';
-import { DEVICES } from '@/dev/browser/devices';
 import { EVENT_SLUGS } from '@/dev/simulators/shop/venue/events';
 import { seedOnlineSales } from '@/dev/simulators/shop/venue/online-sales';
 import { formatCents, formatCompactCents } from '@/domain/money';
@@ -67,12 +66,7 @@ export const scenes: Scenes = {
     await app.press(labels.adultTile);
     await app.press(labels.reducedTile);
     await capture('cart');
-    if (isTablet) {
-      const { width, height } = DEVICES.tablet;
-      await app.page.setViewportSize({ width: height, height: width });
-      await capture('cart-portrait');
-      await app.page.setViewportSize({ width, height });
-    } else {
+    if (!isTablet) {
       await app.press(labels.showCart);
       await capture('cart-expanded');
       await app.press(labels.hideCart);
