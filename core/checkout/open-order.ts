@@ -1,3 +1,4 @@
+import { selectOrderLimitViolation } from '@/core/cart/order-limits';
 import { selectCart, selectCartLines } from '@/core/cart/selectors';
 import { selectAvailableCount } from '@/core/catalogue/selectors';
 import { callWhileOnline } from '@/core/connection/call-while-online';
@@ -39,6 +40,7 @@ function exceedsCachedCapacity(state: RootState): boolean {
 function findBlock(state: RootState, method: PaymentMethod): CheckoutBlock | null {
   if (selectIsPaymentLocked(state)) return 'payment_locked';
   if (isRequiredNameMissing(selectCartLines(state))) return 'name_required';
+  if (selectOrderLimitViolation(state)) return 'order_limit';
   if (selectIsOnline(state)) return null;
   if (method !== 'cash') return 'card_needs_connection';
   if (selectOpenOrder(state)?.isReserved && !selectIsOpenOrderOutdated(state)) return null;

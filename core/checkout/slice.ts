@@ -31,6 +31,7 @@ export type CheckoutBlock =
   | 'card_needs_connection'
   | 'over_capacity'
   | 'name_required'
+  | 'order_limit'
   | 'payment_locked';
 
 export interface CheckoutState extends StoredCheckout {

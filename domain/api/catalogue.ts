@@ -12,6 +12,14 @@ const offerTermsSchema = z.object({
   availableUntil: timestampSchema.nullable(),
 });
 
+/** How many tickets of one shop item an order may have, if it has any. */
+const orderLimitSchema = z.object({
+  /** The price categories with the same `itemId` are counted together. */
+  itemId: z.int(),
+  minCount: z.int().nullable(),
+  maxCount: z.int().nullable(),
+});
+
 export const priceCategorySchema = offerTermsSchema.extend({
   id: idSchema,
   /** "Adult", or "Stalls · Adult" for a variation. */
@@ -20,6 +28,7 @@ export const priceCategorySchema = offerTermsSchema.extend({
   description: localizedTextSchema,
   vatRatePercent: vatRatePercentSchema,
   requiresName: z.boolean(),
+  orderLimit: orderLimitSchema.nullish(),
 });
 
 export const eventSchema = z.object({
@@ -100,6 +109,7 @@ export const UNSELLABLE_REASONS = [
   'approval',
   'membership',
   'gift_card',
+  'sale_period',
   'no_quota',
   'seating_plan',
 ] as const;
@@ -135,6 +145,7 @@ export const shopSyncStatusEndpoint = defineEndpoint({
 
 export type LocalizedText = z.infer<typeof localizedTextSchema>;
 export type OfferTerms = z.infer<typeof offerTermsSchema>;
+export type OrderLimit = z.infer<typeof orderLimitSchema>;
 export type PriceCategory = z.infer<typeof priceCategorySchema>;
 export type CatalogueEvent = z.infer<typeof eventSchema>;
 export type TimeSlot = z.infer<typeof timeSlotSchema>;

@@ -15,8 +15,20 @@ export const catalogue: typeof source = {
     approval: 'Bestellungen müssen freigegeben werden.',
     membership: 'Nur mit Mitgliedschaft erhältlich.',
     gift_card: 'Stellt einen Wertgutschein aus.',
+    sale_period: 'Der Verkauf hat noch nicht begonnen oder ist beendet.',
     no_quota: 'Hat im Onlineshop kein Kontingent.',
     seating_plan: 'Der Saalplan hat mehr als 50.000 Plätze.',
+  },
+  orderLimits: {
+    below_minimum: {
+      title: 'Zu wenige Tickets',
+      message:
+        '„{{name}}“ gibt es erst ab {{limitCount}} Tickets pro Verkauf. Fügen Sie weitere hinzu oder wählen Sie ein anderes Ticket.',
+    },
+    above_maximum: {
+      title: 'Zu viele Tickets',
+      message: '„{{name}}“ ist auf {{limitCount}} pro Verkauf begrenzt. Entfernen Sie die übrigen.',
+    },
   },
   syncErrors: {
     unreachable: 'Der Onlineshop antwortet nicht. Foyer versucht es weiter.',

@@ -13,8 +13,20 @@ export const catalogue = {
     approval: 'Orders need approval.',
     membership: 'Needs a membership.',
     gift_card: 'Issues a gift card.',
+    sale_period: 'Its sale has not started yet, or has ended.',
     no_quota: 'Has no quota in the online shop.',
     seating_plan: 'The seating plan has more than 50,000 seats.',
+  },
+  orderLimits: {
+    below_minimum: {
+      title: 'Too few tickets',
+      message:
+        '“{{name}}” needs at least {{limitCount}} tickets in one sale. Add more, or choose another ticket.',
+    },
+    above_maximum: {
+      title: 'Too many tickets',
+      message: '“{{name}}” is limited to {{limitCount}} per sale. Remove the rest.',
+    },
   },
   syncErrors: {
     unreachable: 'The online shop is not responding. Foyer keeps trying.',

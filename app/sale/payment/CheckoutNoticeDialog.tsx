@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { selectOrderLimitViolation } from '@/core/cart/order-limits';
 import { selectCheckoutBlock, selectCheckoutRefusal } from '@/core/checkout/selectors';
 import { checkoutNoticeDismissed } from '@/core/checkout/slice';
 import { type ApiFailure, isTransientFailure } from '@/domain/api/errors';
@@ -23,13 +24,29 @@ export function CheckoutNoticeDialog(): ReactElement {
   const getErrorText = useErrorText();
   const block = useAppSelector(selectCheckoutBlock);
   const refusal = useAppSelector(selectCheckoutRefusal);
+  const violation = useAppSelector((state) =>
+    block === 'order_limit' ? selectOrderLimitViolation(state) : null,
+  );
   const dismiss = (): void => void dispatch(checkoutNoticeDismissed());
+
+  function describeNotice(): { title: string; message: string } {
+    if (violation) {
+      const { kind, categoryName: name, limitCount } = violation;
+      return {
+        title: t(`catalogue.orderLimits.${kind}.title`),
+        message: t(`catalogue.orderLimits.${kind}.message`, { name, limitCount }),
+      };
+    }
+    if (block && block !== 'order_limit') {
+      return { title: t(`sale.blocks.${block}.title`), message: t(`sale.blocks.${block}.message`) };
+    }
+    return { title: t('sale.payment.refusedTitle'), message: getErrorText(refusal) };
+  }
 
   return (
     <Dialog
       isVisible={block !== null || needsDialog(refusal)}
-      title={block ? t(`sale.blocks.${block}.title`) : t('sale.payment.refusedTitle')}
-      message={block ? t(`sale.blocks.${block}.message`) : getErrorText(refusal)}
+      {...describeNotice()}
       onDismiss={dismiss}
       footer={<Button label={t('common.close')} onPress={dismiss} />}
     />

@@ -41,7 +41,13 @@ export interface CatalogueControls {
 }
 
 const ALL_CHANNELS = { all_sales_channels: true, limit_sales_channels: [] };
-const UNSEATED_OCCURRENCE = { date_to: null, seating_plan: null, seat_category_mapping: {} };
+const DEFAULT_OCCURRENCE = {
+  date_to: null,
+  presale_start: null,
+  presale_end: null,
+  seating_plan: null,
+  seat_category_mapping: {},
+};
 
 function createProductFields(state: ShopState): records.ProductFields {
   return {
@@ -85,6 +91,8 @@ function addItem(state: ShopState, eventSlug: string, draft: ItemDraft): records
     require_voucher: false,
     require_bundling: false,
     issue_giftcard: false,
+    min_per_order: null,
+    max_per_order: null,
     addons: [],
     bundles: [],
     has_variations: variations.length > 0,
@@ -149,7 +157,7 @@ export function createCatalogueControls(state: ShopState): CatalogueControls {
     addEvent(draft) {
       const record = {
         ...ALL_CHANNELS,
-        ...UNSEATED_OCCURRENCE,
+        ...DEFAULT_OCCURRENCE,
         location: null,
         timezone: 'Europe/Berlin',
         currency: 'EUR',
@@ -181,7 +189,7 @@ export function createCatalogueControls(state: ShopState): CatalogueControls {
     addSubevent(eventSlug, draft) {
       const { record, subevents } = getEvent(state, eventSlug);
       const subevent = {
-        ...UNSEATED_OCCURRENCE,
+        ...DEFAULT_OCCURRENCE,
         id: createId(state),
         event: eventSlug,
         name: record.name,

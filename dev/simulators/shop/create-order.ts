@@ -28,6 +28,7 @@ const orderSchema = z.object({
   email: z.email().nullable().default(null),
   sales_channel: validation.salesChannelSchema,
   payment_provider: z.enum(['boxoffice', 'manual', 'banktransfer', 'free']).optional(),
+  tax_rounding_mode: z.string().nullable().default(null),
   payment_date: validation.dateTimeSchema.optional(),
   expires: validation.dateTimeSchema
     .refine((expires) => Date.parse(expires) > Date.now(), 'Expiration date must be in the future.')
@@ -131,6 +132,7 @@ function buildOrder(state: ShopState, event: EventState, request: OrderRequest):
     expires: request.expires ?? new Date(Date.now() + DEFAULT_PAYMENT_TERM_MS).toISOString(),
     total,
     sales_channel: request.sales_channel,
+    tax_rounding_mode: request.tax_rounding_mode,
     api_meta: request.api_meta,
     invoice_address: request.invoice_address,
     payments: provider ? [{ local_id: 1, amount: total, provider, ...payment }] : [],

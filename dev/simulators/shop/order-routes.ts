@@ -21,6 +21,13 @@ function listModifiedOrders({ orderChanges }: ShopState, modifiedSinceMs: number
   );
 }
 
+function listOrders(state: ShopState, request: ShopRequest): OrderRecord[] {
+  const createdSinceMs = readTimeParameter(request, 'created_since');
+  return listModifiedOrders(state, readTimeParameter(request, 'modified_since')).filter(
+    (order) => Date.parse(order.datetime) >= createdSinceMs,
+  );
+}
+
 export function createOrderRoutes(state: ShopState): ShopRoute[] {
   const findEvent = ({ params }: ShopRequest): EventState => getEvent(state, params.event);
 
@@ -56,11 +63,7 @@ export function createOrderRoutes(state: ShopState): ShopRoute[] {
       deleteCartPosition(event, requireRecord(event.cartPositions.get(Number(request.params.id))));
     }),
     route('GET', 'orders/', 200, (request) =>
-      paginate(
-        request,
-        listModifiedOrders(state, readTimeParameter(request, 'modified_since')),
-        (order) => serializeOrder(order, request),
-      ),
+      paginate(request, listOrders(state, request), (order) => serializeOrder(order, request)),
     ),
     route('POST', orders, 201, (request) => createOrder(state, findEvent(request), request.body)),
     route('GET', `${orders}:id/`, 200, (request) => serializeOrder(findOrder(request), request)),

@@ -17,6 +17,8 @@ export interface Occurrence {
   location: Text | null;
   date_from: string;
   date_to: string | null;
+  presale_start: string | null;
+  presale_end: string | null;
   seating_plan: number | null;
   seat_category_mapping: Record<string, number>;
 }
@@ -69,6 +71,8 @@ export interface ItemRecord extends ProductFields {
   require_voucher: boolean;
   require_bundling: boolean;
   issue_giftcard: boolean;
+  min_per_order: number | null;
+  max_per_order: number | null;
   addons: { addon_category: number; min_count: number; max_count: number }[];
   bundles: { bundled_item: number; count: number }[];
   has_variations: boolean;
@@ -191,6 +195,8 @@ export interface OrderRecord {
   expires: string;
   total: string;
   sales_channel: string;
+  /** Null: the event's own mode applies, which can change the prices of the positions. */
+  tax_rounding_mode: string | null;
   api_meta: Record<string, unknown>;
   invoice_address: { name: string } | null;
   payments: (Transfer & { payment_date: string | null })[];

@@ -43,7 +43,12 @@ export interface SaleControls {
   setSeatBlocked(slot: SlotReference, seatGuid: string, isBlocked: boolean): void;
   cancelOrder(code: string): void;
   expireOrder(code: string): void;
-  updateOrder(code: string, changes: Partial<Pick<OrderRecord, 'email' | 'testmode'>>): void;
+  /** The order feed does not report this. */
+  deleteOrder(code: string): void;
+  updateOrder(
+    code: string,
+    changes: Partial<Pick<OrderRecord, 'email' | 'testmode' | 'datetime'>>,
+  ): void;
   cancelTicket(secret: string): void;
   blockTicket(secret: string): void;
   /** Returns the new secret. */
@@ -119,6 +124,16 @@ export function createSaleControls(state: ShopState): SaleControls {
     },
     cancelOrder: (code) => cancelOrder(state, getOrder(state, code)),
     expireOrder: (code) => expireOrder(state, getOrder(state, code)),
+    deleteOrder(code) {
+      const order = getOrder(state, code);
+      if (order.status !== 'c') cancelOrder(state, order);
+      state.orders.delete(code);
+      state.orderChanges = state.orderChanges.filter((change) => change.order !== order);
+      for (const { id, secret } of order.positions) {
+        state.ticketsByPositionId.delete(id);
+        state.ticketsBySecret.delete(secret);
+      }
+    },
     updateOrder: (code, changes) =>
       touchOrder(state, Object.assign(getOrder(state, code), changes)),
     cancelTicket: (secret) => cancelPosition(state, getTicket(secret)),

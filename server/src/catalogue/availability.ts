@@ -4,6 +4,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
 import { matchChanges, parseVersion, probeChanges, type Snapshot } from './change-probe';
 import { markEventOpen } from './open-events';
+import { ORDER_LIMIT } from './order-limit';
 
 type Listed<Row> = Row & { isOffered: boolean };
 
@@ -44,6 +45,7 @@ async function selectEvents(
       select coalesce(json_agg(json_build_object(
         'id', id, 'name', name, 'description', description, 'priceCents', price_cents,
         'vatRatePercent', vat_rate_percent, 'requiresName', requires_name,
+        'orderLimit', ${ORDER_LIMIT},
         'availableFrom', ${formatTimestamp('availableFrom')},
         'availableUntil', ${formatTimestamp('availableUntil')}
       ) order by sort_index), '[]')

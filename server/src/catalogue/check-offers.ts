@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
-import type { TimeSlot } from '@/domain/api/catalogue';
+import type { OrderLimit, TimeSlot } from '@/domain/api/catalogue';
 import type { VatRatePercent } from '@/domain/money';
 import { getOffer } from '@/domain/offers';
+import { findOrderLimitViolation } from '@/domain/order-limits';
 import type { Database } from '../database/schema';
+import { ORDER_LIMIT } from './order-limit';
 import type { QuotaDemand } from './quota-reservations';
 
 /** A cart that was filled just before the slot ended can still be paid. */
@@ -17,6 +19,7 @@ export interface OfferedTicket extends QuotaDemand {
 
 /**
  * `unknown`: the slot or the price category does not belong to the organisation's event.
+ * `not_on_sale`: also for an order with too few or too many tickets of one item.
  * `price_changed`: the price or the VAT rate differs.
  */
 export type OfferProblemKind =
@@ -38,6 +41,7 @@ interface OfferRow extends Pick<TimeSlot, 'seatCategories' | 'offerOverrides'> {
   priceCents: number;
   vatRatePercent: VatRatePercent;
   requiresName: boolean;
+  orderLimit: OrderLimit | null;
   availableFrom: Date | null;
   availableUntil: Date | null;
   endsAt: Date;
@@ -52,7 +56,7 @@ async function selectOffers(
 ): Promise<OfferRow[]> {
   const { rows } = await sql<OfferRow>`
     select category.id, category.price_cents, category.vat_rate_percent, category.requires_name,
-      category.available_from, category.available_until,
+      category.available_from, category.available_until, ${ORDER_LIMIT} as order_limit,
       slot.id as time_slot_id, slot.ends_at, slot.seat_categories, slot.offer_overrides,
       not (events.is_withdrawn or slot.is_withdrawn or category.is_withdrawn)
         and coalesce(events.unsellable_reason, category.unsellable_reason) is null
@@ -98,9 +102,15 @@ export async function checkOffers(
 ): Promise<OfferProblem[]> {
   const rows = await selectOffers(database, organisationId, eventId, tickets);
   const rowsByKey = new Map(rows.map((row) => [row.timeSlotId + row.id, row]));
-  return tickets.flatMap((ticket, ticketIndex) => {
-    const row = rowsByKey.get(ticket.timeSlotId + ticket.priceCategoryId);
-    const kind = row ? findProblem(ticket, row, nowMs) : 'unknown';
+  const ticketRows = tickets.map((ticket) =>
+    rowsByKey.get(ticket.timeSlotId + ticket.priceCategoryId),
+  );
+  const violation = findOrderLimitViolation(ticketRows.map((row) => row?.orderLimit));
+  return tickets.flatMap((ticket, ticketIndex): OfferProblem[] => {
+    const row = ticketRows[ticketIndex];
+    if (!row) return [{ kind: 'unknown', ticketIndex }];
+    const kind =
+      ticketIndex === violation?.ticketIndex ? 'not_on_sale' : findProblem(ticket, row, nowMs);
     return kind ? [{ kind, ticketIndex }] : [];
   });
 }

@@ -49,7 +49,7 @@ export function buildEventRow(source: EventSource, salesChannel: string): EventR
 
 export function buildPriceCategoryRows(source: EventSource): PriceCategoryRow[] {
   return source.products.map((product, sortIndex) => {
-    const terms = resolveTerms(product);
+    const terms = resolveTerms(product, source.event);
     return {
       ...(hasValidPrice(terms)
         ? terms
@@ -64,6 +64,9 @@ export function buildPriceCategoryRows(source: EventSource): PriceCategoryRow[] 
       description: JSON.stringify(product.description),
       vatRatePercent: product.vatRatePercent,
       requiresName: product.requiresName,
+      // The shop treats 0 as no limit.
+      minPerOrder: product.item.min_per_order || null,
+      maxPerOrder: product.item.max_per_order || null,
       unsellableReason: product.unsellableReason,
       isWithdrawn: !product.isActive,
     };
@@ -71,13 +74,13 @@ export function buildPriceCategoryRows(source: EventSource): PriceCategoryRow[] 
 }
 
 function buildOfferOverrides(
-  products: Product[],
+  { event, products }: EventSource,
   subevent: ShopSubevent,
 ): TimeSlot['offerOverrides'] {
   const overrides: TimeSlot['offerOverrides'] = {};
   for (const product of products) {
-    const terms = resolveTerms(product, subevent);
-    if (isDeepStrictEqual(terms, resolveTerms(product))) continue;
+    const terms = resolveTerms(product, event, subevent);
+    if (isDeepStrictEqual(terms, resolveTerms(product, event))) continue;
     overrides[product.id] = hasValidPrice(terms) ? terms : null;
   }
   return overrides;
@@ -103,7 +106,7 @@ export function buildTimeSlotRow(source: EventSource, subevent: ShopSubevent | n
     endsAt: getEndTime(occurrence, event.timezone),
     seatingPlanId: planId === null ? null : getSeatingPlanId(organisationId, planId),
     seatCategories: JSON.stringify(Object.fromEntries(seatCategories)),
-    offerOverrides: JSON.stringify(subevent ? buildOfferOverrides(products, subevent) : {}),
+    offerOverrides: JSON.stringify(subevent ? buildOfferOverrides(source, subevent) : {}),
     isWithdrawn: subevent?.active === false,
   };
 }

@@ -40,9 +40,13 @@ function pickTime(times: (string | null)[], pick: (...values: number[]) => numbe
   return timesMs.length === 0 ? null : new Date(pick(...timesMs)).toISOString();
 }
 
-/** Returns the terms of `product`, with the overrides of `subevent`; null if they disable it. */
+/**
+ * Returns the terms of `product`, with the overrides of `subevent`; null if they disable it. Nothing
+ * is sold before the presale starts. Its end is ignored: the box office sells on after online sales.
+ */
 export function resolveTerms(
   { item, variation, taxRule }: Pick<Product, 'item' | 'variation' | 'taxRule'>,
+  event?: shop.ShopEvent,
   subevent?: shop.ShopSubevent,
 ): OfferTerms | null {
   const itemOverride = subevent?.item_price_overrides.find((entry) => entry.item === item.id);
@@ -59,7 +63,11 @@ export function resolveTerms(
   );
   const addedPercent = taxRule && !taxRule.price_includes_tax ? Number(taxRule.rate) : 0;
   const periods = [item, variation, itemOverride, variationOverride].filter((entry) => !!entry);
-  const startTimes = periods.map((period) => period.available_from);
+  const startTimes = [
+    ...periods.map((period) => period.available_from),
+    event?.presale_start ?? null,
+    subevent?.presale_start ?? null,
+  ];
   const endTimes = periods.map((period) => period.available_until);
   return {
     priceCents: Math.round((listedCents * (100 + addedPercent)) / 100),

@@ -143,6 +143,11 @@ describe('checkOffers', () => {
     expect(await listProblems()).toEqual(['seat_required']);
   });
 
+  it('refuses one ticket of an item with a minimum of 5', async () => {
+    addSingleEvent(backend.shop, { item: { min_per_order: 5 } });
+    expect(await listProblems()).toEqual(['not_on_sale']);
+  });
+
   it('refuses a category without a quota', async () => {
     backend.shop.deleteQuota(addSingleEvent(backend.shop).quota.id);
     expect(await listProblems()).toEqual(['not_on_sale']);

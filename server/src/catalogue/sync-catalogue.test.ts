@@ -63,6 +63,19 @@ describe('events and slots', () => {
     expect((await syncCatalogue()).timeSlots).toHaveLength(1);
   });
 
+  it('follows a seat category that one date maps to another item', async () => {
+    const { eventSlug, item, subeventIds } = addEventSeries(backend.shop, [0, 15]);
+    const galaItem = backend.shop.addItem(eventSlug, { ...ADULT_ITEM, default_price: '40.00' });
+    const planId = backend.shop.addSeatingPlan(buildGreatHallLayout());
+    for (const [index, { id }] of [item, galaItem].entries()) {
+      const seating = { seating_plan: planId, seat_category_mapping: { Stalls: id } };
+      backend.shop.updateSubevent(eventSlug, subeventIds[index], seating);
+    }
+    const { events, timeSlots } = await syncCatalogue();
+    const [regular, gala] = events[0].priceCategories;
+    expect(timeSlots.map((slot) => slot.seatCategories.Stalls)).toEqual([[regular.id], [gala.id]]);
+  });
+
   it('maps a seat category to the price categories of its item', async () => {
     addSeatedEvent(backend.shop);
     const { events, timeSlots } = await syncCatalogue();
@@ -129,6 +142,32 @@ describe('prices', () => {
     const availableUntil = getTimeInMinutes(30);
     addSingleEvent(backend.shop, { item: { available_until: availableUntil } });
     expect(await syncCategories()).toMatchObject([{ availableFrom: null, availableUntil }]);
+  });
+
+  it("starts the sale with the event's presale", async () => {
+    const availableFrom = getTimeInMinutes(30);
+    addSingleEvent(backend.shop, { event: { presale_start: availableFrom } });
+    expect(await syncCategories()).toMatchObject([{ availableFrom }]);
+  });
+
+  it('starts the sale of a slot with its own presale', async () => {
+    const { eventSlug, subeventIds } = addEventSeries(backend.shop, [60]);
+    const availableFrom = getTimeInMinutes(30);
+    backend.shop.updateSubevent(eventSlug, subeventIds[0], { presale_start: availableFrom });
+    const { timeSlots } = await syncCatalogue();
+    expect(Object.values(timeSlots[0].offerOverrides)).toMatchObject([{ availableFrom }]);
+  });
+
+  it('continues the sale after the presale has ended', async () => {
+    addSingleEvent(backend.shop, { event: { presale_end: getTimeInMinutes(-30) } });
+    expect(await syncCategories()).toMatchObject([{ availableUntil: null }]);
+  });
+
+  it('keeps the limits per order of an item, with 0 as no limit', async () => {
+    const { item } = addSingleEvent(backend.shop, { item: { min_per_order: 5, max_per_order: 0 } });
+    expect(await syncCategories()).toMatchObject([
+      { orderLimit: { itemId: item.id, minCount: 5, maxCount: null } },
+    ]);
   });
 
   it('requires a name where a questionnaire does', async () => {
@@ -214,6 +253,12 @@ describe('what cannot be sold', () => {
     });
     backend.shop.updateItem(eventSlug, item.id, { category: category.id });
     expect(await syncCategories()).toEqual([]);
+  });
+
+  it('lists an item whose presale has not started', async () => {
+    addSingleEvent(backend.shop, { event: { presale_start: getTimeInMinutes(30) } });
+    await syncCatalogue();
+    expect((await getStatus()).unsellable).toMatchObject([{ reason: 'sale_period' }]);
   });
 
   it('lists an item without a quota', async () => {

@@ -8,8 +8,8 @@ async function listUnsellable(
   database: Database,
   organisationId: string,
 ): Promise<ShopSyncStatus['unsellable']> {
-  // `no_quota` follows the quotas, so it is not stored. Unlike `exists`, ordering by `ends_at` makes
-  // PostgreSQL read the index even before it has statistics.
+  // `sale_period` follows the clock and `no_quota` the quotas, so they are not stored. Unlike
+  // `exists`, ordering by `ends_at` makes PostgreSQL read the index even before it has statistics.
   const { rows } = await sql<ShopSyncStatus['unsellable'][number]>`
     with current_events as (
       select * from events
@@ -24,6 +24,7 @@ async function listUnsellable(
       from current_events
       union all
       select category.id, shop_slug, sort_index, title, name, coalesce(category.unsellable_reason,
+        case when available_from > now() or available_until < now() then 'sale_period' end,
         case when (
           select true from time_slots slot, lateral (
             select from quotas

@@ -46,6 +46,8 @@ export interface CatalogueTables {
     /** 0 if `unsellableReason` is `vat_rate`. */
     vatRatePercent: VatRatePercent;
     requiresName: boolean;
+    minPerOrder: number | null;
+    maxPerOrder: number | null;
     availableFrom: NullableTimestamp;
     availableUntil: NullableTimestamp;
     unsellableReason: UnsellableReason | null;

@@ -132,6 +132,14 @@ describe('online orders', () => {
     expect(await listTickets(code)).toMatchObject([{ code: newSecret }]);
   });
 
+  it('cancels the tickets of a deleted order when it is reread', async () => {
+    const { code } = backend.shop.sellOnline(addSingleEvent(backend.shop));
+    await importFeed();
+    backend.shop.deleteOrder(code);
+    await refreshOnlineOrder(backend.context, backend.organisation.id, (await findOrder(code)).id);
+    expect(await listTickets(code)).toMatchObject([{ isCancelled: true }]);
+  });
+
   it('does not import a test order', async () => {
     const { code } = backend.shop.sellOnline(addSingleEvent(backend.shop));
     backend.shop.updateOrder(code, { testmode: true });

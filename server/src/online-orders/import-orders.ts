@@ -8,8 +8,9 @@ import { getShopClient } from '../shop/connection';
 import type { ShopOrder } from '../shop/order-schemas';
 import { getEventId, getTimeSlotId } from '../shop/shop-ids';
 import { runShopSync, type ShopSession, type ShopSync, toModifiedSince } from '../shop/sync-runs';
+import type { ImportCheckpoint } from '../shop/tables';
 import { storeCheckIns } from './store-check-ins';
-import { storeOnlineOrders } from './store-online-orders';
+import { cancelOnlineOrder, storeOnlineOrders } from './store-online-orders';
 
 const FEED_PERIOD_MS = 10_000;
 
@@ -74,31 +75,39 @@ async function storeOrders(
 async function importFeed(session: ShopSession): Promise<void> {
   const { context, organisationId, client } = session;
   const { database } = context;
-  const state = await database
+  const { modifiedSince, importCheckpoint } = await database
     .selectFrom('shopSyncStates')
-    .select('modifiedSince')
+    .select(['modifiedSince', 'importCheckpoint'])
     .where('organisationId', '=', organisationId)
     .where('kind', '=', 'orders')
     .executeTakeFirstOrThrow();
+  const updateState = database
+    .updateTable('shopSyncStates')
+    .where('organisationId', '=', organisationId)
+    .where('kind', '=', 'orders');
 
   const startedAt = new Date();
   const uses: SlotUse[] = [];
-  let modifiedSince: string | null = null;
-  for await (const page of client.readOrderFeed(state.modifiedSince ?? undefined)) {
-    await storeOrders(database, organisationId, page.items, startedAt);
-    uses.push(...page.items.flatMap((order) => listSlotUses(organisationId, order)));
-    modifiedSince = toModifiedSince(page.generatedAt);
+  let nextModifiedSince = importCheckpoint?.nextModifiedSince ?? null;
+  const pages = client.readOrderFeed({
+    modifiedSince: modifiedSince ?? undefined,
+    createdSince: importCheckpoint?.createdSince,
+  });
+  for await (const { items, generatedAt } of pages) {
+    await storeOrders(database, organisationId, items, startedAt);
+    uses.push(...items.flatMap((order) => listSlotUses(organisationId, order)));
+    nextModifiedSince ??= toModifiedSince(generatedAt);
+    const createdSince = items.at(-1)?.datetime;
+    if (modifiedSince === null && createdSince) {
+      const checkpoint: ImportCheckpoint = { createdSince, nextModifiedSince };
+      await updateState.set({ importCheckpoint: JSON.stringify(checkpoint) }).execute();
+    }
   }
   await storeSeatChanges(database, uses, startedAt);
   await refreshExistingSlotQuotas(session, [...new Set(uses.map((use) => use.timeSlotId))]);
 
-  // The cursor advances last, so an interrupted run is repeated.
-  await database
-    .updateTable('shopSyncStates')
-    .set({ modifiedSince })
-    .where('organisationId', '=', organisationId)
-    .where('kind', '=', 'orders')
-    .execute();
+  // The cursor advances last, so an interrupted run is repeated; the first one from its checkpoint.
+  await updateState.set({ modifiedSince: nextModifiedSince, importCheckpoint: null }).execute();
 }
 
 export const orderFeedSync: ShopSync = {
@@ -112,7 +121,10 @@ export function importOrders(context: ServerContext, organisationId: string): Pr
   return runShopSync(context, organisationId, orderFeedSync);
 }
 
-/** Rereads one order, whose status and ticket codes can have changed. Throws `ShopError`. */
+/**
+ * Rereads one order, whose status and ticket codes can have changed. An order that the shop no longer
+ * has is cancelled here, because the feed reports no deletion. Throws `ShopError`.
+ */
 export async function refreshOnlineOrder(
   context: ServerContext,
   organisationId: string,
@@ -129,4 +141,5 @@ export async function refreshOnlineOrder(
   const startedAt = new Date();
   const order = await client.getOrder(stored.shopEventSlug, stored.code);
   if (order) await storeOrders(context.database, organisationId, [order], startedAt);
+  else await cancelOnlineOrder(context.database, onlineOrderId);
 }

@@ -1,5 +1,5 @@
 import type { Insertable } from 'kysely';
-import type { DatabaseTransaction } from '../database/schema';
+import type { Database, DatabaseTransaction } from '../database/schema';
 import { indexOnlineOrders } from '../search/search-terms';
 import { parseShopCents, type ShopOrder } from '../shop/order-schemas';
 import * as shopIds from '../shop/shop-ids';
@@ -107,4 +107,19 @@ export async function storeOnlineOrders(
     orderRows.map((order) => order.id),
   );
   return currentOrders;
+}
+
+export async function cancelOnlineOrder(database: Database, onlineOrderId: string): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('onlineOrders')
+      .set({ status: 'cancelled' })
+      .where('id', '=', onlineOrderId)
+      .execute();
+    await transaction
+      .updateTable('onlineTickets')
+      .set({ isCancelled: true })
+      .where('onlineOrderId', '=', onlineOrderId)
+      .execute();
+  });
 }

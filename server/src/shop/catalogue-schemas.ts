@@ -21,6 +21,7 @@ const salePeriodSchema = z.object({
 const occurrenceSchema = z.object({
   date_from: dateTimeSchema,
   date_to: dateTimeSchema.nullable(),
+  presale_start: dateTimeSchema.nullable(),
   seating_plan: z.int().nullable(),
   seat_category_mapping: z.record(z.string(), z.int()),
 });
@@ -76,6 +77,8 @@ export const shopItemSchema = productSchema.extend({
   require_voucher: z.boolean(),
   require_bundling: z.boolean(),
   issue_giftcard: z.boolean(),
+  min_per_order: z.int().nullable(),
+  max_per_order: z.int().nullable(),
   addons: z.array(z.object({ min_count: z.int() })),
   bundles: z.array(z.unknown()),
   variations: z.array(variationSchema),

@@ -127,6 +127,12 @@ describe('orders', () => {
     });
   });
 
+  it('selects the rounding mode that leaves the prices unchanged', async () => {
+    const { eventSlug, item } = addSingleEvent(shop);
+    await client.createOrder(eventSlug, buildOrder(item.id, [null]));
+    expect(shop.listOrders()).toMatchObject([{ tax_rounding_mode: 'line' }]);
+  });
+
   it('throws quota_exceeded for an order over quota', async () => {
     const { eventSlug, item } = addSingleEvent(shop, { size: 1 });
     await expect(

@@ -34,7 +34,7 @@ export async function setShopConnection(
     .onConflict((conflict) =>
       conflict
         .columns(['organisationId', 'kind'])
-        .doUpdateSet({ dueAt: new Date(), modifiedSince: null }),
+        .doUpdateSet({ dueAt: new Date(), modifiedSince: null, importCheckpoint: null }),
     )
     .execute();
 }

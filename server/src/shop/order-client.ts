@@ -68,7 +68,10 @@ export interface ShopOrderClient {
   ): Promise<void>;
   logTicketPrint(eventSlug: string, positionId: number, printedAt: Date): Promise<void>;
   /** The orders of all events, oldest first, with cancelled positions. */
-  readOrderFeed(modifiedSince: string | undefined): AsyncGenerator<ShopPage<ShopOrder>>;
+  readOrderFeed(filter: {
+    modifiedSince?: string;
+    createdSince?: string;
+  }): AsyncGenerator<ShopPage<ShopOrder>>;
 }
 
 function toOrderBody(order: NewShopOrder, salesChannel: string): unknown {
@@ -80,6 +83,8 @@ function toOrderBody(order: NewShopOrder, salesChannel: string): unknown {
       : { status: 'n', expires: payment.expiresAt.toISOString() }),
     payment_provider: PAYMENT_PROVIDER,
     sales_channel: salesChannel,
+    // An event's own mode can recalculate the gross prices that the buyer has already paid.
+    tax_rounding_mode: 'line',
     force: order.isForced,
     send_email: false,
     consume_carts: order.consumedCartIds,
@@ -164,9 +169,10 @@ export function createOrderClient(transport: ShopTransport, salesChannel: string
         source: 'Foyer',
         datetime: printedAt.toISOString(),
       }),
-    readOrderFeed: (modifiedSince) =>
+    readOrderFeed: ({ modifiedSince, createdSince }) =>
       transport.readPages('orders/', shopOrderSchema, {
         modified_since: modifiedSince,
+        created_since: createdSince,
         include_canceled_positions: true,
       }),
   };
