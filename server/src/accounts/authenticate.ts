@@ -31,7 +31,7 @@ const PRINCIPAL_QUERY = {
 };
 
 /** Resolves a device or cashier token. Rights are read anew, so a change applies at once. */
-export async function authenticate(context: ServerContext, token: string): Promise<Principal> {
+export async function authenticateToken(context: ServerContext, token: string): Promise<Principal> {
   const { rows } = await context.pool.query<PrincipalRow>({
     ...PRINCIPAL_QUERY,
     values: [hashToken(token)],

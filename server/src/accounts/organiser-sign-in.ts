@@ -3,7 +3,7 @@ import type { EndpointRequest, EndpointResponse } from '@/domain/api/endpoint';
 import { ApiError } from '@/domain/api/errors';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
-import { authenticate } from './authenticate';
+import { authenticateToken } from './authenticate';
 import { createToken, hashCredential, verifyCredential } from './credentials';
 import { limitLoginAttempt } from './login-limit';
 import { findOrganisationByEmail, type OrganiserLogin } from './organisations';
@@ -41,7 +41,10 @@ export async function signInDevice(
       conflict.columns(['organisationId', 'installationId']).doUpdateSet({ name, tokenHash }),
     )
     .execute();
-  return { token, session: await getSession(context.database, await authenticate(context, token)) };
+  return {
+    token,
+    session: await getSession(context.database, await authenticateToken(context, token)),
+  };
 }
 
 export async function signOutDevice(database: Database, deviceId: string): Promise<void> {

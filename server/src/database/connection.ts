@@ -1,12 +1,15 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import { type ClientConfig, defaults, Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error';
+import { resultNamePlugin, SnakeCaseDialect } from './dialect';
 import { createPreparingPool } from './prepared-statements';
 import type { Database, Tables } from './schema';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** A connection keeps its prepared statements between two sales of a quiet box office. */
+const IDLE_TIMEOUT_MS = 120_000;
 
 /** What `databaseUrl` leaves out comes from the PG* variables, as with psql. */
 export function getClientConfig(databaseUrl: string): ClientConfig {
@@ -35,7 +38,11 @@ export async function connectPool(
   poolSize: number,
   logger: Logger,
 ): Promise<Pool> {
-  const pool = new Pool({ ...getClientConfig(databaseUrl), max: poolSize });
+  const pool = new Pool({
+    ...getClientConfig(databaseUrl),
+    max: poolSize,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+  });
   // Without these listeners a dropped connection would end the process.
   const logError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
   pool.on('error', logError);
@@ -51,7 +58,7 @@ export async function connectPool(
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: createPreparingPool(pool) }),
+    plugins: [resultNamePlugin],
   });
 }

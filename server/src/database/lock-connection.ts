@@ -1,4 +1,5 @@
 /** The connection that holds an instance's session-level advisory locks. */
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { getClientConfig } from './connection';
@@ -27,7 +28,7 @@ const LOCK_QUERY = {
 
 /**
  * A connection executes one statement at a time, and a sale makes six calls. The calls that arrive
- * during a statement therefore share the next one.
+ * during a statement, or in one turn of the event loop, therefore share the next one.
  */
 export async function openLockConnection(
   databaseUrl: string,
@@ -45,6 +46,7 @@ export async function openLockConnection(
   async function sendWaitingCalls(): Promise<void> {
     isSending = true;
     while (waitingCalls.length > 0) {
+      await waitForNextTurn();
       const calls = waitingCalls.splice(0);
       const values = [calls.map(({ key }) => key), calls.map(({ isUnlock }) => isUnlock)];
       try {

@@ -3,7 +3,12 @@ import type { ServerContext } from '../context';
 import { createCashboxClient } from './cashboxes';
 import { appendControlRecord } from './control-records';
 import { endMiddlewareOutage, startOutage } from './outages';
-import { renewOperationId, storeBookedOutcome, storeRefusal } from './signing-outcomes';
+import {
+  type QueueProgress,
+  renewOperationId,
+  storeBookedOutcome,
+  storeRefusal,
+} from './signing-outcomes';
 import {
   findLastZeroReceipt,
   type QueuedRequest,
@@ -19,9 +24,6 @@ const CLOSING_TIMEOUT_MS = 60_000;
 /** `stalled`: requests remain that cannot be sent now. */
 export type DrainOutcome = 'drained' | 'stalled';
 
-/** After `state_changed`, the rest of the batch waits for a fresh `SigningState`. */
-type SendOutcome = 'sent' | 'state_changed' | 'stalled';
-
 function isClosing({ recordType }: QueuedRequest): boolean {
   return recordType.endsWith('_closing');
 }
@@ -30,9 +32,9 @@ async function sendRequest(
   context: ServerContext,
   state: SigningState,
   request: QueuedRequest,
-): Promise<SendOutcome> {
+): Promise<QueueProgress | 'stalled'> {
   const { database, logger, backgroundWork } = context;
-  const { cashbox, middlewareOutage } = state;
+  const { cashbox, middlewareOutage, tseOutage } = state;
   const startedAt = new Date();
   const timeoutMs = isClosing(request) ? CLOSING_TIMEOUT_MS : RECEIPT_TIMEOUT_MS;
   const outcome = await createCashboxClient(context, cashbox).sign({ ...request, timeoutMs });
@@ -61,8 +63,8 @@ async function sendRequest(
     await storeRefusal(database, request, outcome.reason);
     return 'state_changed';
   }
-  const isStateChanged = await storeBookedOutcome(database, state, request, outcome);
-  return isStateChanged || middlewareOutage ? 'state_changed' : 'sent';
+  const progress = await storeBookedOutcome(database, state, request, outcome);
+  return middlewareOutage || tseOutage ? 'state_changed' : progress;
 }
 
 /**
@@ -114,7 +116,7 @@ export async function drainSigningQueue(
 
     for (const request of requests) {
       const outcome = await sendRequest(context, state, request);
-      if (outcome === 'stalled') return 'stalled';
+      if (outcome === 'stalled' || outcome === 'drained') return outcome;
       if (outcome === 'state_changed') break;
     }
   }

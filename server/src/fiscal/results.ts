@@ -3,7 +3,8 @@ import { ApiError } from '@/domain/api/errors';
 import { type FiscalResult, SIGNATURE_TIMEOUT_MS, type TseSignature } from '@/domain/api/fiscal';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
-import { waitForSigning } from './signing';
+import type { Principal } from '../http/principal';
+import { waitForActiveSigning, waitForSigning } from './signing';
 
 /** How often to look for a result while the records behind it are still being sent. */
 const POLL_INTERVAL_MS = 100;
@@ -86,4 +87,15 @@ export async function waitForFiscalResult(
     if (isDelayed) break;
   }
   return toFiscalResult(row);
+}
+
+/** The record that a register asks for is usually being signed, so waiting first saves a read. */
+export async function waitForReceiptSignature(
+  context: ServerContext,
+  { organisationId, binding }: Principal,
+  recordId: string,
+): Promise<FiscalResult> {
+  const deadlineMs = Date.now() + SIGNATURE_TIMEOUT_MS;
+  if (binding) await waitForActiveSigning(context, binding.registerId, POLL_INTERVAL_MS);
+  return waitForFiscalResult(context, { organisationId, recordId }, deadlineMs - Date.now());
 }

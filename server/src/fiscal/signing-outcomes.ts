@@ -1,6 +1,6 @@
 /** Stores what the middleware answered to one request. */
 import { randomUUID } from 'node:crypto';
-import type { Insertable } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import type { TseSignature } from '@/domain/api/fiscal';
 import type { Database } from '../database/schema';
 import { appendControlRecord } from './control-records';
@@ -9,34 +9,43 @@ import { addOutageRecord, endOutage, startOutage } from './outages';
 import { findLastZeroReceipt, type QueuedRequest, type SigningState } from './signing-state';
 import type { FiscalTables } from './tables';
 
+/** `state_changed`: more than the queue differs from the `SigningState` that was read. */
+export type QueueProgress = 'requests_left' | 'drained' | 'state_changed';
+
+const HAS_REQUESTS_LEFT = sql<boolean>`exists (
+  select from signing_queue as queue join dequeued using (register_id)
+  where queue.record_id <> dequeued.record_id and queue.refusal is null
+)`.as('hasRequestsLeft');
+
 /** Ends a record's signing: removes its requests from the queue and appends its result. */
 export async function insertResult(
   database: Database,
   result: Insertable<FiscalTables['fiscalResults']>,
-): Promise<void> {
-  await database
+): Promise<QueueProgress> {
+  const { hasRequestsLeft } = await database
     .with('dequeued', (creator) =>
-      creator.deleteFrom('signingQueue').where('recordId', '=', result.recordId),
+      creator.deleteFrom('signingQueue').where('recordId', '=', result.recordId).returningAll(),
     )
     .insertInto('fiscalResults')
     .values(result)
-    .execute();
+    .returning(HAS_REQUESTS_LEFT)
+    .executeTakeFirstOrThrow();
+  return hasRequestsLeft ? 'requests_left' : 'drained';
 }
 
 async function dequeueBooked(
   database: Database,
   { id, isStart, recordId }: QueuedRequest,
   { signature, middlewareState, notice }: BookedOutcome,
-): Promise<void> {
+): Promise<QueueProgress> {
   if (isStart) {
     await database.deleteFrom('signingQueue').where('id', '=', id).execute();
-  } else if (signature) {
-    const result = { recordId, middlewareState, signature: JSON.stringify(signature) };
-    await insertResult(database, { ...result, state: 'signed' });
-  } else {
-    const result = { recordId, middlewareState, failureReason: notice };
-    await insertResult(database, { ...result, state: 'failed' });
+    return 'requests_left';
   }
+  const result = signature
+    ? ({ state: 'signed', signature: JSON.stringify(signature) } as const)
+    : ({ state: 'failed', failureReason: notice } as const);
+  return insertResult(database, { recordId, middlewareState, ...result });
 }
 
 async function insertTseDevice(
@@ -61,13 +70,12 @@ async function insertTseDevice(
     .execute();
 }
 
-/** Returns whether `state` has changed in more than its queue. */
 export async function storeBookedOutcome(
   database: Database,
   state: SigningState,
   request: QueuedRequest,
   outcome: BookedOutcome,
-): Promise<boolean> {
+): Promise<QueueProgress> {
   const { cashbox, tseOutage } = state;
   const { registerId } = cashbox;
   const { signature } = outcome;
@@ -77,8 +85,7 @@ export async function storeBookedOutcome(
   const hasTseInfo = isZeroReceipt || request.recordType === 'initial_operation';
 
   if (!isTseFailed && !isTseUnknown && !hasTseInfo && !outcome.isZeroReceiptDue) {
-    await dequeueBooked(database, request, outcome);
-    return false;
+    return dequeueBooked(database, request, outcome);
   }
 
   await database.transaction().execute(async (transaction) => {
@@ -95,7 +102,7 @@ export async function storeBookedOutcome(
       await appendControlRecord(transaction, { registerId, type: 'zero_receipt' });
     }
   });
-  return true;
+  return 'state_changed';
 }
 
 /** A refused record stays pending, out of the way of later ones, until a manager resolves it. */

@@ -11,6 +11,7 @@ import { closeContext, openContext } from '../context';
 import { streamTseJournal } from './cashboxes';
 import { formatProcessData } from './process-data';
 import { waitForSigning } from './signing';
+import { insertResult } from './signing-outcomes';
 import { verifyQrPayload } from './verify-signature';
 
 let backend: TestBackend;
@@ -110,6 +111,20 @@ describe('signing', () => {
     await closeContext(otherContext);
 
     expect(listReceipts().map(({ reference }) => reference)).toEqual(ids);
+  });
+
+  it("reports with each stored result whether the register's queue has requests left", async () => {
+    const { device, setFaults } = await openFiscalRegister(backend);
+    setFaults({ isUnreachable: true });
+    const [firstId, secondId] = [await sendFloat(device, 100), await sendFloat(device, 200)];
+    const result = { state: 'failed', failureReason: 'Refused' } as const;
+
+    const progress = [
+      await insertResult(backend.database, { ...result, recordId: firstId }),
+      await insertResult(backend.database, { ...result, recordId: secondId }),
+    ];
+
+    expect(progress).toEqual(['requests_left', 'drained']);
   });
 
   it('delivers the logs of a closed day as a TAR with the certificates', async () => {

@@ -79,18 +79,32 @@ export function requestSigning(
   }
 }
 
-/** Joins or starts the register's run. Resolves to null if it is still going after `timeoutMs`. */
-export async function waitForSigning(
-  context: ServerContext,
-  registerId: string,
-  timeoutMs: number,
-): Promise<SigningOutcome | null> {
-  const run = getRuns(context).get(registerId) ?? startRun(context, registerId, false);
+async function waitForRun(run: SigningRun, timeoutMs: number): Promise<SigningOutcome | null> {
   let timer: NodeJS.Timeout | undefined;
   const timeout = new Promise<null>((resolve) => (timer = setTimeout(resolve, timeoutMs, null)));
   const outcome = await Promise.race([run.completion.then(() => run.outcome), timeout]);
   clearTimeout(timer);
   return outcome;
+}
+
+/** Joins or starts the register's run. Resolves to null if it is still going after `timeoutMs`. */
+export function waitForSigning(
+  context: ServerContext,
+  registerId: string,
+  timeoutMs: number,
+): Promise<SigningOutcome | null> {
+  const run = getRuns(context).get(registerId) ?? startRun(context, registerId, false);
+  return waitForRun(run, timeoutMs);
+}
+
+/** Waits up to `timeoutMs` for the register's run, if this instance has one. */
+export async function waitForActiveSigning(
+  context: ServerContext,
+  registerId: string,
+  timeoutMs: number,
+): Promise<void> {
+  const run = getRuns(context).get(registerId);
+  if (run) await waitForRun(run, timeoutMs);
 }
 
 /** Retries every register with waiting records or a TSE failure, without waiting for any. */

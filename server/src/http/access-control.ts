@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { type Access, getAcceptedRights } from '@/domain/api/endpoint';
 import { ApiError } from '@/domain/api/errors';
-import { authenticate } from '../accounts/authenticate';
+import { authenticateToken } from '../accounts/authenticate';
 import type { ServerContext } from '../context';
 import type { Principal } from './principal';
 
@@ -14,14 +14,14 @@ declare module 'fastify' {
   }
 }
 
-async function authorize(
+async function authorizeRequest(
   context: ServerContext,
   request: FastifyRequest,
   access: Access,
 ): Promise<Principal> {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   if (!token) throw new ApiError('unauthenticated', 'The Authorization header has no bearer token');
-  const principal = await authenticate(context, token);
+  const principal = await authenticateToken(context, token);
   if (access === 'device') return principal;
 
   const { cashier } = principal;
@@ -42,7 +42,7 @@ export function registerAccessControl(app: FastifyInstance, context: ServerConte
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access && access !== 'public') {
-      request.principal = await authorize(context, request, access);
+      request.principal = await authorizeRequest(context, request, access);
     }
   });
 }

@@ -1,5 +1,5 @@
 import { abortOrderEndpoint, signOrderEndpoint, submitOrderEndpoint } from '@/domain/api/orders';
-import { waitForFiscalResult } from '../fiscal/results';
+import { waitForReceiptSignature } from '../fiscal/results';
 import { defineRoute, type Route } from '../http/route';
 import { abortOrder } from './abort-order';
 import { openOrder } from './open-order';
@@ -19,7 +19,7 @@ export const saleRoutes: Route[] = [
     await abortOrder(context, principal, params.id, body);
     return {};
   }),
-  defineRoute(signOrderEndpoint, ({ context, principal: { organisationId }, params }) =>
-    waitForFiscalResult(context, { organisationId, recordId: params.id }),
+  defineRoute(signOrderEndpoint, ({ context, principal, params }) =>
+    waitForReceiptSignature(context, principal, params.id),
   ),
 ];

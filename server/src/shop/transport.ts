@@ -99,11 +99,14 @@ export function createShopTransport(
     for (const [name, value] of Object.entries(query)) {
       if (value !== undefined) url.searchParams.set(name, String(value));
     }
+    // `AbortSignal.timeout` would keep its timer until the end of `timeoutMs`.
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), timeoutMs);
     try {
       const response = await request(url, {
         dispatcher,
         method,
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: timeout.signal,
         body: body === undefined ? undefined : JSON.stringify(body),
         headers: {
           authorization: `Token ${connection.token}`,
@@ -122,7 +125,12 @@ export function createShopTransport(
       // The message of a SyntaxError quotes the reply, which can hold buyer data.
       const { code, name } = error as Error & { code?: unknown };
       const reason = typeof code === 'string' ? code : name;
-      throw new ShopError('unreachable', `${method} ${path} failed: ${reason}`);
+      const outcome = timeout.signal.aborted
+        ? `timed out after ${timeoutMs} ms`
+        : `failed: ${reason}`;
+      throw new ShopError('unreachable', `${method} ${path} ${outcome}`);
+    } finally {
+      clearTimeout(timer);
     }
   }
 
