@@ -14,6 +14,8 @@ export interface AppDriver {
   fill(label: TextMatch, text: string): Promise<void>;
   selectTab(tab: keyof typeof common.tabs): Promise<void>;
   waitForText(text: TextMatch): Promise<void>;
+  /** Types `code` on the Entry screen as a hand scanner does. */
+  scanCode(code: string): Promise<void>;
   /** Leaves API requests whose path starts with `path` unanswered, for a loading state. */
   stallRequests(path: string): Promise<void>;
   /** Answers API requests whose path starts with `path` with status 500, for an error state. */
@@ -38,6 +40,10 @@ export function createAppDriver(page: Page, t: Translator): AppDriver {
     selectTab: (tab) => page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click(),
     waitForText: (text) =>
       page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor(),
+    async scanCode(code) {
+      await page.getByTestId('keyboard-scanner').waitFor({ state: 'attached' });
+      await page.keyboard.type(`${code}\n`);
+    },
     async stallRequests(path) {
       await page.route(matchApiPath(path), () => undefined);
     },

@@ -6,7 +6,7 @@ import { waitUntilSettled } from './settle';
 
 type Scheme = ScreenshotOptions['scheme'][number];
 
-/** Sizes with the same navigation. A scene is played on the first and resized to the others. */
+/** Sizes with the same navigation. A scene runs on the first and resized to the others. */
 export type DeviceGroup = [DeviceName, ...DeviceName[]];
 
 // An action may start a request; a change of size or scheme only renders.
@@ -18,6 +18,13 @@ async function resizeTo(page: Page, device: DeviceName): Promise<void> {
   if (page.viewportSize()?.width === width) return;
   await page.setViewportSize({ width, height });
   await waitUntilSettled(page, RENDER_QUIET_TIME_MS);
+}
+
+/** Puts the page's current scheme first, because each change renders the whole app. */
+async function sortSchemes(page: Page, schemes: Scheme[]): Promise<Scheme[]> {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const currentScheme = isDark ? 'dark' : 'light';
+  return schemes[0] === currentScheme ? schemes : [...schemes].reverse();
 }
 
 /**
@@ -35,16 +42,18 @@ export async function captureState(
   // Moves the pointer off the last control, which would keep its hover color.
   await page.mouse.move(0, 0);
 
-  for (const device of devices) {
-    await resizeTo(page, device);
-    for (const scheme of schemes) {
-      const isFirstPicture = device === devices[0] && scheme === schemes[0];
-      await page.emulateMedia({ colorScheme: scheme });
-      await waitUntilSettled(page, isFirstPicture ? ACTION_QUIET_TIME_MS : RENDER_QUIET_TIME_MS);
+  await waitUntilSettled(page, ACTION_QUIET_TIME_MS);
+
+  for (const [schemeIndex, scheme] of (await sortSchemes(page, schemes)).entries()) {
+    await page.emulateMedia({ colorScheme: scheme });
+    await waitUntilSettled(page, RENDER_QUIET_TIME_MS);
+    // The second scheme starts at the size that the first one ended with.
+    for (const device of schemeIndex === 0 ? devices : [...devices].reverse()) {
+      await resizeTo(page, device);
       await page.screenshot({ path: getImagePath(device, scheme) });
       const findings = [
         ...(device === devices[0] ? await findAxeViolations(page) : []),
-        ...(scheme === schemes[0] ? await findSmallTouchTargets(page) : []),
+        ...(schemeIndex === 0 ? await findSmallTouchTargets(page) : []),
       ];
       problems.push(...findings.map((finding) => `(${device}, ${scheme}) ${finding}`));
     }

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 import { launchChromium } from '@/dev/browser/chromium';
-import type { Picture } from './play-scene';
+import type { Picture } from './run-scene';
 
 interface Grid {
   columnCount: number;

@@ -7,7 +7,7 @@ import type { DeviceGroup } from './capture-state';
 import { writeContactSheets } from './contact-sheets';
 import { loadScenes } from './load-scenes';
 import { parseScreenshotOptions, type ScreenshotOptions } from './options';
-import { playScene, type SceneResult, type SceneRun } from './play-scene';
+import { runScene, type SceneResult, type SceneRun } from './run-scene';
 
 const DEVICE_GROUPS: DeviceName[][] = [
   ['phone', 'small'],
@@ -31,8 +31,8 @@ function logResult(run: SceneRun, { pictures, problems }: SceneResult, durationM
   new Set(problems).forEach((problem) => console.log(`  ${problem}`));
 }
 
-/** Plays `options.jobs` runs at a time, each job in its own browser. Keeps the order of `runs`. */
-async function playRuns(
+/** Executes `options.jobs` runs at a time, each job in its own browser. Keeps the order of `runs`. */
+async function runInParallel(
   runs: SceneRun[],
   previewUrl: string,
   options: ScreenshotOptions,
@@ -46,7 +46,7 @@ async function playRuns(
     try {
       for (const [index, run] of pendingRuns) {
         const startTime = performance.now();
-        const result = await playScene(run, browser, previewUrl, options);
+        const result = await runScene(run, browser, previewUrl, options);
         logResult(run, result, performance.now() - startTime);
         results[index] = result;
       }
@@ -64,7 +64,7 @@ async function takeScreenshots(): Promise<void> {
   const runs = await listRuns(options);
   await mkdir(options.directory, { recursive: true });
   const preview = await servePreview(options['preview-url']);
-  const results = await playRuns(runs, preview.url, options).finally(preview.stop);
+  const results = await runInParallel(runs, preview.url, options).finally(preview.stop);
 
   const pictures = results.flatMap((result) => result.pictures);
   if (options.sheet) await writeContactSheets(pictures, options.directory);

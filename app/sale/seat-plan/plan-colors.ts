@@ -18,7 +18,7 @@ export interface SeatStyle {
 }
 
 /** The shop's colours are chosen for fills on white; here they also carry text, in both schemes. */
-function makeReadable(hexColor: string, { scheme, colors }: Theme): string {
+function ensureContrast(hexColor: string, { scheme, colors }: Theme): string {
   let color = colord(hexColor);
   while (color.contrast(colors.card) < MIN_CONTRAST_ON_CARD) {
     color = scheme === 'dark' ? color.lighten(LIGHTNESS_STEP) : color.darken(LIGHTNESS_STEP);
@@ -30,7 +30,7 @@ function makeReadable(hexColor: string, { scheme, colors }: Theme): string {
 export function getPlanCategoryColors({ categories }: PreparedPlan, theme: Theme): string[] {
   const colors = categories
     .slice(0, MAX_COLOR_COUNT)
-    .map(({ color }, index) => makeReadable(color ?? getCategoryColor(index), theme));
+    .map(({ color }, index) => ensureContrast(color ?? getCategoryColor(index), theme));
   return categories.map((_, index) => colors[index % MAX_COLOR_COUNT] ?? theme.colors.primary);
 }
 

@@ -7,6 +7,7 @@ import { waitForState } from '@/core/wait-for-state';
 import type { AppDriver } from '@/dev/browser/app-driver';
 import { fillCart } from '@/dev/seed/cart';
 import type { CardDecision } from '@/dev/simulators/card-terminal/state';
+import { matchStart } from '../match-start';
 import type { SceneContext, Scenes } from '../scene';
 
 function openCardCart({ backend, openApp }: SceneContext): Promise<AppDriver> {
@@ -25,14 +26,14 @@ async function startPayment(app: AppDriver, { t }: SceneContext): Promise<void> 
   await app.waitForText(t('card.prompts.present_card'));
 }
 
-function decide({ backend }: SceneContext, decision: CardDecision): void {
+function decideTransaction({ backend }: SceneContext, decision: CardDecision): void {
   backend.cardTerminal.getWaitingTransaction()?.decide(decision);
 }
 
 /** Leaves the waiting transaction booked on a terminal that cannot repeat it. */
-function loseOutcome(context: SceneContext): void {
+function approveAndDisconnect(context: SceneContext): void {
   context.backend.cardTerminal.setBehaviour({ isRepeatReceiptSupported: false });
-  decide(context, 'approve_and_drop');
+  decideTransaction(context, 'approve_and_drop');
 }
 
 async function recordDebitBooking(app: AppDriver, { t }: SceneContext): Promise<void> {
@@ -54,14 +55,14 @@ export const scenes: Scenes = {
     await startPayment(app, context);
     // The rail stays visible, so the outcome can arrive while another tab is shown.
     if (isTablet) await app.selectTab('orders');
-    decide(context, 'decline');
+    decideTransaction(context, 'decline');
     if (isTablet) await app.selectTab('sell');
     await app.waitForText(t('card.declined.payment'));
     await capture('declined');
 
     await startPayment(app, context);
     backend.cardTerminal.setBehaviour({ isOffline: true, isRepeatReceiptSupported: false });
-    decide(context, 'approve_and_drop');
+    decideTransaction(context, 'approve_and_drop');
     await app.waitForText(t('card.unknown.bannerHint.payment'));
     await capture('timed-out');
     await app.press(t('card.unknown.details'));
@@ -109,14 +110,14 @@ export const scenes: Scenes = {
     await app.press(/48[.,]00.*stornieren|refund €48\.00/);
     await app.waitForText(t('card.prompts.present_card'));
     await capture('refund-waiting');
-    decide(context, 'decline');
+    decideTransaction(context, 'decline');
     await app.waitForText(t('card.declined.refund'));
     await capture('refund-declined');
 
     await app.press(t('common.close'));
     await app.press(/48[.,]00.*Karte|€48\.00 to the card/);
     await app.waitForText(t('card.prompts.present_card'));
-    loseOutcome(context);
+    approveAndDisconnect(context);
     await app.waitForText(t('card.unknown.undecidableHint'));
     await capture('refund-undecidable');
     await app.press(t('common.close'));
@@ -132,11 +133,11 @@ export const scenes: Scenes = {
     const { capture, t, isTablet } = context;
     const app = await openCardCart(context);
     await startPayment(app, context);
-    loseOutcome(context);
+    approveAndDisconnect(context);
     await app.waitForText(t('card.unknown.bannerHint.payment'));
     await app.selectTab('more');
-    await app.press(new RegExp(`^${t('accounts.settings.title')}`));
-    await app.press(new RegExp(`^${t('card.settings.title')}`));
+    await app.press(matchStart(t('accounts.settings.title')));
+    await app.press(matchStart(t('card.settings.title')));
     await app.waitForText(t('card.settings.test'));
     await capture('open-outcome-settings');
     if (!isTablet) {
@@ -161,8 +162,8 @@ export const scenes: Scenes = {
     const { host, port, password } = backend.cardTerminal.settings;
     const app = await openApp();
     await app.selectTab('more');
-    await app.press(new RegExp(`^${t('accounts.settings.title')}`));
-    await app.press(new RegExp(`^${t('card.settings.title')}`));
+    await app.press(matchStart(t('accounts.settings.title')));
+    await app.press(matchStart(t('card.settings.title')));
     await app.waitForText(t('card.settings.emptyTitle'));
     await capture('not-paired');
     await app.press(t('card.settings.pair'));

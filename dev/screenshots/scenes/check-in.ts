@@ -25,12 +25,6 @@ function sellMuseumTicket(
   return sellTicket(context, { eventSlug, subeventId: subevent?.id, ...sale });
 }
 
-/** Types `code` as a hand scanner does. */
-async function scanCode(app: AppDriver, code: string): Promise<void> {
-  await app.page.getByTestId('keyboard-scanner').waitFor({ state: 'attached' });
-  await app.page.keyboard.type(`${code}\n`);
-}
-
 /** Keeps the result of a valid ticket on screen. A paused clock would stall the capture too. */
 async function postponeLongTimers(app: AppDriver): Promise<void> {
   await app.page.evaluate(`{
@@ -85,7 +79,7 @@ export const scenes: Scenes = {
     await capture('valid');
 
     for (const [outcome, code] of refusals) {
-      await scanCode(app, code);
+      await app.scanCode(code);
       await app.waitForText(t(`checkIn.outcomes.${outcome}.title`));
       await capture(outcome.replace('_', '-'));
     }
@@ -98,12 +92,22 @@ export const scenes: Scenes = {
     backend.gateway.setNetworkState('refused');
     await app.waitForText(t('common.offline'));
     await capture('offline');
-    await scanCode(app, 'abcdefghjkmnpqrs');
+    await app.scanCode('abcdefghjkmnpqrs');
     await app.waitForText(t('checkIn.failed'));
     await capture('not-checked');
     await app.press(t('checkIn.next'));
     await app.press(t('common.back'));
     await capture('events-offline');
+  },
+
+  async 'slow server'({ openApp, capture, t }) {
+    const app = await openApp({ role: 'usher' });
+    await app.waitForText(OPERA);
+    await app.stallRequests('/check-ins');
+    await app.press(OPERA);
+    await app.scanCode('abcdefghjkmnpqrs');
+    await app.waitForText(t('checkIn.checking'));
+    await capture('checking');
   },
 
   async 'event list'({ backend, openApp, capture, t }) {

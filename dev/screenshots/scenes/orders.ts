@@ -135,6 +135,26 @@ export const scenes: Scenes = {
     await capture('refund-due-list');
   },
 
+  async 'order states'(context) {
+    const { openApp, capture, t, isTablet } = context;
+    await seedMuellerOrders(context);
+    const app = await openApp({ role: 'cashier' });
+    await app.selectTab('orders');
+    await app.fill(t('orders.search.label'), 'mueller');
+    await openOrder(app, context, /Anna/);
+    await capture('without-cancel-right');
+
+    if (!isTablet) await app.press(t('common.back'));
+    await app.failRequests('/orders/');
+    await app.press(/Lena/);
+    await app.waitForText(t('common.loadFailed'));
+    await capture('detail-error');
+    if (!isTablet) await app.press(t('common.back'));
+    await app.stallRequests('/orders/');
+    await app.press(/Jörg/);
+    await capture('detail-loading');
+  },
+
   async 'without the server'(context) {
     const { backend, capture, t, isTablet } = context;
     const app = await openOrders(context, true);

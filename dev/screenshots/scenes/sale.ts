@@ -4,18 +4,23 @@ import type { NodeStore } from '@/dev/backend/node-store';
 import { EVENT_SLUGS } from '@/dev/simulators/shop/venue/events';
 import { seedOnlineSales } from '@/dev/simulators/shop/venue/online-sales';
 import { formatCents, formatCompactCents } from '@/domain/money';
+import { matchStart } from '../match-start';
 import type { SceneContext, Scenes } from '../scene';
 
 const NAMES = {
   en: {
     museum: /^Light and Shadow/,
     opera: /^The Magic Flute/,
+    concert: /^Jazz Night/,
+    freeTile: /Under 6, /,
     adult: 'Adult',
     reduced: 'Reduced',
   },
   de: {
     museum: /^Licht und Schatten/,
     opera: /^Die Zauberflöte/,
+    concert: /^Jazznacht/,
+    freeTile: /Unter 6, /,
     adult: 'Erwachsene',
     reduced: 'Ermäßigt',
   },
@@ -42,10 +47,10 @@ function getLabels({ t, language }: SceneContext): Labels {
     reducedTile: getTile(names.reduced, 800),
     quickTender: new RegExp(`^${t('sale.payment.payWith', { amount: '.+' })}$`),
     addTwenty: t('sale.cash.addNote', { amount: formatCompactCents(2000, language) }),
-    lastSale: new RegExp(`^${t('sale.lastSale.title', { number: '' })}`),
-    showCart: new RegExp(`^${t('sale.cart.expand', { summary: '' })}`),
-    hideCart: new RegExp(`^${t('sale.cart.collapse', { summary: '' })}`),
-    day: new RegExp(`^${t('sale.slots.dayButton', { day: '' })}`),
+    lastSale: matchStart(t('sale.lastSale.title', { number: '' })),
+    showCart: matchStart(t('sale.cart.expand', { summary: '' })),
+    hideCart: matchStart(t('sale.cart.collapse', { summary: '' })),
+    day: matchStart(t('sale.slots.dayButton', { day: '' })),
   };
 }
 
@@ -83,6 +88,10 @@ export const scenes: Scenes = {
     await app.press(labels.lastSale);
     await app.waitForText(t('sale.result.receipt.printed'));
     await capture('result');
+
+    await app.press(t('sale.reprint.title'));
+    await capture('reprint');
+    await app.press(t('common.cancel'));
 
     await app.press(t('sale.result.nextSale'));
     await app.press(labels.adultTile);
@@ -128,6 +137,28 @@ export const scenes: Scenes = {
     await app.waitForText(t('sale.result.tseFailure'));
     await app.waitForText(t('sale.result.receipt.failed'));
     await capture('result-needs-attention');
+  },
+
+  async 'changes in the shop'(context) {
+    const { backend, openApp, capture, t } = context;
+    const labels = getLabels(context);
+    backend.shop.fillSlotOnline({ eventSlug: EVENT_SLUGS.concert });
+    await backend.organisation.syncCatalogue();
+    const app = await openApp({ prepare: openDay });
+    await app.press(labels.museum);
+    await app.press(labels.freeTile);
+    await capture('free-tickets');
+    await app.press(t('common.back'));
+    await app.press(labels.concert);
+    await app.waitForText(t('sale.events.otherCartTitle'));
+    await capture('other-cart');
+    await app.press(t('sale.events.otherCartConfirm'));
+    await capture('sold-out');
+
+    backend.shop.deleteEvent(EVENT_SLUGS.concert);
+    await backend.organisation.syncCatalogue();
+    await app.waitForText(t('sale.tiles.endedTitle'));
+    await capture('event-withdrawn');
   },
 
   async 'without events'({ backend, openApp, capture, t }) {

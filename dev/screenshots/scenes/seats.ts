@@ -1,5 +1,6 @@
 import { recordOpeningFloat } from '@/core/cash-book/movements';
 import type { AppDriver } from '@/dev/browser/app-driver';
+import { matchStart } from '@/dev/screenshots/match-start';
 import type { SceneContext, Scenes } from '@/dev/screenshots/scene';
 import { createArenaLayout } from '@/dev/seed/arena-layout';
 import { addSeatedEvent } from '@/dev/seed/seated-event';
@@ -25,10 +26,6 @@ async function holdBestSeats(app: AppDriver, { t }: SceneContext): Promise<void>
   await app.waitForText(new RegExp(t('seats.hold.countdown', { time: '\\d+:\\d+' })));
 }
 
-function startsWith(text: string): RegExp {
-  return new RegExp(`^${text}`);
-}
-
 export const scenes: Scenes = {
   async 'seat plan'(context) {
     const { backend, capture, t } = context;
@@ -45,7 +42,7 @@ export const scenes: Scenes = {
     await holdBestSeats(app, context);
     await capture('seats-selected');
 
-    await app.press(startsWith(t('seats.price.change', { seat: '.*', price: '.*' })));
+    await app.press(matchStart(t('seats.price.change', { seat: '.*', price: '.*' })));
     await capture('seat-price');
     await app.press(/Reduced|Ermäßigt/);
 
@@ -74,16 +71,19 @@ export const scenes: Scenes = {
     const app = await openEvent(context, OPERA);
     await openSeatPlan(app, context);
     await holdBestSeats(app, context);
-    if (!isTablet) await app.press(startsWith(t('sale.cart.expand', { summary: '.*' })));
+    if (!isTablet) await app.press(matchStart(t('sale.cart.expand', { summary: '.*' })));
     await app.press(t('sale.cart.personalise'));
     await app.fill(t('seats.personalise.optionalName'), 'Anna von der Heide');
     await app.fill(t('seats.personalise.email'), 'anna@example');
     await app.press(t('common.save'));
     await capture('personalise-invalid');
 
-    await app.press(startsWith(t('seats.personalise.sameForAll')));
+    await app.press(matchStart(t('seats.personalise.sameForAll')));
     await app.fill(t('seats.personalise.optionalName'), 'Jürgen Müller');
     await capture('personalise-same-for-all');
+    await app.press(t('common.back'));
+    await app.waitForText(t('common.discard.title'));
+    await capture('personalise-discard');
   },
 
   async 'large plan and load states'(context) {

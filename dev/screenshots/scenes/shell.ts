@@ -1,12 +1,9 @@
 import type { Scenes } from '@/dev/screenshots/scene';
 
 export const scenes: Scenes = {
-  async tabs({ backend, openApp, capture, t }) {
+  async 'start without a connection'({ backend, openApp, capture, t }) {
     const app = await openApp();
-    for (const tab of ['sell', 'orders', 'entry', 'cashBook', 'more'] as const) {
-      await app.selectTab(tab);
-      await capture(`tab-${tab}`);
-    }
+
     backend.gateway.setNetworkState('refused');
     await app.page.reload();
     await app.waitForText(t('common.offline'));

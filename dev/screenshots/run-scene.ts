@@ -32,7 +32,7 @@ export interface SceneResult {
 const PRINTOUT_WIDTH = 420;
 
 /** Runs one scene on its own backend. A failure becomes a problem and a "failed" picture. */
-export async function playScene(
+export async function runScene(
   { area, sceneName, scene, devices, language }: SceneRun,
   browser: Browser,
   previewUrl: string,
