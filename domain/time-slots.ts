@@ -13,7 +13,7 @@ export interface SlotDay<Slot> {
 }
 
 /** For this long after its start, a slot is preferred to the next one of the day. */
-const LATE_ENTRY_MS = 30 * 60_000;
+const STARTED_SLOT_PRIORITY_MS = 30 * 60_000;
 
 export function hasEnded({ endsAt }: SlotTimes, nowMs: number): boolean {
   return Date.parse(endsAt) <= nowMs;
@@ -54,7 +54,7 @@ export function findCurrentSlot<Slot extends SlotTimes>(
   const startedSlot = daySlots.filter(({ startsAt }) => Date.parse(startsAt) <= nowMs).at(-1);
   const laterSlots = daySlots.filter(({ startsAt }) => Date.parse(startsAt) > nowMs);
   if (!startedSlot) return laterSlots.find(isAvailable) ?? laterSlots[0];
-  const hasJustBegun = nowMs - Date.parse(startedSlot.startsAt) < LATE_ENTRY_MS;
+  const hasJustBegun = nowMs - Date.parse(startedSlot.startsAt) < STARTED_SLOT_PRIORITY_MS;
   const candidates = hasJustBegun ? [startedSlot, ...laterSlots] : [...laterSlots, startedSlot];
   return candidates.find(isAvailable) ?? candidates[0];
 }

@@ -29,7 +29,7 @@ function expandUuid(shortUuid: string): string {
   return `0000${shortUuid}-0000-1000-8000-00805f9b34fb`;
 }
 
-function subscribe<Listener>(listeners: Set<Listener>, listener: Listener): { remove(): void } {
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): { remove(): void } {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
 }
@@ -75,7 +75,7 @@ export function createFakeBleManager({
       isWritableWithResponse,
       writeWithResponse: isWritableWithResponse ? write : refuseWrite,
       writeWithoutResponse: write,
-      monitor: (listener) => subscribe(monitors, listener),
+      monitor: (listener) => addListener(monitors, listener),
     };
   }
 
@@ -96,7 +96,7 @@ export function createFakeBleManager({
     mtu,
     discoverAllServicesAndCharacteristics: async () => device,
     services: async () => [service],
-    onDisconnected: (listener) => subscribe(disconnectListeners, listener),
+    onDisconnected: (listener) => addListener(disconnectListeners, listener),
     cancelConnection: async () => dropConnection(),
   };
 

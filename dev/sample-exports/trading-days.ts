@@ -38,7 +38,7 @@ function buildMixedOrder(catalogue: Availability): Order {
 }
 
 /** Returns the order that the second day reverses. */
-async function tradeFirstDay(
+async function runFirstDay(
   { fiscal }: Backend,
   catalogue: Availability,
   [first, second]: [SampleRegister, SampleRegister],
@@ -80,7 +80,7 @@ async function tradeFirstDay(
   return cashOrder;
 }
 
-async function tradeSecondDay(
+async function runSecondDay(
   { fiscal }: Backend,
   catalogue: Availability,
   [first, second]: [SampleRegister, SampleRegister],
@@ -113,7 +113,7 @@ async function tradeSecondDay(
 }
 
 /** Returns the first register. */
-export async function tradeTwoDays(
+export async function runBusinessDays(
   backend: Backend,
   organisation: SeededOrganisation,
 ): Promise<SampleRegister> {
@@ -126,7 +126,7 @@ export async function tradeTwoDays(
     ),
     await openSampleRegister(backend, await organisation.signInDevice({ role: 'supervisor' })),
   ];
-  const previousOrder = await tradeFirstDay(backend, catalogue, registers);
-  await tradeSecondDay(backend, catalogue, registers, previousOrder);
+  const previousOrder = await runFirstDay(backend, catalogue, registers);
+  await runSecondDay(backend, catalogue, registers, previousOrder);
   return registers[0];
 }

@@ -6,7 +6,7 @@ import { seedOrganisation } from '@/dev/seed/organisation';
 import { downloadExport, runExport } from '@/dev/seed/trading';
 import { saveAccountingSettingsEndpoint } from '@/domain/api/accounting';
 import type { ExportFormat } from '@/domain/api/exports';
-import { tradeTwoDays } from './trading-days';
+import { runBusinessDays } from './trading-days';
 
 const CUT_LINE = `\n\n${'✂'.padEnd(48, '-')}\n\n`;
 
@@ -15,7 +15,7 @@ export async function writeSampleExports(outputDirectory: string): Promise<void>
   await mkdir(outputDirectory, { recursive: true });
   const backend = await startBackend();
   try {
-    const { device } = await tradeTwoDays(backend, await seedOrganisation(backend));
+    const { device } = await runBusinessDays(backend, await seedOrganisation(backend));
 
     async function saveExport(format: ExportFormat, fileName: string): Promise<void> {
       await writeFile(

@@ -19,7 +19,7 @@ export const fiscalErrorStatuses = {
 export const SIGNATURE_TIMEOUT_MS = 5000;
 
 /** Records with amounts. Each has a `BON_ID` and belongs to a business day. */
-export const RECEIPT_RECORD_TYPES = [
+const RECEIPT_RECORD_TYPES = [
   'sale',
   'reversal',
   'abort',

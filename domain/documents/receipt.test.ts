@@ -13,14 +13,14 @@ async function printLines(
   return (await printOnPaper(buildReceiptDocument({ ...RECEIPT_INPUT, order, ...changes }))).lines;
 }
 
-function containing(...lines: string[]): unknown {
+function matchLines(...lines: string[]): unknown {
   return expect.arrayContaining(lines);
 }
 
 describe('a signed receipt', () => {
   it('names the seller', async () => {
     expect(await printLines()).toEqual(
-      containing(
+      matchLines(
         'Stadttheater Lindenau',
         'Theaterplatz 1',
         '04177 Leipzig',
@@ -31,19 +31,19 @@ describe('a signed receipt', () => {
 
   it('has the start and end in the time zone of the organisation', async () => {
     expect(await printLines()).toEqual(
-      containing('Start 16 Jan 2027 19:11:41', 'End 16 Jan 2027 19:12:07'),
+      matchLines('Start 16 Jan 2027 19:11:41', 'End 16 Jan 2027 19:12:07'),
     );
   });
 
   it('has one line for each price category', async () => {
     expect(await printLines()).toEqual(
-      containing('2 × Adult €25.00 B', '€12.50 each', '1 × Reduced €8.00 B', 'Total €33.00'),
+      matchLines('2 × Adult €25.00 B', '€12.50 each', '1 × Reduced €8.00 B', 'Total €33.00'),
     );
   });
 
   it('shows the cash amount apart from the tendered amount and the change', async () => {
     expect(await printLines()).toEqual(
-      containing('Cash €33.00', 'Tendered €50.00', 'Change €17.00'),
+      matchLines('Cash €33.00', 'Tendered €50.00', 'Change €17.00'),
     );
   });
 
@@ -54,7 +54,7 @@ describe('a signed receipt', () => {
     ];
 
     expect(await printLines({}, { tickets })).toEqual(
-      containing('A 19% 10.00 1.90 11.90', 'B 7% 35.05 2.45 37.50'),
+      matchLines('A 19% 10.00 1.90 11.90', 'B 7% 35.05 2.45 37.50'),
     );
   });
 
@@ -92,7 +92,7 @@ describe('a signed receipt', () => {
 
   it('follows the language', async () => {
     expect(await printLines({ language: 'de' })).toEqual(
-      containing('Summe 33,00 €', 'Rückgeld 17,00 €', 'B 7% 30,84 2,16 33,00'),
+      matchLines('Summe 33,00 €', 'Rückgeld 17,00 €', 'B 7% 30,84 2,16 33,00'),
     );
   });
 });
@@ -116,7 +116,7 @@ describe('other receipts', () => {
     const tickets = Array(3).fill(ADULT_TICKET);
 
     expect(await printLines({ reversedOrderNumber: 'R1-004100' }, { tickets })).toEqual(
-      containing(
+      matchLines(
         'Original receipt R1-004100',
         '-3 × Adult -€37.50 B',
         'Cash -€37.50',
@@ -137,7 +137,7 @@ describe('other receipts', () => {
     const payment = { method: 'card_terminal', cardType: 'debit', terminal } as const;
 
     expect(await printLines({}, { payment })).toEqual(
-      containing('Debit card €33.00', 'Card girocard **** 8074', 'Terminal receipt 0231'),
+      matchLines('Debit card €33.00', 'Card girocard **** 8074', 'Terminal receipt 0231'),
     );
   });
 

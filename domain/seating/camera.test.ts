@@ -1,4 +1,10 @@
-import { aimCamera, getCameraLimits, getFittedCamera, isDrawingStale, toPlanPoint } from './camera';
+import {
+  positionCamera,
+  getCameraLimits,
+  getFittedCamera,
+  isDrawingStale,
+  toPlanPoint,
+} from './camera';
 
 const viewport = { width: 400, height: 400 };
 const limits = getCameraLimits({ left: -100, top: 0, right: 1900, bottom: 1000 }, 10, viewport);
@@ -9,21 +15,21 @@ describe('getFittedCamera', () => {
   });
 });
 
-describe('aimCamera', () => {
+describe('positionCamera', () => {
   it('keeps the plan point under the finger', () => {
-    const camera = aimCamera(limits, { x: 700, y: 500 }, { x: 50, y: 300 }, 2);
+    const camera = positionCamera(limits, { x: 700, y: 500 }, { x: 50, y: 300 }, 2);
 
     expect(toPlanPoint(camera, { x: 50, y: 300 })).toEqual({ x: 700, y: 500 });
   });
 
   it('stops at the edge of the plan', () => {
-    const camera = aimCamera(limits, { x: 1900, y: 1000 }, { x: 0, y: 0 }, 1);
+    const camera = positionCamera(limits, { x: 1900, y: 1000 }, { x: 0, y: 0 }, 1);
 
     expect(camera).toEqual({ scale: 1, x: -1500, y: -600 });
   });
 
   it('stops at the largest scale', () => {
-    expect(aimCamera(limits, { x: 0, y: 0 }, { x: 0, y: 0 }, 100).scale).toBe(3.2);
+    expect(positionCamera(limits, { x: 0, y: 0 }, { x: 0, y: 0 }, 100).scale).toBe(3.2);
   });
 });
 

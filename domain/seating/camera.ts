@@ -65,7 +65,7 @@ export function getPanRanges(
   };
 }
 
-function clamp(value: number, range: [number, number]): number {
+function clampToRange(value: number, range: [number, number]): number {
   'worklet';
   return Math.min(Math.max(value, range[0]), range[1]);
 }
@@ -79,25 +79,25 @@ export function toPlanPoint(camera: Camera, viewportPoint: Point): Point {
 }
 
 /** The camera within `limits` that comes closest to showing `planPoint` at `viewportPoint`. */
-export function aimCamera(
+export function positionCamera(
   limits: CameraLimits,
   planPoint: Point,
   viewportPoint: Point,
   requestedScale: number,
 ): Camera {
   'worklet';
-  const scale = clamp(requestedScale, [limits.minScale, limits.maxScale]);
+  const scale = clampToRange(requestedScale, [limits.minScale, limits.maxScale]);
   const ranges = getPanRanges(limits, scale);
   return {
     scale,
-    x: clamp(viewportPoint.x - planPoint.x * scale, ranges.x),
-    y: clamp(viewportPoint.y - planPoint.y * scale, ranges.y),
+    x: clampToRange(viewportPoint.x - planPoint.x * scale, ranges.x),
+    y: clampToRange(viewportPoint.y - planPoint.y * scale, ranges.y),
   };
 }
 
 export function getFittedCamera(limits: CameraLimits): Camera {
   'worklet';
-  return aimCamera(limits, { x: 0, y: 0 }, { x: 0, y: 0 }, limits.minScale);
+  return positionCamera(limits, { x: 0, y: 0 }, { x: 0, y: 0 }, limits.minScale);
 }
 
 function getRegion(camera: Camera, { width, height }: Size, overscan: number): Bounds {

@@ -26,21 +26,21 @@ function formatPoint({ x, y }: Point): string {
   return `${x} ${y}`;
 }
 
-function outlineRectangle(width: number, height: number, transform: Transform): Outline {
+function createRectangleOutline(width: number, height: number, transform: Transform): Outline {
   const radius = Math.max(0, Math.min(MAX_CORNER_RADIUS, width / 2, height / 2));
-  const at = (x: number, y: number): string => formatPoint(transform({ x, y }));
+  const formatAt = (x: number, y: number): string => formatPoint(transform({ x, y }));
   const arc = `A${radius} ${radius} 0 0 1 `;
   return {
     path:
-      `M${at(radius, 0)}L${at(width - radius, 0)}${arc}${at(width, radius)}` +
-      `L${at(width, height - radius)}${arc}${at(width - radius, height)}` +
-      `L${at(radius, height)}${arc}${at(0, height - radius)}` +
-      `L${at(0, radius)}${arc}${at(radius, 0)}Z`,
+      `M${formatAt(radius, 0)}L${formatAt(width - radius, 0)}${arc}${formatAt(width, radius)}` +
+      `L${formatAt(width, height - radius)}${arc}${formatAt(width - radius, height)}` +
+      `L${formatAt(radius, height)}${arc}${formatAt(0, height - radius)}` +
+      `L${formatAt(0, radius)}${arc}${formatAt(radius, 0)}Z`,
     extremePoints: getCorners({ left: 0, top: 0, right: width, bottom: height }).map(transform),
   };
 }
 
-function outlineEllipse({ x, y }: Point, rotation: number, transform: Transform): Outline {
+function createEllipseOutline({ x, y }: Point, rotation: number, transform: Transform): Outline {
   const start = formatPoint(transform({ x: -x, y: 0 }));
   const end = formatPoint(transform({ x, y: 0 }));
   const arc = `A${x} ${y} ${rotation} 0 1 `;
@@ -50,15 +50,16 @@ function outlineEllipse({ x, y }: Point, rotation: number, transform: Transform)
   };
 }
 
-function outlineArea(area: ShopArea, transform: Transform): Outline {
+function createOutline(area: ShopArea, transform: Transform): Outline {
   const { shape, rectangle, circle, ellipse, polygon, rotation = 0 } = area;
   if (shape === 'rectangle' && rectangle) {
-    return outlineRectangle(rectangle.width, rectangle.height, transform);
+    return createRectangleOutline(rectangle.width, rectangle.height, transform);
   }
   if (shape === 'circle' && circle) {
-    return outlineEllipse({ x: circle.radius, y: circle.radius }, 0, transform);
+    return createEllipseOutline({ x: circle.radius, y: circle.radius }, 0, transform);
   }
-  if (shape === 'ellipse' && ellipse) return outlineEllipse(ellipse.radius, rotation, transform);
+  if (shape === 'ellipse' && ellipse)
+    return createEllipseOutline(ellipse.radius, rotation, transform);
   if (shape === 'polygon' && polygon?.points.length) {
     const points = polygon.points.map(transform);
     return { path: `M${points.map(formatPoint).join('L')}Z`, extremePoints: points };
@@ -77,7 +78,7 @@ export function normalizeColor(color: string | undefined): string | null {
 export function convertArea(area: ShopArea, zonePosition: Point): PlanArea | null {
   const { position = ORIGIN, rotation = 0, text } = area;
   const transform = createTransform(addPoints(zonePosition, position), rotation);
-  const { path, extremePoints } = outlineArea(area, transform);
+  const { path, extremePoints } = createOutline(area, transform);
   const label = text?.text.trim()
     ? {
         ...transform(text.position),

@@ -74,7 +74,7 @@ export function createSeatNumberRuns(plan: PreparedPlan, seats: readonly PlanSea
 }
 
 /** Continues the line from `innerSeat` through `outerSeat`, so that the number follows a curve. */
-function placeRowNumber(outerSeat: PlanSeat, innerSeat: PlanSeat | undefined): CentredLabel {
+function createRowNumberLabel(outerSeat: PlanSeat, innerSeat: PlanSeat | undefined): CentredLabel {
   const from =
     innerSeat?.row === outerSeat.row ? innerSeat : { x: outerSeat.x + 1, y: outerSeat.y };
   const factor =
@@ -92,8 +92,8 @@ export function listRowNumbers({ rows, seats }: PreparedPlan): CentredLabel[] {
     const firstSeat = seats[firstSeatIndex];
     const lastSeat = seats[lastSeatIndex];
     if (!firstSeat || !lastSeat || numberPosition === 'none') return [];
-    const start = placeRowNumber(firstSeat, seats[firstSeatIndex + 1]);
-    const end = placeRowNumber(lastSeat, seats[lastSeatIndex - 1]);
+    const start = createRowNumberLabel(firstSeat, seats[firstSeatIndex + 1]);
+    const end = createRowNumberLabel(lastSeat, seats[lastSeatIndex - 1]);
     return { start: [start], end: [end], both: [start, end] }[numberPosition];
   });
 }

@@ -3,7 +3,7 @@ import { expandBounds, getBounds, getCorners, getDistance, getMedian } from './g
 import { createPointGrid, type PointGrid } from './point-grid';
 import type { Bounds, PlanRow, Point, SeatPlan } from './seat-plan';
 import { DEFAULT_SEAT_RADIUS } from './shop-layout';
-import { getSeatScorer } from './seat-score';
+import { createSeatScorer } from './seat-score';
 import { createZoneCaptions } from './zone-captions';
 
 // A gap of more than this many times the row's usual seat distance is an aisle.
@@ -81,7 +81,7 @@ export function preparePlan(plan: SeatPlan): PreparedPlan {
   const seatBounds = expandBounds(getBounds(seats), typicalSeatRadius * PLAN_MARGIN_IN_RADII);
   const areas = [...plan.areas, ...createZoneCaptions(plan, seats)];
   const areaBounds = areas.map((area) => expandBounds(area.bounds, typicalSeatRadius));
-  const getSeatScore = getSeatScorer(plan.areas, seats);
+  const getSeatScore = createSeatScorer(plan.areas, seats);
   return {
     ...plan,
     areas,

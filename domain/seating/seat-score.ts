@@ -36,7 +36,7 @@ function findStagePosition(areas: readonly PlanArea[], seats: readonly SeatInRow
 }
 
 /** The returned score is lower for a seat that is nearer to the stage and more central. */
-export function getSeatScorer(
+export function createSeatScorer(
   areas: readonly PlanArea[],
   seats: readonly SeatInRow[],
 ): (seat: Point) => number {

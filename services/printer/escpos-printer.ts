@@ -24,7 +24,7 @@ const REAL_TIME_DRAWER_PULSE = Uint8Array.of(0x10, 0x14, 0x01, 0x00, 0x01);
 const BUFFERED_DRAWER_PULSE = Uint8Array.of(0x1b, 0x70, 0x00, 0x32, 0xfa);
 
 /** A silent connection may be half-open, so the next attempt needs a new one. */
-function abandonSession(session: EscPosSession, message: string): never {
+function closeUnresponsiveSession(session: EscPosSession, message: string): never {
   session.close();
   throw new PrinterError('no_response', message);
 }
@@ -35,13 +35,16 @@ function createEscPosPrinter(
 ): Printer {
   async function requireReady(session: EscPosSession): Promise<PrinterStatus> {
     if (feedback === 'none') return { isPaperLow: false };
-    return (await session.queryStatus()) ?? abandonSession(session, 'No reply to a status query');
+    return (
+      (await session.queryStatus()) ??
+      closeUnresponsiveSession(session, 'No reply to a status query')
+    );
   }
 
   async function writeDocument(session: EscPosSession, bytes: Uint8Array): Promise<void> {
     if (feedback !== 'confirmation') return session.write(bytes);
     if (!(await session.writeAndConfirm(bytes, CONFIRMATION_TIMEOUT_MS))) {
-      abandonSession(session, `No confirmation within ${CONFIRMATION_TIMEOUT_MS} ms`);
+      closeUnresponsiveSession(session, `No confirmation within ${CONFIRMATION_TIMEOUT_MS} ms`);
     }
   }
 

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { aimCamera, getCameraLimits, getDrawnRegion, type Size } from '@/domain/seating/camera';
+import {
+  positionCamera,
+  getCameraLimits,
+  getDrawnRegion,
+  type Size,
+} from '@/domain/seating/camera';
 import { getBounds, getCentre } from '@/domain/seating/geometry';
 import { getDetailLevel } from '@/domain/seating/plan-drawing';
 import { findSeatAt, type PlanSeat, type PreparedPlan } from '@/domain/seating/prepared-plan';
@@ -77,7 +82,9 @@ function ZoomablePlan({
       zoomBy: (factor) => camera.zoomAt(centre, scale.get() * factor),
       showSeats(seats) {
         const targetScale = scale.get() < limits.minTapScale ? limits.selectionScale : scale.get();
-        camera.animateCamera(aimCamera(limits, getCentre(getBounds(seats)), centre, targetScale));
+        camera.animateCamera(
+          positionCamera(limits, getCentre(getBounds(seats)), centre, targetScale),
+        );
       },
     };
   });

@@ -7,7 +7,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
-  aimCamera,
+  positionCamera,
   type Camera,
   type CameraLimits,
   getFittedCamera,
@@ -83,7 +83,7 @@ export function usePlanCamera(limits: CameraLimits): PlanCamera {
   const zoomAt = (viewportPoint: Point, targetScale: number): void => {
     'worklet';
     animateCamera(
-      aimCamera(limits, toPlanPoint(getCamera(), viewportPoint), viewportPoint, targetScale),
+      positionCamera(limits, toPlanPoint(getCamera(), viewportPoint), viewportPoint, targetScale),
     );
   };
 

@@ -1,7 +1,12 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { aimCamera, type CameraLimits, getPanRanges, toPlanPoint } from '@/domain/seating/camera';
+import {
+  positionCamera,
+  type CameraLimits,
+  getPanRanges,
+  toPlanPoint,
+} from '@/domain/seating/camera';
 import type { Point } from '@/domain/seating/seat-plan';
 import type { PlanCamera } from './use-plan-camera';
 
@@ -47,7 +52,7 @@ export function usePlanGestures(
       if (numberOfPointers < 2) return;
       const focalPoint = { x: focalX, y: focalY };
       const planPoint = toPlanPoint(getCamera(), focalPoint);
-      setCamera(aimCamera(limits, planPoint, focalPoint, scale.get() * scaleChange));
+      setCamera(positionCamera(limits, planPoint, focalPoint, scale.get() * scaleChange));
     })
     .onEnd(() => {
       'worklet';
@@ -60,7 +65,7 @@ export function usePlanGestures(
     .onChange(({ changeX, changeY }) => {
       'worklet';
       const planPoint = toPlanPoint(getCamera(), { x: 0, y: 0 });
-      setCamera(aimCamera(limits, planPoint, { x: changeX, y: changeY }, scale.get()));
+      setCamera(positionCamera(limits, planPoint, { x: changeX, y: changeY }, scale.get()));
     })
     .onEnd(({ velocityX, velocityY }) => {
       'worklet';

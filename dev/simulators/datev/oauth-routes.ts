@@ -24,7 +24,7 @@ export function registerOauthRoutes(app: FastifyInstance, state: DatevState): vo
   });
 
   /** A code and a refresh token each work once. */
-  function takeScopes({
+  function consumeGrant({
     code = '',
     code_verifier: verifier = '',
     refresh_token: refreshToken = '',
@@ -47,7 +47,7 @@ export function registerOauthRoutes(app: FastifyInstance, state: DatevState): vo
     ) {
       return reply.status(401).send({ error: 'invalid_client' });
     }
-    const scopes = takeScopes(body);
+    const scopes = consumeGrant(body);
     if (!scopes) return reply.status(400).send({ error: 'invalid_grant' });
     const [accessToken, refreshToken] = [randomUUID(), randomUUID()];
     state.accessTokens.set(accessToken, scopes);

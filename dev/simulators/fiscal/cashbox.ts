@@ -11,7 +11,7 @@ import {
 } from './signature-items';
 import { ALGORITHM, CERTIFICATION_ID, createTse, type SignedLog } from './tse';
 
-export const STATES = { ok: 0n, inactive: 1n, tseFailed: 2n, lateSigning: 8n, error: 0xeeee_eeeen };
+const STATES = { ok: 0n, inactive: 1n, tseFailed: 2n, lateSigning: 8n, error: 0xeeee_eeeen };
 
 const TSE_FAILED_CAPTION =
   'Kommunikation mit der technischen Sicherheitseinrichtung (TSE) fehlgeschlagen';

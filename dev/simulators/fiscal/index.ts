@@ -28,7 +28,7 @@ export interface FiscalFaults {
   refusal: string | null;
 }
 
-export const NO_FISCAL_FAULTS: FiscalFaults = {
+const NO_FISCAL_FAULTS: FiscalFaults = {
   isUnreachable: false,
   isTseDown: false,
   delayMs: 0,

@@ -35,13 +35,13 @@ const PAYMENT_KINDS = { '200000000001': 'Bar', '200000000004': 'Unbar', '2000000
 
 export type ReceiptKind = (typeof RECEIPT_KINDS)[keyof typeof RECEIPT_KINDS];
 
-function lookUpCase<Value>(table: Record<string, Value>, caseValue: bigint): Value | undefined {
+function findCase<Value>(table: Record<string, Value>, caseValue: bigint): Value | undefined {
   return table[(caseValue & WITHOUT_COUNTRY_MASK).toString(16)];
 }
 
 function createCaseSchema<Value>(table: Record<string, Value>): z.ZodType<Value> {
   return z.bigint().transform((caseValue, context) => {
-    const value = lookUpCase(table, caseValue);
+    const value = findCase(table, caseValue);
     if (value !== undefined) return value;
     context.addIssue(`Unknown case 0x${caseValue.toString(16)}`);
     return z.NEVER;
@@ -114,7 +114,7 @@ function describeProcess(
 export function parseReceiptRequest(body: string): ReceiptRequest {
   const request = requestSchema.parse(parse(body, null, parseNumberAndBigInt));
   const { ftReceiptCase, cbChargeItems, cbReceiptMoment } = request;
-  const kind = lookUpCase(RECEIPT_KINDS, ftReceiptCase & ~FLAGS_MASK);
+  const kind = findCase(RECEIPT_KINDS, ftReceiptCase & ~FLAGS_MASK);
   if (!kind) throw new Error(`Unknown ftReceiptCase 0x${ftReceiptCase.toString(16)}`);
   const moments = [cbReceiptMoment, ...cbChargeItems.flatMap(({ Moment }) => Moment ?? [])];
   return {

@@ -1,4 +1,4 @@
-import { paginate, readTimeParameter, type ShopRequest, type ShopRoute } from './http';
+import { paginateItems, readTimeParameter, type ShopRequest, type ShopRoute } from './http';
 import { countAvailable, listSeats } from './inventory';
 import {
   type EventState,
@@ -18,7 +18,7 @@ function listSubevents(event: EventState, request: ShopRequest): unknown {
       Date.parse(subevent.date_to ?? subevent.date_from) >= endsAfterMs &&
       Date.parse(subevent.last_modified) >= modifiedSinceMs,
   );
-  return paginate(request, subevents);
+  return paginateItems(request, subevents);
 }
 
 function listQuotas(event: EventState, request: ShopRequest): unknown {
@@ -30,7 +30,7 @@ function listQuotas(event: EventState, request: ShopRequest): unknown {
   const quotas = (subeventIds ?? [...event.inventories.keys()])
     .flatMap((subeventId) => [...getInventory(event, subeventId).quotas.values()])
     .sort((first, second) => first.id - second.id);
-  return paginate(request, quotas, (quota) => {
+  return paginateItems(request, quotas, (quota) => {
     if (request.query.with_availability !== 'true') return quota;
     const availableCount = countAvailable(event, quota);
     return { ...quota, available: availableCount !== 0, available_number: availableCount };
@@ -53,7 +53,7 @@ function listSeatPage(state: ShopState, request: ShopRequest, subeventId: number
       isMatch('blocked', seat.blocked) &&
       isMatch('seat_guid', seat.seat_guid),
   );
-  return paginate(request, seats);
+  return paginateItems(request, seats);
 }
 
 export function createCatalogueRoutes(state: ShopState, hasQuestionnaires: boolean): ShopRoute[] {
@@ -71,23 +71,27 @@ export function createCatalogueRoutes(state: ShopState, hasQuestionnaires: boole
     );
 
   return [
-    read('events/', (request) => paginate(request, [...state.events.values()], (e) => e.record)),
+    read('events/', (request) =>
+      paginateItems(request, [...state.events.values()], (e) => e.record),
+    ),
     read('saleschannels/', (request) =>
-      paginate(request, [{ identifier: 'web' }, { identifier: SALES_CHANNEL }]),
+      paginateItems(request, [{ identifier: 'web' }, { identifier: SALES_CHANNEL }]),
     ),
     read('seatingplans/:id/', ({ params }) => requireRecord(state.plans.get(+params.id)).record),
     readEvent('subevents/', listSubevents),
-    readEvent('items/', (event, request) => paginate(request, [...event.items.values()])),
-    readEvent('categories/', (event, request) => paginate(request, event.itemCategories)),
-    readEvent('taxrules/', (event, request) => paginate(request, event.taxRules)),
-    readEvent('checkinlists/', (event, request) => paginate(request, event.checkInLists)),
+    readEvent('items/', (event, request) => paginateItems(request, [...event.items.values()])),
+    readEvent('categories/', (event, request) => paginateItems(request, event.itemCategories)),
+    readEvent('taxrules/', (event, request) => paginateItems(request, event.taxRules)),
+    readEvent('checkinlists/', (event, request) => paginateItems(request, event.checkInLists)),
     readEvent('quotas/', listQuotas),
     readEvent('seats/', (_event, request) => listSeatPage(state, request, null)),
     readEvent('subevents/:id/seats/', (_event, request) =>
       listSeatPage(state, request, Number(request.params.id)),
     ),
     hasQuestionnaires
-      ? readEvent('questionnaires/', (event, request) => paginate(request, event.questionnaires))
+      ? readEvent('questionnaires/', (event, request) =>
+          paginateItems(request, event.questionnaires),
+        )
       : readEvent('settings/', (event) => ({
           attendee_names_asked: true,
           attendee_names_required: event.questionnaires.length > 0,

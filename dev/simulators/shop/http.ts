@@ -16,7 +16,7 @@ export interface ShopRoute {
   handle(request: ShopRequest): unknown;
 }
 
-export function paginate<Item>(
+export function paginateItems<Item>(
   request: ShopRequest,
   items: readonly Item[],
   serialize: (item: Item) => unknown = (item) => item,

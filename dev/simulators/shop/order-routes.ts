@@ -1,7 +1,7 @@
 import { createCartPosition, deleteCartPosition } from './carts';
 import * as changes from './change-order';
 import { createOrder } from './create-order';
-import { paginate, readTimeParameter, type ShopRequest, type ShopRoute } from './http';
+import { paginateItems, readTimeParameter, type ShopRequest, type ShopRoute } from './http';
 import type { OrderRecord } from './records';
 import { redeemTicket } from './redeem';
 import { type EventState, getEvent, requireRecord, type ShopState, type Ticket } from './state';
@@ -63,7 +63,7 @@ export function createOrderRoutes(state: ShopState): ShopRoute[] {
       deleteCartPosition(event, requireRecord(event.cartPositions.get(Number(request.params.id))));
     }),
     route('GET', 'orders/', 200, (request) =>
-      paginate(request, listOrders(state, request), (order) => serializeOrder(order, request)),
+      paginateItems(request, listOrders(state, request), (order) => serializeOrder(order, request)),
     ),
     route('POST', orders, 201, (request) => createOrder(state, findEvent(request), request.body)),
     route('GET', `${orders}:id/`, 200, (request) => serializeOrder(findOrder(request), request)),

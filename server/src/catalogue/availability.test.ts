@@ -24,7 +24,7 @@ const poll = (since?: string, eventId?: string) =>
 const listEventRequests = (eventSlug: string) =>
   backend.shop.listRequests().filter((request) => request.includes(`/events/${eventSlug}/`));
 
-async function makeEventsDue(): Promise<void> {
+async function markEventsDue(): Promise<void> {
   await backend.database
     .updateTable('eventSyncStates')
     .set({ syncedAt: new Date(0) })
@@ -142,7 +142,7 @@ describe('recurring sync', () => {
     await syncCatalogue();
     const startsAt = getTimeInMinutes(20);
     backend.shop.updateSubevent(eventSlug, subeventIds[0], { date_from: startsAt });
-    await makeEventsDue();
+    await markEventsDue();
     backend.shop.clearRequests();
     await runSync(catalogueSync);
     expect(
@@ -155,7 +155,7 @@ describe('recurring sync', () => {
     const { eventSlug, subeventIds } = addEventSeries(backend.shop, [0, 15]);
     await syncCatalogue();
     backend.shop.deleteSubevent(eventSlug, subeventIds[0]);
-    await makeEventsDue();
+    await markEventsDue();
     await runSync(catalogueSync);
     expect((await poll()).timeSlots).toHaveLength(1);
   });

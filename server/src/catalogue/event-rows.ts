@@ -7,7 +7,8 @@ import { toZonedDate } from '@/domain/dates';
 import type { ShopEvent, ShopSubevent } from '../shop/catalogue-schemas';
 import { getSeatingPlanId, getTimeSlotId } from '../shop/shop-ids';
 import { toLocalizedText } from './localized-text';
-import { hasValidPrice, isOnSalesChannel, type Product, resolveTerms } from './products';
+import { hasValidPrice, resolveTerms } from './offer-terms';
+import { isOnSalesChannel, type Product } from './products';
 import type { CatalogueTables } from './tables';
 
 export type EventRow = Insertable<CatalogueTables['events']>;

@@ -10,7 +10,7 @@ function mapText(text: LocalizedText, transform: (value: string) => string): Loc
 }
 
 /** Orders copy these texts and accept at most `MAX_TEXT_LENGTH` UTF-16 code units. */
-function truncate(value: string): string {
+function truncateText(value: string): string {
   return value
     .slice(0, MAX_TEXT_LENGTH)
     .replace(/[\ud800-\udbff]$/, '')
@@ -33,16 +33,19 @@ function pickLanguages(text: ShopText): LocalizedText {
 
 /** Keeps the first line. `de` is preferred to `de-informal`; a missing language takes another. */
 export function toLocalizedText(text: ShopText, fallback = ''): LocalizedText {
-  return mapText(pickLanguages(text), (value) => truncate(getFirstLine(value)) || fallback);
+  return mapText(pickLanguages(text), (value) => truncateText(getFirstLine(value)) || fallback);
 }
 
 /** The shop's descriptions are Markdown with HTML. */
 export function toPlainDescription(text: ShopText): LocalizedText {
   return mapText(pickLanguages(text), (value) =>
-    truncate(getFirstLine(value.replace(MARKDOWN_LINK, '$1').replace(MARKUP, ''))),
+    truncateText(getFirstLine(value.replace(MARKDOWN_LINK, '$1').replace(MARKUP, ''))),
   );
 }
 
 export function joinNames(first: LocalizedText, second: LocalizedText): LocalizedText {
-  return mapText({ en: `${first.en} · ${second.en}`, de: `${first.de} · ${second.de}` }, truncate);
+  return mapText(
+    { en: `${first.en} · ${second.en}`, de: `${first.de} · ${second.de}` },
+    truncateText,
+  );
 }

@@ -1,21 +1,17 @@
 /** A product is an item without variations, or one variation of an item: our price category. */
-import type { LocalizedText, OfferTerms, UnsellableReason } from '@/domain/api/catalogue';
-import { MAX_AMOUNT_CENTS } from '@/domain/limits';
+import type { LocalizedText, UnsellableReason } from '@/domain/api/catalogue';
 import type { VatRatePercent } from '@/domain/money';
 import type * as shop from '../shop/catalogue-schemas';
 import type { ShopClient } from '../shop/client';
 import { isShopError } from '../shop/errors';
-import { parseShopCents } from '../shop/order-schemas';
 import { getPriceCategoryId } from '../shop/shop-ids';
 import { joinNames, toLocalizedText, toPlainDescription } from './localized-text';
+import { hasValidPrice, type PricedProduct, resolveTerms } from './offer-terms';
 
 const VAT_RATES = [0, 7, 19] as const;
 
-export interface Product {
+export interface Product extends PricedProduct {
   id: string;
-  item: shop.ShopItem;
-  variation: shop.ShopVariation | null;
-  taxRule: shop.ShopTaxRule | null;
   name: LocalizedText;
   description: LocalizedText;
   vatRatePercent: VatRatePercent;
@@ -33,51 +29,6 @@ interface ProductSources {
 
 export function isOnSalesChannel(resource: shop.ShopSalesChannels, salesChannel: string): boolean {
   return resource.all_sales_channels || resource.limit_sales_channels.includes(salesChannel);
-}
-
-function pickTime(times: (string | null)[], pick: (...values: number[]) => number): string | null {
-  const timesMs = times.filter((time) => time !== null).map((time) => Date.parse(time));
-  return timesMs.length === 0 ? null : new Date(pick(...timesMs)).toISOString();
-}
-
-/**
- * Returns the terms of `product`, with the overrides of `subevent`; null if they disable it. Nothing
- * is sold before the presale starts. Its end is ignored: the box office sells on after online sales.
- */
-export function resolveTerms(
-  { item, variation, taxRule }: Pick<Product, 'item' | 'variation' | 'taxRule'>,
-  event?: shop.ShopEvent,
-  subevent?: shop.ShopSubevent,
-): OfferTerms | null {
-  const itemOverride = subevent?.item_price_overrides.find((entry) => entry.item === item.id);
-  const variationOverride = subevent?.variation_price_overrides.find(
-    (entry) => entry.variation === variation?.id,
-  );
-  if (itemOverride?.disabled || variationOverride?.disabled) return null;
-
-  const listedCents = parseShopCents(
-    variationOverride?.price ??
-      variation?.default_price ??
-      itemOverride?.price ??
-      item.default_price,
-  );
-  const addedPercent = taxRule && !taxRule.price_includes_tax ? Number(taxRule.rate) : 0;
-  const periods = [item, variation, itemOverride, variationOverride].filter((entry) => !!entry);
-  const startTimes = [
-    ...periods.map((period) => period.available_from),
-    event?.presale_start ?? null,
-    subevent?.presale_start ?? null,
-  ];
-  const endTimes = periods.map((period) => period.available_until);
-  return {
-    priceCents: Math.round((listedCents * (100 + addedPercent)) / 100),
-    availableFrom: pickTime(startTimes, Math.max),
-    availableUntil: pickTime(endTimes, Math.min),
-  };
-}
-
-export function hasValidPrice(terms: OfferTerms | null): terms is OfferTerms {
-  return terms !== null && terms.priceCents >= 0 && terms.priceCents <= MAX_AMOUNT_CENTS;
 }
 
 function buildProduct(

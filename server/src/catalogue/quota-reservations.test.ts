@@ -21,7 +21,10 @@ async function syncTickets(): Promise<(OfferedTicket & { eventId: string })[]> {
   return timeSlots.map((slot) => ({ ...fields, timeSlotId: slot.id }));
 }
 
-function reserve(tickets: OfferedTicket[], { orderId = randomUUID(), isForced = false } = {}) {
+function reserveTickets(
+  tickets: OfferedTicket[],
+  { orderId = randomUUID(), isForced = false } = {},
+) {
   return backend.database
     .transaction()
     .execute((transaction) => reserveQuotas(transaction, orderId, tickets, { isForced }));
@@ -42,28 +45,28 @@ describe('reserveQuotas', () => {
   it('takes a ticket from every quota that lists its category', async () => {
     backend.shop.addQuota(addSingleEvent(backend.shop, { size: 3 }).eventSlug, { size: 9 });
     const [ticket] = await syncTickets();
-    await reserve([ticket, ticket]);
+    await reserveTickets([ticket, ticket]);
     expect(await getAvailableCounts()).toEqual([1, 7]);
   });
 
   it('reserves nothing when one quota has no room', async () => {
     backend.shop.addQuota(addSingleEvent(backend.shop, { size: 1 }).eventSlug, { size: 9 });
     const [ticket] = await syncTickets();
-    expect(await reserve([ticket, ticket])).toBe(false);
+    expect(await reserveTickets([ticket, ticket])).toBe(false);
     expect(await getAvailableCounts()).toEqual([1, 9]);
   });
 
   it('reserves beyond capacity when forced, and says so', async () => {
     addSingleEvent(backend.shop, { size: 1 });
     const [ticket] = await syncTickets();
-    expect(await reserve([ticket, ticket], { isForced: true })).toBe(false);
+    expect(await reserveTickets([ticket, ticket], { isForced: true })).toBe(false);
     expect(await getAvailableCounts()).toEqual([0]);
   });
 
   it('accepts any count in an unlimited quota', async () => {
     addSingleEvent(backend.shop, { size: null });
     const [ticket] = await syncTickets();
-    expect(await reserve(Array(500).fill(ticket))).toBe(true);
+    expect(await reserveTickets(Array(500).fill(ticket))).toBe(true);
   });
 
   it('accepts exactly the capacity of 60 concurrent orders over two slots (F18)', async () => {
@@ -76,7 +79,7 @@ describe('reserveQuotas', () => {
       ])
       .flat();
     const [results] = await Promise.all([
-      Promise.all(orders.map((tickets) => reserve(tickets))),
+      Promise.all(orders.map((tickets) => reserveTickets(tickets))),
       backend.organisation.syncCatalogue(),
     ]);
     expect(results.filter(Boolean)).toHaveLength(25);
@@ -86,7 +89,7 @@ describe('reserveQuotas', () => {
 describe("the shop's number", () => {
   it('stays reduced by a sale that the shop does not have yet', async () => {
     addSingleEvent(backend.shop, { size: 25 });
-    await reserve(await syncTickets());
+    await reserveTickets(await syncTickets());
     await backend.organisation.syncCatalogue();
     expect(await getAvailableCounts()).toEqual([24]);
   });
@@ -94,7 +97,7 @@ describe("the shop's number", () => {
   it('counts a sale once after the shop has it', async () => {
     const { eventSlug } = addSingleEvent(backend.shop, { size: 25 });
     const orderId = randomUUID();
-    await reserve(await syncTickets(), { orderId });
+    await reserveTickets(await syncTickets(), { orderId });
     backend.shop.sellOnline({ eventSlug });
     await buildQuotaInclusion(backend.database, orderId).execute();
     await backend.organisation.syncCatalogue();

@@ -1,17 +1,13 @@
 import type { Command } from 'commander';
+import { listOrganisations } from '../accounts/organisations';
 import { verifyArchive } from '../archive/verify';
 import type { ServerContext } from '../context';
 import { runCommand } from './run-command';
 
 async function runVerify({ database }: ServerContext): Promise<string> {
-  const organisations = await database
-    .selectFrom('organisations')
-    .select(['id', 'name'])
-    .orderBy('name')
-    .execute();
   const lines: string[] = [];
   let problemCount = 0;
-  for (const { id, name } of organisations) {
+  for (const { id, name } of await listOrganisations(database)) {
     const { fileCount, recordCount, problems } = await verifyArchive(database, id);
     lines.push(`${name}: checked ${fileCount} files and ${recordCount} fiscal records`);
     for (const problem of problems) lines.push(`  ${problem}`);

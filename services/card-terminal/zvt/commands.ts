@@ -4,7 +4,7 @@ import { CONTROL_FIELD, encodeFrame } from './frame';
 
 const EURO = encodeBcd(978, 2);
 
-// The register prints payment and administration receipts from the terminal's text, wants
+// The register prints payment and administration receipts from the terminal's text, requests
 // intermediate statuses, and allows no amount to be typed on the terminal.
 const CONFIG_BYTE = 0x9e;
 

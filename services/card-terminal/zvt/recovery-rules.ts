@@ -1,7 +1,7 @@
 import type { TerminalAttempt, TransactionStatus } from '../card-terminal';
 import { RESULT_CODE } from './status-messages';
 
-export type RecoveryVerdict = 'booked' | 'not_booked' | 'reverse' | 'undecidable';
+export type RecoveryDecision = 'booked' | 'not_booked' | 'reverse' | 'undecidable';
 
 type TransactionNumbers = Pick<TransactionStatus, 'traceNumber' | 'receiptNumber'>;
 
@@ -15,11 +15,11 @@ function hasSameNumbers(first: TransactionNumbers, second: TransactionNumbers): 
 }
 
 /** We stored `approval` and may have acknowledged it, so only evidence about it counts. */
-function judgeStoredApproval(
+function evaluateStoredApproval(
   { previous, isReversalDue }: TerminalAttempt,
   approval: TransactionStatus,
   repeated: TransactionStatus,
-): RecoveryVerdict {
+): RecoveryDecision {
   const isSuccessful = repeated.resultCode === RESULT_CODE.success;
   const isReversed =
     isSuccessful &&
@@ -34,10 +34,10 @@ function judgeStoredApproval(
 }
 
 /** We never acknowledged an approval, so the terminal should have reversed any that it got. */
-function judgeMissingApproval(
+function evaluateMissingApproval(
   { kind, amountCents, previous }: TerminalAttempt,
   repeated: TransactionStatus,
-): RecoveryVerdict {
+): RecoveryDecision {
   if (repeated.resultCode !== RESULT_CODE.success) return 'not_booked';
   if (previous === 'unknown') return 'undecidable';
   if (hasSameNumbers(repeated, previous)) return 'not_booked';
@@ -49,11 +49,11 @@ function judgeMissingApproval(
 }
 
 /** Decides from the terminal's last transaction, `repeated`, how `attempt` ended. */
-export function judgeAttempt(
+export function evaluateAttempt(
   attempt: TerminalAttempt,
   repeated: TransactionStatus,
-): RecoveryVerdict {
+): RecoveryDecision {
   return attempt.status?.resultCode === RESULT_CODE.success
-    ? judgeStoredApproval(attempt, attempt.status, repeated)
-    : judgeMissingApproval(attempt, repeated);
+    ? evaluateStoredApproval(attempt, attempt.status, repeated)
+    : evaluateMissingApproval(attempt, repeated);
 }

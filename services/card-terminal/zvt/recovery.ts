@@ -5,7 +5,7 @@ import type {
   TransactionStatus,
 } from '../card-terminal';
 import { encodeRepeatReceipt, encodeReversal } from './commands';
-import { judgeAttempt } from './recovery-rules';
+import { evaluateAttempt } from './recovery-rules';
 import type { Session } from './session';
 import { getDeclineReason, RESULT_CODE } from './status-messages';
 import { createDecline, tryPersistAttempt } from './transaction';
@@ -45,7 +45,7 @@ export async function recoverAttempt(
   const repeated = exchange.status;
   if (!repeated) return { outcome: 'undecidable' };
 
-  switch (judgeAttempt(attempt, repeated)) {
+  switch (evaluateAttempt(attempt, repeated)) {
     case 'booked':
       // The terminal books only after every receipt part was stored and acknowledged.
       return { outcome: 'approved', status: repeated, receipts: attempt.receipts };
