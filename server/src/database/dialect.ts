@@ -4,7 +4,7 @@
  */
 import {
   CamelCasePlugin,
-  IdentifierNode,
+  type IdentifierNode,
   type PluginTransformQueryArgs,
   PostgresDialect,
   PostgresQueryCompiler,
@@ -24,9 +24,16 @@ class ResultNamePlugin extends CamelCasePlugin {
 
 export const resultNamePlugin = new ResultNamePlugin({ maintainNestedObjectKeys: true });
 
+const quotedNames = new Map<string, string>();
+
 class SnakeCaseCompiler extends PostgresQueryCompiler {
-  protected override compileUnwrappedIdentifier({ name }: IdentifierNode): void {
-    super.compileUnwrappedIdentifier(IdentifierNode.create(resultNamePlugin.snakeCase(name)));
+  protected override visitIdentifier({ name }: IdentifierNode): void {
+    let quotedName = quotedNames.get(name);
+    if (quotedName === undefined) {
+      quotedName = `"${this.sanitizeIdentifier(resultNamePlugin.snakeCase(name))}"`;
+      quotedNames.set(name, quotedName);
+    }
+    this.append(quotedName);
   }
 }
 

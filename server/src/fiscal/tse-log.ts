@@ -1,5 +1,13 @@
 /** The signed part of a TSE transaction log (BSI TR-03151, log version 2). */
-import { Integer, ObjectIdentifier, OctetString, Primitive, Sequence, UTCTime } from 'asn1js';
+import {
+  type BaseBlock,
+  Integer,
+  ObjectIdentifier,
+  OctetString,
+  Primitive,
+  Sequence,
+  UTCTime,
+} from 'asn1js';
 
 const LOG_VERSION = 2;
 const TRANSACTION_LOG_OID = '0.4.0.127.0.7.3.7.1.1';
@@ -29,11 +37,18 @@ function createField(tagNumber: number, valueHex: Uint8Array): Primitive {
   return new Primitive({ idBlock: { tagClass: CONTEXT_SPECIFIC_CLASS, tagNumber }, valueHex });
 }
 
+function encodeElements(elements: BaseBlock[]): Buffer {
+  return Buffer.concat(elements.map((element) => Buffer.from(element.toBER())));
+}
+
+const LOG_HEADER = encodeElements([
+  new Integer({ value: LOG_VERSION }),
+  new ObjectIdentifier({ value: TRANSACTION_LOG_OID }),
+]);
+
 /** The DER elements that precede the signature in the log, without an enclosing SEQUENCE. */
 export function encodeSignedBytes(log: TransactionLog): Buffer {
   const elements = [
-    new Integer({ value: LOG_VERSION }),
-    new ObjectIdentifier({ value: TRANSACTION_LOG_OID }),
     createField(0, Buffer.from(log.operationType)),
     createField(1, Buffer.from(log.registerSerialNumber)),
     createField(2, Buffer.from(log.processData)),
@@ -46,5 +61,5 @@ export function encodeSignedBytes(log: TransactionLog): Buffer {
       ? new UTCTime({ valueDate: log.logTime })
       : new Integer({ value: Math.floor(log.logTime.getTime() / 1000) }),
   ];
-  return Buffer.concat(elements.map((element) => Buffer.from(element.toBER())));
+  return Buffer.concat([LOG_HEADER, encodeElements(elements)]);
 }
