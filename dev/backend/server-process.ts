@@ -6,7 +6,11 @@ import { PROJECT_ROOT } from './project-root';
 
 const POLL_INTERVAL_MS = 50;
 const SOURCE_ARGUMENTS = ['--require', 'tsx/cjs', 'server/src/main.ts'];
-const BUILD_ARGUMENTS = ['--enable-source-maps', 'server/dist/main.js'];
+const BUILD_ARGUMENTS = [
+  '--enable-source-maps',
+  '--max-old-space-size=1536',
+  'server/dist/main.js',
+];
 
 export interface ServerProcess {
   url: string;

@@ -7,8 +7,8 @@ import { connectPool, createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import type { Database } from './database/schema';
 import { type BackgroundWork, createBackgroundWork } from './jobs/background-work';
+import { createThreadPool, type ThreadPool } from './jobs/thread-pool';
 import { createLogger } from './logger';
-import { createPdfRenderer, type PdfRenderer } from './pdf/renderer';
 import { createSecretCipher, type SecretCipher } from './secret-cipher';
 
 /** What services share within one server instance. */
@@ -22,7 +22,7 @@ export interface ServerContext {
   secretCipher: SecretCipher;
   /** The connection pool for calls to outside services. */
   httpDispatcher: Dispatcher;
-  pdfRenderer: PdfRenderer;
+  threadPool: ThreadPool;
 }
 
 export interface ContextOptions {
@@ -48,13 +48,13 @@ export async function openContext(
     backgroundWork: createBackgroundWork(logger),
     secretCipher: createSecretCipher(config.SECRET_KEY),
     httpDispatcher: new Agent(),
-    pdfRenderer: createPdfRenderer(workerExecArgv),
+    threadPool: createThreadPool(workerExecArgv),
   };
 }
 
 export async function closeContext(context: ServerContext): Promise<void> {
   await context.backgroundWork.stop();
-  await context.pdfRenderer.close();
+  await context.threadPool.close();
   await context.httpDispatcher.destroy();
   await context.advisoryLocks.close();
   await context.database.destroy();

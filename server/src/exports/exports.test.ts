@@ -119,6 +119,33 @@ describe('DSFinV-K', () => {
   });
 });
 
+describe('DSFinV-K of a closing with several batches', () => {
+  let largeFiles;
+
+  /** The day's 8 receipts and 392 copies of its cash sale of €25.00 fill two batches exactly. */
+  beforeAll(async () => {
+    await backend.context.pool.query(`
+      insert into fiscal_records
+      select copy.* from fiscal_records original, generate_series(9, 400) as number,
+        jsonb_populate_record(original, jsonb_build_object(
+          'id', gen_random_uuid(), 'bon_id', number, 'bon_nr', -number)) as copy
+      where original.bon_id = 2`);
+    largeFiles = readZip(await downloadExport(await runExport(device, 'dsfinvk')));
+  });
+
+  it('holds each receipt once and in order', () => {
+    const bonIds = readCsvRows(largeFiles, 'transactions').map((row) => Number(row.BON_ID));
+
+    expect(bonIds).toEqual(Array.from({ length: 400 }, (_, index) => index + 1));
+  });
+
+  it('sums all batches in one closing row', () => {
+    expect(readCsvRows(largeFiles, 'cashpointclosing')).toMatchObject([
+      { Z_START_ID: '1', Z_ENDE_ID: '400', Z_SE_ZAHLUNGEN: '9842,50' },
+    ]);
+  });
+});
+
 describe('TSE-TAR', () => {
   it('holds every signature of the DSFinV-K export', async () => {
     const [tar] = Object.values(readZip(await downloadExport(await runExport(device, 'tse_tar'))));

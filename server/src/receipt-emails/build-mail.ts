@@ -3,13 +3,13 @@ import { formatInstant } from '@/domain/dates';
 import { formatCents } from '@/domain/money';
 import { calculateTotalCents } from '@/domain/order';
 import { getTranslator } from '@/locales';
+import type { ThreadPool } from '../jobs/thread-pool';
 import { renderMail } from '../mail/render-mail';
 import type { Mail } from '../mail/send-mail';
-import type { PdfRenderer } from '../pdf/renderer';
 
 /** A short summary in the body, and the full fiscal receipt as a PDF. */
 export async function buildReceiptMail(
-  pdfRenderer: PdfRenderer,
+  threadPool: ThreadPool,
   receipt: ReceiptInput,
   to: string,
 ): Promise<Mail> {
@@ -40,10 +40,12 @@ export async function buildReceiptMail(
       t('card.mail.privacy'),
     ],
   });
+  const document = buildReceiptDocument(receipt);
+  const pdfBytes = await threadPool.run('render-pdf', { document, title: subject });
   const attachment = {
     filename: `${t('card.mail.fileName')}-${orderNumber}.pdf`,
     contentType: 'application/pdf',
-    content: await pdfRenderer.render({ document: buildReceiptDocument(receipt), title: subject }),
+    content: Buffer.from(pdfBytes),
   };
   return { ...bodies, senderName, to, subject, attachments: [attachment] };
 }

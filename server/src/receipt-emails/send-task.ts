@@ -31,7 +31,7 @@ async function loadReceipt(
 }
 
 async function sendReceiptEmail(context: ServerContext, { id }: { id: string }): Promise<void> {
-  const { database, logger, pdfRenderer } = context;
+  const { database, logger, threadPool } = context;
   const request = await database
     .selectFrom('receiptEmails')
     .selectAll()
@@ -47,7 +47,7 @@ async function sendReceiptEmail(context: ServerContext, { id }: { id: string }):
 
   let sentAt = null;
   try {
-    await sendMail(context, await buildReceiptMail(pdfRenderer, receipt, request.email));
+    await sendMail(context, await buildReceiptMail(threadPool, receipt, request.email));
     sentAt = new Date();
   } catch (error) {
     if (shouldRetryMail(error, request.createdAt)) throw error;

@@ -9,6 +9,6 @@ export interface ClosingScope {
   key: { Z_KASSE_ID: string; Z_ERSTELLUNG: string; Z_NR: number };
   /** The register's TSEs, oldest first. `TSE_ID` is the index + 1. */
   tseDevices: TseDevice[];
-  formatTimestamp(instant: Date): string;
+  formatTimestamp(instant: Date | string): string;
   addRow: AddRow;
 }

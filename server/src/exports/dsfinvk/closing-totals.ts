@@ -1,6 +1,6 @@
 import type { PaymentType } from '@/domain/api/fiscal';
 import type { BusinessCase } from '@/domain/cash-book';
-import { getBusinessCase, type Receipt } from './read-receipts';
+import { getBusinessCase, type Receipt } from './receipt';
 import { getVatKey } from './values';
 
 export interface BusinessCaseTotal {

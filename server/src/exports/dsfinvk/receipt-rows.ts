@@ -3,7 +3,7 @@ import type { FiscalRecordType } from '@/domain/api/fiscal';
 import { calculateVatCents } from '@/domain/money';
 import type { FiscalLine } from '../../fiscal/tables';
 import type { ClosingScope } from './closing-scope';
-import { getBusinessCase, type Receipt } from './read-receipts';
+import { getBusinessCase, type Receipt } from './receipt';
 import { formatAmount, formatPreciseAmount, getVatKey, PAYMENT_COLUMNS } from './values';
 
 type ReceiptKey = ClosingScope['key'] & { BON_ID: number };
@@ -114,7 +114,7 @@ export function addReceiptRows(scope: ClosingScope, receipt: Receipt): void {
   if (original) {
     addRow('references', {
       REF_TYP: 'Transaktion',
-      REF_DATUM: formatTimestamp(new Date(original.timestamp)),
+      REF_DATUM: formatTimestamp(original.timestamp),
       REF_Z_KASSE_ID: original.registerId,
       REF_Z_NR: original.zNumber,
       REF_BON_ID: original.bonId,

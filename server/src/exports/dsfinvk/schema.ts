@@ -7,6 +7,8 @@ const TABLES = { ...CLOSING_TABLES, ...RECEIPT_TABLES };
 
 export type TableName = keyof typeof TABLES;
 
+export type Tables = Record<TableName, Table>;
+
 export type Row<Name extends TableName> = {
   [ColumnName in keyof (typeof TABLES)[Name]['columns']]?: string | number | null;
 };
@@ -25,7 +27,7 @@ export function splitCertificate(certificateBase64: string): Record<string, stri
 }
 
 /** A certificate of more than 2,000 characters adds columns to the `tse` table. */
-export function getTables(certificatesBase64: string[]): Record<TableName, Table> {
+export function getTables(certificatesBase64: string[]): Tables {
   const certificateColumns = certificatesBase64
     .flatMap((certificate) => Object.keys(splitCertificate(certificate)))
     .map((name) => [name, defineCode(CERTIFICATE_PART_LENGTH)]);

@@ -33,17 +33,26 @@ export function formatPreciseAmount(amountMillicents: number): string {
 
 const HOUR_MS = 3_600_000;
 
+interface UtcOffset {
+  offsetMs: number;
+  /** Such as `+01:00`. */
+  text: string;
+}
+
+function getUtcOffset(timeZone: string, instant: Date): UtcOffset {
+  const offsetMs = tzOffset(timeZone, instant) * 60_000;
+  const hoursAndMinutes = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return { offsetMs, text: `${offsetMs < 0 ? '-' : '+'}${hoursAndMinutes}` };
+}
+
 /** Formats as `2026-03-14T22:00:00+01:00`. Looking up an offset is slow, so each hour's is kept. */
-export function createTimestampFormatter(timeZone: string): (instant: Date) => string {
-  const offsetMinutesByHour = new Map<number, number>();
+export function createTimestampFormatter(timeZone: string): (instant: Date | string) => string {
+  const offsetsByHour = new Map<number, UtcOffset>();
   return (instant) => {
-    const hour = Math.floor(instant.getTime() / HOUR_MS);
-    const offsetMinutes = offsetMinutesByHour.get(hour) ?? tzOffset(timeZone, instant);
-    offsetMinutesByHour.set(hour, offsetMinutes);
-    const localTime = new Date(instant.getTime() + offsetMinutes * 60_000)
-      .toISOString()
-      .slice(0, 19);
-    const offset = new Date(Math.abs(offsetMinutes) * 60_000).toISOString().slice(11, 16);
-    return `${localTime}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
+    const date = new Date(instant);
+    const hour = Math.floor(date.getTime() / HOUR_MS);
+    const offset = offsetsByHour.get(hour) ?? getUtcOffset(timeZone, date);
+    offsetsByHour.set(hour, offset);
+    return new Date(date.getTime() + offset.offsetMs).toISOString().slice(0, 19) + offset.text;
   };
 }

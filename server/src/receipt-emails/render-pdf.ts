@@ -1,5 +1,7 @@
+/** Runs on a worker thread. */
+import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { openSync } from 'fontkit';
+import { create as createFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import type { Alignment, DocumentBlock, PrintDocument, TextSize } from '@/domain/documents/blocks';
@@ -20,7 +22,7 @@ const FONT_SIZES: Record<TextSize, number> = { normal: 8.5, tall: 13, large: 18 
 const REGULAR_FONT = openFont('400Regular/Inter_400Regular.ttf');
 const BOLD_FONT = openFont('700Bold/Inter_700Bold.ttf');
 
-export interface PdfInput {
+interface PdfInput {
   document: PrintDocument;
   title: string;
 }
@@ -33,8 +35,8 @@ interface Cell {
 
 /** PDFKit accepts a fontkit font, which its type declarations do not list. */
 function openFont(fileName: string): PDFKit.Mixins.PDFFontSource {
-  const font: unknown = openSync(require.resolve(`@expo-google-fonts/inter/${fileName}`));
-  return font as PDFKit.Mixins.PDFFontSource;
+  const fontBytes = readFileSync(require.resolve(`@expo-google-fonts/inter/${fileName}`));
+  return createFont(fontBytes) as unknown as PDFKit.Mixins.PDFFontSource;
 }
 
 function setFont(
@@ -131,7 +133,7 @@ function drawPage({ document, title }: PdfInput, pageHeight: number): Pdf {
   return pdf;
 }
 
-export function renderPdf(input: PdfInput): Promise<Buffer> {
+export function renderPdf(input: PdfInput): Promise<Uint8Array> {
   // The first pass only measures the height.
   const contentBottom = drawPage(input, MAX_PAGE_HEIGHT).y;
   const pdf = drawPage(input, contentBottom + 2 * MARGIN);

@@ -1,0 +1,1 @@
+export { renderPdf as default } from '../receipt-emails/render-pdf';

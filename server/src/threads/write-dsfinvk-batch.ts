@@ -1,0 +1,1 @@
+export { writeBatch as default } from '../exports/dsfinvk/write-batch';
