@@ -89,6 +89,18 @@ describe('selling', () => {
     expect(screen.getByText('Last sale R1-000001')).toBeOnTheScreen();
   });
 
+  it("names the shop's limit per order when it blocks a payment", async () => {
+    const catalogue = buildMuseumCatalogue(Date.now());
+    catalogue.events[0].priceCategories[0].orderLimit = { itemId: 1, minCount: 3, maxCount: null };
+    register.api.setHandler(availabilityEndpoint, () => ({ ...catalogue, version: '2' }));
+    await openSale();
+    await press(ADULT_TILE);
+
+    await press('Cash');
+
+    expect(screen.getByText(/“Adult” needs at least 3 tickets/)).toBeOnTheScreen();
+  });
+
   it('asks for debit or credit before it records an external card payment', async () => {
     await openSale();
     await press(ADULT_TILE);

@@ -1,6 +1,7 @@
 import type { ApiFailure } from '@/domain/api/errors';
 import type { RecordOrigin } from '@/domain/api/fields';
 import type { PaidOrder, Ticket } from '@/domain/api/orders';
+import { toSignedCents } from '@/domain/cash-book';
 import { calculateTotalCents, formatOrderNumber } from '@/domain/order';
 import type { OutboxRequest } from './requests';
 
@@ -63,7 +64,7 @@ export function getAmountCents({ request }: OutboxEntry): number | null {
       return request.input.body.amountCents;
     case 'cashMovement': {
       const { direction, amountCents } = request.input.body;
-      return direction === 'cash_out' ? -amountCents : amountCents;
+      return toSignedCents(direction, amountCents);
     }
     default:
       return null;

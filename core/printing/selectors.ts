@@ -46,7 +46,7 @@ export function selectPrinterHealth(state: RootState, printerId: string): Printe
 }
 
 export function selectIsPaperLow(state: RootState): boolean {
-  return Object.values(state.printing.healthByPrinterId).includes('paper_low');
+  return selectPrinters(state).some(({ id }) => selectPrinterHealth(state, id) === 'paper_low');
 }
 
 /** The unprinted jobs of the active register, oldest first. */

@@ -18,26 +18,13 @@ export function defineTask<Payload>(task: Task<Payload>): Task<Payload> {
   return task;
 }
 
-export interface EnqueueOptions {
-  /** Replaces a waiting job with the same key. */
-  jobKey?: string;
-  runAt?: Date;
-  maxAttempts?: number;
-}
-
 /** Within a transaction, the job commits or rolls back with it. */
 export async function enqueueTask<Payload>(
   database: Database,
   task: Pick<Task<Payload>, 'name' | 'payloadSchema'>,
   payload: Payload,
-  { jobKey, runAt, maxAttempts }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
-    select 1 from graphile_worker.add_job(
-      ${task.name},
-      ${JSON.stringify(payload)}::json,
-      job_key => ${jobKey ?? null},
-      run_at => ${runAt ?? null},
-      max_attempts => ${maxAttempts ?? null}
-    )`.execute(database);
+    select 1 from graphile_worker.add_job(${task.name}, ${JSON.stringify(payload)}::json)
+  `.execute(database);
 }

@@ -45,7 +45,7 @@ export async function assertOnSale(
   throw new ApiError(CONSEQUENCES[firstKind].errorCode, message, { priceCategoryIds });
 }
 
-/** Sale periods are judged at `paidAt`, because an offline sale can arrive hours later. */
+/** Sale periods are evaluated at `paidAt`, because an offline sale can arrive hours later. */
 export async function getOfferFlags(
   database: Database,
   organisationId: string,
