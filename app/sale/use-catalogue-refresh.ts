@@ -1,15 +1,12 @@
-import { useState } from 'react';
 import { refreshCatalogue } from '@/core/catalogue/poll';
 import { healthCheckRequested } from '@/core/connection/slice';
+import { type RefreshState, useRefresh } from '@/hooks/use-refresh';
 import { useAppDispatch } from '@/hooks/use-store';
 
-export function useCatalogueRefresh(): { refresh: () => void; isRefreshing: boolean } {
+export function useCatalogueRefresh(): RefreshState {
   const dispatch = useAppDispatch();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = (): void => {
-    setIsRefreshing(true);
+  return useRefresh(() => {
     dispatch(healthCheckRequested());
-    void dispatch(refreshCatalogue()).then(() => setIsRefreshing(false));
-  };
-  return { refresh, isRefreshing };
+    return dispatch(refreshCatalogue());
+  });
 }

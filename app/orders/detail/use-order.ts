@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { selectLocalOrder } from '@/core/orders/local-orders';
 import { orderQueries } from '@/core/orders/queries';
 import { ApiError } from '@/domain/api/errors';
 import type { OrderDetail } from '@/domain/api/order-search';
 import { useLanguage } from '@/hooks/use-language';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useAppSelector } from '@/hooks/use-store';
 
 export interface OrderState {
@@ -25,22 +25,18 @@ export function useOrder(orderId: string): OrderState {
   const isFocused = useIsFocused();
   const isOnline = useAppSelector(selectIsOnline);
   const localOrder = useAppSelector((state) => selectLocalOrder(state, orderId));
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const isActive = isOnline && isFocused && !localOrder;
   const { data, error, refetch } = orderQueries.useGetOrderQuery(
     { id: orderId, language },
     { skip: !isActive },
   );
+  const { isRefreshing, refresh } = useRefresh(() => isActive && refetch());
   return {
     order: localOrder ?? data,
     isLocal: localOrder !== undefined,
     isOnline,
     error: isOnline ? error : OFFLINE_ERROR,
     isRefreshing,
-    refresh() {
-      if (!isActive) return;
-      setIsRefreshing(true);
-      void refetch().finally(() => setIsRefreshing(false));
-    },
+    refresh,
   };
 }

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { filterLocalOrders, selectLocalOrders } from '@/core/orders/local-orders';
 import { orderQueries } from '@/core/orders/queries';
 import type { OrderSummary } from '@/domain/api/order-search';
 import { useLanguage } from '@/hooks/use-language';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useAppSelector } from '@/hooks/use-store';
 
 export interface OrderSearch {
@@ -25,11 +25,11 @@ export function useOrderSearch(query: string): OrderSearch {
   const isFocused = useIsFocused();
   const isOnline = useAppSelector(selectIsOnline);
   const localOrders = filterLocalOrders(useAppSelector(selectLocalOrders), query);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   // A screen in the background does not search, and reloads when it gets the focus back.
   const isActive = isOnline && isFocused;
   const { data, currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     orderQueries.useSearchOrdersInfiniteQuery({ q: query, language }, { skip: !isActive });
+  const { isRefreshing, refresh } = useRefresh(() => isActive && refetch());
 
   const localIds = new Set(localOrders.map(({ id }) => id));
   const pages = (error ? currentData : data)?.pages;
@@ -44,10 +44,6 @@ export function useOrderSearch(query: string): OrderSearch {
     loadNextPage() {
       if (isActive && hasNextPage && !isFetching) void fetchNextPage();
     },
-    refresh() {
-      if (!isActive) return;
-      setIsRefreshing(true);
-      void refetch().finally(() => setIsRefreshing(false));
-    },
+    refresh,
   };
 }

@@ -5,12 +5,12 @@ import { payCash, payExternalCard } from '@/core/checkout/commit-payment';
 import { openOrder } from '@/core/checkout/open-order';
 import type { Sale } from '@/core/checkout/sale';
 import { selectCheckoutRefusal } from '@/core/checkout/selectors';
-import type { AppThunk, RootState } from '@/core/thunk';
+import type { AppThunk } from '@/core/thunk';
 import { isTransientFailure } from '@/domain/api/errors';
 import type { CardType, PaymentMethod } from '@/domain/api/orders';
 import { isRequiredNameMissing } from '@/domain/cart';
 import { useHaptics } from '@/hooks/use-haptics';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppStore } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { useSaleNavigation } from '../use-sale-navigation';
 
@@ -29,25 +29,25 @@ export interface PaymentActions {
 /** Turns the cart's payment buttons into checkout steps and navigation. */
 export function usePayment(): PaymentActions {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useSaleNavigation();
   const { playSuccess } = useHaptics();
   const { showError } = useToast();
   const [busyControl, setBusyControl] = useState<PaymentControl | null>(null);
   const [isChoosingCardType, setIsChoosingCardType] = useState(false);
-  const readState = (): RootState => dispatch((_dispatch, getState) => getState());
 
   async function runCheckout<Result>(
     control: PaymentControl,
     step: AppThunk<Promise<Result>>,
   ): Promise<Result | null> {
-    if (isRequiredNameMissing(selectCartLines(readState()))) {
+    if (isRequiredNameMissing(selectCartLines(store.getState()))) {
       navigation.navigate('Personalise');
       return null;
     }
     setBusyControl(control);
     const result = await dispatch(step);
     setBusyControl(null);
-    const refusal = result ? null : selectCheckoutRefusal(readState());
+    const refusal = result ? null : selectCheckoutRefusal(store.getState());
     if (refusal && isTransientFailure(refusal)) {
       const method = typeof control === 'number' ? 'cash' : control;
       showError(refusal, { onRetry: () => void startPayment(method) });

@@ -5,7 +5,7 @@ import { selectLastSale } from '@/core/checkout/selectors';
 import { selectTimeZone } from '@/core/session/selectors';
 import type { TimeSlot } from '@/domain/api/catalogue';
 import { groupSlotsByDay, type SlotDay } from '@/domain/time-slots';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppSelector, useAppStore } from '@/hooks/use-store';
 
 export interface SlotSelection {
   days: SlotDay<TimeSlot>[];
@@ -23,7 +23,7 @@ interface Choice {
 
 /** The cashier's choice, else the cart's slot, else the current slot, which follows the clock. */
 export function useSlotSelection(eventId: string, nowMs: number): SlotSelection {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const timeZone = useAppSelector(selectTimeZone);
   const eventSlots = useAppSelector((state) => selectEventTimeSlots(state, eventId));
   const [choice, setChoice] = useState<Choice | null>(null);
@@ -40,13 +40,11 @@ export function useSlotSelection(eventId: string, nowMs: number): SlotSelection 
   });
 
   const chooseSlot = (timeSlotId: string | undefined): void => {
-    const lastSale = dispatch((_dispatch, getState) => selectLastSale(getState()));
+    const lastSale = selectLastSale(store.getState());
     setChoice({ timeSlotId, previousOrderId: lastSale?.order.id });
   };
   const chooseDay = ({ timeSlots }: SlotDay<TimeSlot>): void =>
-    chooseSlot(
-      dispatch((_dispatch, getState) => selectCurrentSlot(getState(), timeSlots, nowMs))?.id,
-    );
+    chooseSlot(selectCurrentSlot(store.getState(), timeSlots, nowMs)?.id);
 
   return { days, timeSlot, chooseSlot, chooseDay };
 }

@@ -22,10 +22,11 @@ function listModifiedOrders({ orderChanges }: ShopState, modifiedSinceMs: number
 }
 
 function listOrders(state: ShopState, request: ShopRequest): OrderRecord[] {
-  const createdSinceMs = readTimeParameter(request, 'created_since');
-  return listModifiedOrders(state, readTimeParameter(request, 'modified_since')).filter(
-    (order) => Date.parse(order.datetime) >= createdSinceMs,
-  );
+  const orders = listModifiedOrders(state, readTimeParameter(request, 'modified_since'));
+  if (request.query.created_since === undefined) return orders;
+  // UTC timestamps in one format compare as strings, which is much faster than parsing each.
+  const createdSince = new Date(readTimeParameter(request, 'created_since')).toISOString();
+  return orders.filter(({ datetime }) => datetime >= createdSince);
 }
 
 export function createOrderRoutes(state: ShopState): ShopRoute[] {
