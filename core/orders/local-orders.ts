@@ -10,6 +10,7 @@ import type { BoundRegister } from '@/domain/api/accounts';
 import type { OrderDetail } from '@/domain/api/order-search';
 import { calculateTotalCents } from '@/domain/order';
 import { parseOrderNumber } from '@/domain/order-number';
+import { matchesName } from '@/domain/search-words';
 
 function toOrderDetail(
   sale: Sale,
@@ -70,7 +71,7 @@ export function selectLocalOrder(state: RootState, orderId: string): OrderDetail
   return selectLocalOrders(state).find(({ id }) => id === orderId);
 }
 
-/** Matches a number or a ticket code. The device keeps no names of finished sales. */
+/** Matches a number, a ticket code, or a name, which the device keeps until the sale is synced. */
 export function filterLocalOrders(orders: OrderDetail[], query: string): OrderDetail[] {
   if (query === '') return orders;
   const queryNumber = parseOrderNumber(query);
@@ -81,6 +82,9 @@ export function filterLocalOrders(orders: OrderDetail[], query: string): OrderDe
       queryNumber !== null &&
       queryNumber.recordNumber === orderNumber?.recordNumber &&
       [null, orderNumber.numberPrefix].includes(queryNumber.numberPrefix);
-    return hasNumber || (!queryNumber && tickets.some(({ code }) => code.startsWith(codePrefix)));
+    if (queryNumber) return hasNumber;
+    return tickets.some(
+      ({ code, holderName }) => code.startsWith(codePrefix) || matchesName(holderName ?? '', query),
+    );
   });
 }

@@ -82,6 +82,7 @@ export async function findMatches(
   organisationId: string,
   {
     nameWords,
+    isNamePrefix,
     emailPrefix,
     orderNumber,
     reversalNumber,
@@ -91,8 +92,8 @@ export async function findMatches(
   window: MatchWindow,
 ): Promise<Match[]> {
   const sources = [
-    ...(await selectByWords(database, organisationId, nameWords)),
-    ...(await selectByWords(database, organisationId, emailPrefix ? [emailPrefix] : [])),
+    ...(await selectByWords(database, organisationId, nameWords, isNamePrefix)),
+    ...(await selectByWords(database, organisationId, emailPrefix ? [emailPrefix] : [], true)),
     ...ticketCodePrefixes.map((codePrefix) => selectByTicketCode(organisationId, codePrefix)),
   ];
   if (orderNumber) sources.push(selectByOrderNumber(organisationId, orderNumber));

@@ -1,7 +1,8 @@
 import { formatServerRecordNumber } from '@/domain/order';
 import { parseOrderNumber, type TypedOrderNumber } from '@/domain/order-number';
-import { getEmailTerm, getQueryWords } from './normalise';
+import { getEmailTerm, getQueryWords } from '@/domain/search-words';
 
+const NAME_PREFIX_PATTERN = /\p{L}{3}/u;
 const MIN_EMAIL_PREFIX_LENGTH = 5;
 const MIN_TICKET_CODE_PREFIX_LENGTH = 6;
 
@@ -9,6 +10,8 @@ const MIN_TICKET_CODE_PREFIX_LENGTH = 6;
 export interface ParsedQuery {
   /** Longest first. */
   nameWords: string[];
+  /** False if each word was typed with fewer than 3 letters, and one has to match a whole word. */
+  isNamePrefix: boolean;
   emailPrefix: string | null;
   orderNumber: TypedOrderNumber | null;
   /** Such as "R1-S00007", from a cancellation receipt. */
@@ -33,6 +36,8 @@ export function parseQuery(query: string): ParsedQuery {
   const upperCaseText = compactText.replace(/^#/, '').toUpperCase();
   return {
     nameWords: hasAtSign ? [] : getQueryWords(query).sort((a, b) => b.length - a.length),
+    // As typed: normalising shortens "Mue" to "mu".
+    isNamePrefix: NAME_PREFIX_PATTERN.test(query),
     emailPrefix: isEmailPrefix ? getEmailTerm(query) : null,
     orderNumber: parseOrderNumber(query),
     reversalNumber: parseReversalNumber(upperCaseText),

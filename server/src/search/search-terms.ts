@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { getEmailTerm, getNameWords } from '@/domain/search-words';
 import type { Database } from '../database/schema';
-import { getEmailTerm, getNameWords } from './normalise';
 
 // An index row holds at most about 2,700 bytes.
 const MAX_WORDS_LENGTH = 600;

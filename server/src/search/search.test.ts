@@ -61,6 +61,7 @@ describe('by name or e-mail', () => {
     ['the start of each word', 'p mül', 'Paul Müller'],
     ['a name without its apostrophe', 'obrien siobhan', "Siobhán O'Brien"],
     ['a name without its accents', 'lukasz sahin', 'Łukasz Şahin'],
+    ['three letters that normalise to two', 'Mue', 'Paul Müller'],
     ['a name of two letters', 'li', 'Mei Li'],
     ['half of a double name in an online order', 'weiß', 'Jörg Meyer-Weiss'],
     ["an online ticket's holder", 'ida berg', 'Jörg Meyer-Weiss'],
@@ -70,7 +71,7 @@ describe('by name or e-mail', () => {
     expect(await findOrders(device, query)).toMatchObject([{ buyerName: expectedName }]);
   });
 
-  it.each(['%', '___', 'Mül%', 'M_ller', '%@example.org', '\\', '😀', 'Anna Müller'])(
+  it.each(['%', '___', 'Mül%', 'M_ller', '%@example.org', '\\', '😀', 'Anna Müller', 'mu'])(
     'finds nothing for "%s"',
     async (query) => {
       expect(await findOrders(device, query)).toEqual([]);
@@ -157,16 +158,27 @@ it('returns each order once across pages, also for equal times and several match
   expect(secondPage.nextCursor).toBeNull();
 });
 
-it('finds a name whose every word is common', async () => {
-  const largeEvent = await addTestEvent(backend, { capacity: 1500 });
-  const group = Array.from({ length: 500 }, (_, index) => ({ holderName: `Uwe Zander ${index}` }));
+describe('among more than 1,000 matching words', () => {
   const orderIds: string[] = [];
-  for (const tickets of [group, group, group, [{ holderName: 'Uwe Zanetti' }]]) {
-    const order = buildPaidOrder(device, buildOrder(largeEvent, tickets));
-    orderIds.unshift((await submitOrder(device, order)).id);
-  }
 
-  expect(await findOrders(device, 'zander uwe')).toMatchObject(
-    orderIds.slice(1).map((id) => ({ id })),
-  );
+  beforeAll(async () => {
+    const largeEvent = await addTestEvent(backend, { capacity: 1500 });
+    const group = Array.from({ length: 500 }, (_, index) => ({
+      holderName: `Uwe Zöller ${index}`,
+    }));
+    for (const tickets of [group, group, group, [{ holderName: 'Uwe Zobel' }]]) {
+      const order = buildPaidOrder(device, buildOrder(largeEvent, tickets));
+      orderIds.unshift((await submitOrder(device, order)).id);
+    }
+  });
+
+  it('finds a name whose every word is common', async () => {
+    expect(await findOrders(device, 'zöller uwe')).toMatchObject(
+      orderIds.slice(1).map((id) => ({ id })),
+    );
+  });
+
+  it('finds three letters that normalise to two', async () => {
+    expect(await findOrders(device, 'zoe')).toMatchObject(orderIds.map((id) => ({ id })));
+  });
 });
