@@ -17,7 +17,7 @@ export type SeatRefusal =
   | { reason: Exclude<SeatState, 'free'> | 'notOnSale'; seatLabel: string };
 
 /**
- * Adds a free seat to the cart at its category's first price, or removes a seat of the cart. Its
+ * Adds a free seat to the cart at its category's default price, or removes a seat of the cart. Its
  * hold follows in the background. Returns why the cart is unchanged, or null.
  */
 export function toggleSeat(timeSlotId: string, seat: PlanSeat): AppThunk<SeatRefusal | null> {

@@ -65,6 +65,10 @@ export function selectAlternativeOffers(
   );
 }
 
+export function selectPreferredPriceCategoryId(state: RootState): string | null {
+  return state.seats.preferredPriceCategoryId;
+}
+
 /** For each category of the plan, the offer at which a tap adds its seats; null if not on sale. */
 export function selectDefaultOffers(
   state: RootState,
@@ -72,10 +76,14 @@ export function selectDefaultOffers(
   language: Language,
   nowMs: number,
 ): (SlotOffer | null)[] {
-  const offers = selectOffers(state, timeSlotId, language, nowMs);
-  return (selectSlotSeats(state, timeSlotId)?.priceCategoryIds ?? []).map(
-    (ids) => offers.find(({ priceCategoryId }) => ids.includes(priceCategoryId)) ?? null,
-  );
+  const slotOffers = selectOffers(state, timeSlotId, language, nowMs);
+  const preferredId = selectPreferredPriceCategoryId(state);
+  return (selectSlotSeats(state, timeSlotId)?.priceCategoryIds ?? []).map((ids) => {
+    const offers = slotOffers.filter(({ priceCategoryId }) => ids.includes(priceCategoryId));
+    return (
+      offers.find(({ priceCategoryId }) => priceCategoryId === preferredId) ?? offers[0] ?? null
+    );
+  });
 }
 
 /** The cart's seats in this slot. Returns a new array on each call: select it with `shallowEqual`. */

@@ -27,6 +27,8 @@ export interface SeatsState {
   notices: SeatNotice[];
   /** The cart line whose price the cashier is choosing. */
   priceChoiceLineId: string | null;
+  /** The tile from which the plan was opened. Seats of its category are added at its price. */
+  preferredPriceCategoryId: string | null;
 }
 
 const initialState: SeatsState = {
@@ -36,6 +38,7 @@ const initialState: SeatsState = {
   loadFailure: null,
   notices: [],
   priceChoiceLineId: null,
+  preferredPriceCategoryId: null,
 };
 
 export const seatsSlice = createSlice({
@@ -46,6 +49,9 @@ export const seatsSlice = createSlice({
     seatPlanOpened(state, { payload: timeSlotId }: PayloadAction<string>) {
       state.openTimeSlotId = timeSlotId;
       state.loadFailure = null;
+    },
+    seatPricePreferred(state, { payload: priceCategoryId }: PayloadAction<string | null>) {
+      state.preferredPriceCategoryId = priceCategoryId;
     },
     seatPlanClosed(state) {
       state.openTimeSlotId = null;
@@ -92,6 +98,7 @@ export const seatsSlice = createSlice({
 
 export const {
   seatPlanOpened,
+  seatPricePreferred,
   seatPlanClosed,
   seatsPolled,
   seatPollFailed,

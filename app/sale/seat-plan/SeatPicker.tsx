@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Card } from '@/components/Card';
-import { selectCartPlanSeats } from '@/core/seats/selectors';
+import { selectCartPlanSeats, selectPreferredPriceCategoryId } from '@/core/seats/selectors';
 import type { SlotSeats } from '@/core/seats/slice';
 import type { PlanSeat, PreparedPlan } from '@/domain/seating/prepared-plan';
 import { getSeatState } from '@/domain/seating/seat-states';
@@ -28,7 +28,7 @@ export function SeatPicker({
   const { timeSlotId, states, priceCategoryIds } = slotSeats;
   const { formatMoney } = useFormat();
   const map = useRef<SeatMapHandle>(null);
-  const [filterId, setFilterId] = useState<string | null>(null);
+  const [filterId, setFilterId] = useState(useAppSelector(selectPreferredPriceCategoryId));
   const [isListShown, setIsListShown] = useState(false);
   const [isBestSeatsOpen, setIsBestSeatsOpen] = useState(false);
   const { options, categoryColors } = usePlanCategories(timeSlotId, plan, filterId);

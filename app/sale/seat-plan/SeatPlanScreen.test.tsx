@@ -38,6 +38,17 @@ describe('Seat Plan', () => {
     await waitFor(() => expect(listHeldSeats().sort()).toEqual(['balcony-1-21', 'balcony-1-22']));
   });
 
+  it('holds seats of the category and at the price of the tapped tile', async () => {
+    await openSeatPlan(backend);
+    pressButton('Back');
+    fireEvent.press(await screen.findByRole('button', { name: /^Rear · Reduced/ }));
+    await screen.findByRole('button', { name: 'Show as list' });
+
+    await holdBestSeats();
+
+    expect(screen.getByRole('button', { name: /^Show cart: .*€28.00$/ })).toBeOnTheScreen();
+  });
+
   it('changes the price of one seat', async () => {
     await openSeatPlan(backend);
     await holdBestSeats();

@@ -4,10 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { selectOffers } from '@/core/catalogue/selectors';
+import { seatPricePreferred } from '@/core/seats/slice';
 import type { TimeSlot } from '@/domain/api/catalogue';
 import { useLanguage } from '@/hooks/use-language';
 import { useLayout } from '@/hooks/use-layout';
-import { useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { WIDE_WINDOW_WIDTH } from '../cart/panel-width';
 import { splitIntoRows } from '../split-into-rows';
 import { useSaleNavigation } from '../use-sale-navigation';
@@ -31,11 +32,16 @@ function useColumnCount(): number {
 export function OfferGrid({ timeSlot, nowMs }: OfferGridProps): ReactElement {
   const { id: timeSlotId, eventId, seatingPlanId } = timeSlot;
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const language = useLanguage();
   const navigation = useSaleNavigation();
   const columnCount = useColumnCount();
   const offers = useAppSelector((state) => selectOffers(state, timeSlotId, language, nowMs));
-  const openSeatPlan = (): void => navigation.navigate('SeatPlan', { eventId, timeSlotId });
+
+  function openSeatPlan(priceCategoryId: string | null): void {
+    dispatch(seatPricePreferred(priceCategoryId));
+    navigation.navigate('SeatPlan', { eventId, timeSlotId });
+  }
 
   if (offers.length === 0) {
     return (
@@ -49,13 +55,19 @@ export function OfferGrid({ timeSlot, nowMs }: OfferGridProps): ReactElement {
   return (
     <View style={styles.grid}>
       {seatingPlanId !== null && (
-        <Button icon="grid-outline" label={t('sale.tiles.seatPlan')} onPress={openSeatPlan} />
+        <Button
+          icon="grid-outline"
+          label={t('sale.tiles.seatPlan')}
+          onPress={() => openSeatPlan(null)}
+        />
       )}
       {splitIntoRows(offers, columnCount).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((offer, columnIndex) => (
             <View key={offer?.priceCategoryId ?? columnIndex} style={styles.cell}>
-              {offer && <OfferTile offer={offer} onChooseSeat={openSeatPlan} />}
+              {offer && (
+                <OfferTile offer={offer} onChooseSeat={() => openSeatPlan(offer.priceCategoryId)} />
+              )}
             </View>
           ))}
         </View>
