@@ -1,14 +1,15 @@
 import { availabilityEndpoint } from '@/domain/api/catalogue';
 import { refreshCatalogue } from '@/core/catalogue/poll';
+import { selectOffers } from '@/core/catalogue/selectors';
 import { openOrder } from '@/core/checkout/open-order';
 import type { Quota } from '@/domain/api/catalogue';
-import { buildDelta, buildQuota } from '@/tests/support/museum-catalogue';
+import { buildDelta, buildQuota, buildTimeSlot } from '@/tests/support/museum-catalogue';
 import {
   advanceTime,
   type ScriptedRegister,
   setUpScriptedRegister,
 } from '@/tests/support/scripted-register';
-import { changeQuantity, setHolders, setQuantity, setSeat } from './edit-cart';
+import { changeQuantity, moveTicketsToSlot, setHolders, setQuantity, setSeat } from './edit-cart';
 import { selectCart, selectCartLines, selectCartTicketCount } from './selectors';
 
 let register: ScriptedRegister;
@@ -108,4 +109,45 @@ it('drops the holder of a removed ticket', () => {
   register.addTickets(-1);
 
   expect(selectCartLines(getState())[0].holders).toEqual([{ name: 'Anna', email: null }]);
+});
+
+describe('moveTicketsToSlot', () => {
+  const getLaterOffers = () => selectOffers(getState(), 'later', 'en', Date.now());
+
+  beforeEach(async () => {
+    const timeSlots = [buildTimeSlot('later', '2027-01-16T20:00:00Z')];
+    const quotas = [buildQuota({ id: 'later-admission', timeSlotId: 'later', availableCount: 6 })];
+    register.api.setHandler(availabilityEndpoint, () => buildDelta({ timeSlots, quotas }));
+    await register.store.dispatch(refreshCatalogue());
+  });
+
+  it('moves the tickets with their names', () => {
+    register.addTickets(2);
+    register.store.dispatch(setHolders({ 'slot/adult': [{ name: 'Anna', email: null }] }));
+
+    register.store.dispatch(moveTicketsToSlot(getLaterOffers()));
+
+    expect(selectCartLines(getState())).toMatchObject([
+      { id: 'later/adult', quantity: 2, holders: [{ name: 'Anna' }] },
+    ]);
+  });
+
+  it("adds them to the slot's own line", () => {
+    register.addTickets(2);
+    register.store.dispatch(setQuantity(getLaterOffers()[0]!, 1));
+
+    register.store.dispatch(moveTicketsToSlot(getLaterOffers()));
+
+    expect(selectCartLines(getState())).toMatchObject([{ id: 'later/adult', quantity: 3 }]);
+  });
+
+  it('moves nothing if the slot has no room for all', () => {
+    register.addTickets(4);
+    register.addTickets(3, 'reduced');
+
+    const refusal = register.store.dispatch(moveTicketsToSlot(getLaterOffers()));
+
+    expect(refusal).toEqual({ reason: 'capacity', maxQuantity: 2 });
+    expect(selectCartLines(getState()).map(({ id }) => id)).toEqual(['slot/adult', 'slot/reduced']);
+  });
 });

@@ -16,7 +16,7 @@ import {
 } from '@/domain/cart';
 import { MAX_TICKETS_PER_ORDER } from '@/domain/limits';
 import { selectCartEventId, selectCartLine, selectCartLines } from './selectors';
-import { holdersSet, lineSet, linesRemoved } from './slice';
+import { holdersSet, lineSet, linesRemoved, linesReplaced } from './slice';
 
 export type CartRefusal =
   | { reason: 'payment_in_progress' | 'other_event' | 'ticket_limit' }
@@ -68,6 +68,15 @@ function setLine(newLine: Omit<CartLine, 'holders'>): CartEdit {
   };
 }
 
+function mergeLine(line: CartLine, existingLine: CartLine | undefined): CartLine {
+  if (!existingLine) return line;
+  return {
+    ...line,
+    quantity: existingLine.quantity + line.quantity,
+    holders: [...existingLine.holders, ...line.holders],
+  };
+}
+
 export function removeLines(lineIds: string[]): CartEdit {
   return applyEdit(linesRemoved(lineIds));
 }
@@ -88,6 +97,29 @@ export function changeQuantity(offer: Offer, difference: number): CartEdit {
   return (dispatch, getState) => {
     const quantity = selectCartLine(getState(), getOfferId(offer))?.quantity ?? 0;
     return dispatch(setQuantity(offer, quantity + difference));
+  };
+}
+
+/** Moves all unseated tickets, with their names, to the time slot of `slotOffers`, or none. */
+export function moveTicketsToSlot(slotOffers: readonly Offer[]): CartEdit {
+  return (dispatch, getState) => {
+    const state = getState();
+    let lines = selectCartLines(state).filter(({ seat }) => seat !== null);
+    for (const line of selectCartLines(state).filter(({ seat }) => seat === null)) {
+      const offer = slotOffers.find(
+        ({ priceCategoryId }) => priceCategoryId === line.offer.priceCategoryId,
+      );
+      if (!offer) return { reason: 'capacity', maxQuantity: 0 };
+      const movedLine = mergeLine(
+        { ...line, id: getOfferId(offer), offer },
+        lines.find(({ id }) => id === getOfferId(offer)),
+      );
+      const otherLines = lines.filter(({ id }) => id !== movedLine.id);
+      const maxQuantity = calculateMaxQuantity(state, offer, otherLines);
+      if (movedLine.quantity > maxQuantity) return { reason: 'capacity', maxQuantity };
+      lines = [...otherLines, movedLine];
+    }
+    return dispatch(applyEdit(linesReplaced(lines)));
   };
 }
 

@@ -39,6 +39,10 @@ export const cartSlice = createSlice({
       if (lines.length === 0) return initialState;
       return { ...state, lines, revision: state.revision + 1 };
     },
+    linesReplaced(state, { payload: lines }: PayloadAction<CartLine[]>) {
+      state.lines = lines;
+      state.revision += 1;
+    },
     /** The payload maps line ids to their holders. An empty object turns personalisation off. */
     holdersSet(state, { payload }: PayloadAction<Record<string, TicketHolder[]>>) {
       for (const line of state.lines) line.holders = payload[line.id] ?? [];
@@ -63,7 +67,14 @@ export const cartSlice = createSlice({
   extraReducers: (builder) => builder.addCase(activeAccountChanged, () => initialState),
 });
 
-export const { lineSet, linesRemoved, holdersSet, offersUpdated, seatHoldUpdated, cartSold } =
-  cartSlice.actions;
+export const {
+  lineSet,
+  linesRemoved,
+  linesReplaced,
+  holdersSet,
+  offersUpdated,
+  seatHoldUpdated,
+  cartSold,
+} = cartSlice.actions;
 
 export const cartPersistedKeys = ['id', 'startedAt', 'revision', 'lines'] as const;

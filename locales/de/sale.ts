@@ -28,6 +28,9 @@ export const sale: typeof source = {
   slots: {
     title: 'Zeitfenster',
     chooseDay: 'Tag wählen',
+    otherSlot_one: '{{count}} Ticket gilt für {{times}}',
+    otherSlot_other: '{{count}} Tickets gelten für {{times}}',
+    move: 'Auf {{time}} umbuchen',
     dayButton: 'Tag: {{day}}',
   },
   tiles: {

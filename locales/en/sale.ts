@@ -25,6 +25,9 @@ export const sale = {
   slots: {
     title: 'Time slot',
     chooseDay: 'Choose a day',
+    otherSlot_one: '{{count}} ticket is for {{times}}',
+    otherSlot_other: '{{count}} tickets are for {{times}}',
+    move: 'Move to {{time}}',
     dayButton: 'Day: {{day}}',
   },
   tiles: {

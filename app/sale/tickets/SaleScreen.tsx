@@ -26,6 +26,7 @@ import { useAttentionRedirect } from '../result/use-attention-redirect';
 import { SaleBanners } from '../SaleBanners';
 import { useCatalogueRefresh } from '../use-catalogue-refresh';
 import { OfferGrid } from './OfferGrid';
+import { OtherSlotBanner } from './OtherSlotBanner';
 import { RegisterStatusPills } from './RegisterStatusPills';
 import { SlotPicker } from './SlotPicker';
 import { useSlotSelection } from './use-slot-selection';
@@ -82,6 +83,7 @@ export function SaleScreen({
             <>
               {isTablet && <SectionLabel>{t('sale.slots.title')}</SectionLabel>}
               <SlotPicker {...selection} timeSlot={timeSlot} nowMs={nowMs} />
+              <OtherSlotBanner timeSlot={timeSlot} nowMs={nowMs} />
               {isTablet && <SectionLabel>{t('sale.tiles.title')}</SectionLabel>}
               <OfferGrid timeSlot={timeSlot} nowMs={nowMs} />
             </>

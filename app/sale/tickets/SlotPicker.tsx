@@ -5,6 +5,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { spacing } from '@/theme/layout';
 import { DayButton } from './DayButton';
+import { listPickerSlots } from './list-picker-slots';
 import { SlotChip } from './SlotChip';
 import type { SlotSelection } from './use-slot-selection';
 
@@ -27,7 +28,9 @@ export function SlotPicker(props: SlotPickerProps): ReactElement {
 
   const selectedDay = days.find(({ timeSlots }) => timeSlots.includes(timeSlot));
   const isDated = days.every(({ timeSlots }) => timeSlots.length <= MAX_DATED_SLOTS_PER_DAY);
-  const listedSlots = isDated ? days.flatMap((day) => day.timeSlots) : selectedDay?.timeSlots;
+  const listedSlots = isDated
+    ? days.flatMap((day) => day.timeSlots)
+    : selectedDay && listPickerSlots(days, selectedDay, nowMs);
   const hasDayButton = !isDated && days.length > 1;
   const chipWidth = Math.round((isDated ? DATE_CHIP_WIDTH : TIME_CHIP_WIDTH) * fontScale);
   const stride = chipWidth + spacing.sm;
