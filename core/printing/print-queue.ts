@@ -11,8 +11,8 @@ import {
   type PrintJobFilter,
 } from './print-job';
 import { runPrintQueue } from './run-queue';
-import { selectFailedJobs, selectPendingJobs } from './selectors';
-import { printJobsChanged } from './slice';
+import { selectFailedJobs } from './selectors';
+import { heldGroupsChanged, printJobsChanged } from './slice';
 
 /**
  * Resolves when the jobs are stored, without waiting for a printer. Ignores a job whose id is
@@ -53,18 +53,38 @@ export function retryPrintJobs(filter: PrintJobFilter = {}): AppThunk<Promise<vo
   };
 }
 
-/** Drops pending jobs with their documents. */
+/** Drops the matching pending jobs of every register on this device, with their documents. */
+export function discardJobsWhere(
+  predicate: (job: PendingPrintJob) => boolean,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const jobs = getState().printing.pendingJobs.filter(predicate);
+    return dispatch(saveJobs(jobs.map((job) => finishJob(job, 'discarded'))));
+  };
+}
+
+/** Drops pending jobs of the active register. */
 export function discardPrintJobs(filter: PrintJobFilter): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const jobs = selectPendingJobs(getState()).filter((job) => matchesFilter(job, filter));
-    return dispatch(saveJobs(jobs.map((job) => finishJob(job, 'discarded'))));
+    const registerId = selectRegister(getState())?.id;
+    return dispatch(
+      discardJobsWhere((job) => job.registerId === registerId && matchesFilter(job, filter)),
+    );
   };
 }
 
 /** For a register that has left this device, whose unprinted tickets can hold buyer data. */
 export function discardRegisterJobs(registerId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const jobs = getState().printing.pendingJobs.filter((job) => job.registerId === registerId);
-    return dispatch(saveJobs(jobs.map((job) => finishJob(job, 'discarded'))));
+  return discardJobsWhere((job) => job.registerId === registerId);
+}
+
+/** Keeps the jobs of `groupIds` stored but unprinted until the returned function is called. */
+export function holdPrintJobs(groupIds: string[]): AppThunk<() => void> {
+  return (dispatch) => {
+    dispatch(heldGroupsChanged(groupIds));
+    return () => {
+      dispatch(heldGroupsChanged([]));
+      void dispatch(runPrintQueue());
+    };
   };
 }

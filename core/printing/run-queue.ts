@@ -12,10 +12,13 @@ export const printJobsFailed = createAction<{ jobs: PendingPrintJob[]; fault: Pr
   'printing/jobsFailed',
 );
 
-/** The jobs without a fault that go to `printerId`, or to no printer if it is undefined. */
+/** The printable jobs that go to `printerId`, or to no printer if it is undefined. */
 function selectWaitingJobs(state: RootState, printerId: string | undefined): PendingPrintJob[] {
   return selectPendingJobs(state).filter(
-    ({ fault, kind }) => fault === null && selectDefaultPrinter(state, kind)?.id === printerId,
+    ({ fault, kind, groupId }) =>
+      fault === null &&
+      !state.printing.heldGroupIds.includes(groupId) &&
+      selectDefaultPrinter(state, kind)?.id === printerId,
   );
 }
 

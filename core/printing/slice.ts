@@ -22,6 +22,8 @@ export interface PrintingState {
   nextSequenceNumber: number;
   isQueueRunning: boolean;
   busyPrinterIds: string[];
+  /** Groups whose jobs wait for the cashier's answer to a prompt. A restart releases them. */
+  heldGroupIds: string[];
   lastDrawerAttempt: { groupId: string; result: DrawerResult } | null;
 }
 
@@ -33,6 +35,7 @@ const initialState: PrintingState = {
   nextSequenceNumber: 1,
   isQueueRunning: false,
   busyPrinterIds: [],
+  heldGroupIds: [],
   lastDrawerAttempt: null,
 };
 
@@ -85,6 +88,9 @@ export const printingSlice = createSlice({
     printerBecameIdle(state, { payload: printerId }: PayloadAction<string>) {
       state.busyPrinterIds = state.busyPrinterIds.filter((id) => id !== printerId);
     },
+    heldGroupsChanged(state, { payload: groupIds }: PayloadAction<string[]>) {
+      state.heldGroupIds = groupIds;
+    },
     drawerAttempted(state, { payload }: PayloadAction<{ groupId: string; result: DrawerResult }>) {
       state.lastDrawerAttempt = payload;
     },
@@ -99,5 +105,6 @@ export const {
   printQueueToggled,
   printerBecameBusy,
   printerBecameIdle,
+  heldGroupsChanged,
   drawerAttempted,
 } = printingSlice.actions;

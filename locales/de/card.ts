@@ -84,6 +84,7 @@ export const card: typeof source = {
     reasonHint: 'Zum Beispiel die Belegnummer des Terminals',
   },
   email: {
+    printsNext: 'Die Tickets werden nach der Antwort gedruckt.',
     action: 'Beleg per E-Mail',
     prompt: 'Beleg per E-Mail senden?',
     notice: 'Die Adresse wird nur für diesen Beleg verwendet und danach gelöscht.',

@@ -76,6 +76,7 @@ export const card = {
   },
   email: {
     action: 'E-mail receipt',
+    printsNext: 'The tickets print after your answer.',
     prompt: 'E-mail the receipt?',
     notice: 'The address is used for this receipt only and is then deleted.',
     address: 'E-mail address',

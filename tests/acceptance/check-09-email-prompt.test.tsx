@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton, renderCardCart } from '@/tests/support/card-cart';
 import { startAppTestBackend } from '@/tests/support/render-app';
+import { waitUntil } from '@/tests/support/wait-until';
 
 let backend;
 
@@ -30,4 +31,22 @@ it('e-mails the receipt from the prompt, which is on by default', async () => {
   await waitFor(() =>
     expect(backend.mail.getMails()).toMatchObject([{ recipients: ['anna@buyer.example'] }]),
   );
+});
+
+it('prints the tickets and receipts after the prompt is answered', async () => {
+  const { dependencies } = await renderCardCart(backend);
+  backend.printer.clear();
+  backend.cardTerminal.setBehaviour({ decision: 'wait' });
+  await pressButton('Card');
+  await screen.findByRole('button', { name: 'Cancel payment' });
+  (await waitUntil(backend.cardTerminal.getWaitingTransaction)).decide('approve');
+  await screen.findByText('The tickets print after your answer.');
+  const listJobKeys = () =>
+    [...dependencies.storage.values.keys()].filter((key) => key.startsWith('print-job:'));
+  await waitFor(() => expect(listJobKeys()).toHaveLength(5));
+  expect(backend.printer.getPrintouts()).toEqual([]);
+
+  await pressButton('No, thanks');
+
+  await waitFor(() => expect(backend.printer.getPrintouts()).toHaveLength(5));
 });

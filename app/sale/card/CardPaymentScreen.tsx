@@ -18,6 +18,7 @@ import type { SaleStackParamList } from '@/core/navigation/sale-routes';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { EmailPrompt } from './EmailPrompt';
+import { usePrintHold } from './use-print-hold';
 
 type CardPaymentScreenProps = NativeStackScreenProps<SaleStackParamList, 'CardPayment'>;
 
@@ -29,12 +30,14 @@ export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): React
   const active = useAppSelector(selectActiveCardTransaction);
   const approvedPayment = useAppSelector(selectApprovedPayment);
   const isPromptEnabled = useAppSelector(
-    (state) => selectCardSettings(state)?.emailPromptAfterCard,
+    (state) => selectCardSettings(state)?.emailPromptAfterCard ?? false,
   );
   const ticketCount = useAppSelector((state) => selectOpenOrder(state)?.order.tickets.length);
   const soldEventId = useAppSelector(
     (state) => selectSale(state, approvedPayment?.subjectId ?? null)?.order.eventId,
   );
+
+  usePrintHold(isPromptEnabled);
 
   const isWaiting = active?.phase === 'waiting';
   const [hasStartedWaiting] = useState(isWaiting);

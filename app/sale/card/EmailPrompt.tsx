@@ -10,9 +10,10 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import type { CardResult } from '@/core/card/slice';
+import { useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 
-/** The sale is recorded and printing by now, so that a waiting prompt holds nothing up. */
+/** The sale is recorded by now. Either answer prints its tickets and receipts. */
 export function EmailPrompt({
   payment,
   onDone,
@@ -21,6 +22,9 @@ export function EmailPrompt({
   onDone: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isPrintHeld = useAppSelector((state) =>
+    state.printing.heldGroupIds.includes(payment.subjectId),
+  );
   const form = useEmailReceiptForm(payment.subjectId, onDone);
   return (
     <Screen
@@ -47,6 +51,7 @@ export function EmailPrompt({
         tone="success"
         amountCents={payment.amountCents}
         headline={t('card.approved.payment')}
+        caption={isPrintHeld ? t('card.email.printsNext') : undefined}
       />
       <Card style={{ gap: spacing.md }}>
         <Text role="heading" variant="subheading">
