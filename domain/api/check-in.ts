@@ -3,11 +3,16 @@ import { localizedTextSchema } from './catalogue';
 import { defineEndpoint } from './endpoint';
 import { idSchema, timestampSchema } from './fields';
 
-/** A ticket that is not admitted is a result, not an error. */
 /** The shop's column for a ticket code holds 255 characters. */
 export const MAX_SCAN_LENGTH = 255;
 /** A typed code can stop here if no other ticket starts the same. */
 export const MIN_CODE_PREFIX_LENGTH = 8;
+
+/** Normalises a typed code. Null if it is too short to identify a ticket. */
+export function toTicketCodePrefix(code: string): string | null {
+  const prefix = code.replaceAll(' ', '').toLowerCase();
+  return prefix.length < MIN_CODE_PREFIX_LENGTH ? null : prefix;
+}
 
 const entranceEventSchema = z.object({
   id: idSchema,
@@ -76,6 +81,7 @@ const scanSchema = entranceSchema.extend({
   isOverridden: z.boolean(),
 });
 
+/** A ticket that is not admitted is a result, not an error. */
 export const scanTicketEndpoint = defineEndpoint({
   method: 'POST',
   path: '/check-ins',

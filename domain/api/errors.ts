@@ -16,6 +16,9 @@ const ERROR_STATUSES = {
   network_error: 0,
   timeout: 0,
   invalid_response: 0,
+  // The app raises these two itself, from what it has stored.
+  holder_name_unavailable: 409,
+  ticket_not_synced: 409,
   invalid_request: 400,
   unauthenticated: 401,
   forbidden: 403,

@@ -42,7 +42,8 @@ export const checkIn: typeof source = {
     refused: { title: 'Hier nicht gültig', message: 'Eine Einlassregel des Onlineshops greift.' },
     unknown: {
       title: 'Ticket unbekannt',
-      message: 'Zu diesem Code gibt es kein Ticket.',
+      message:
+        'Zu diesem Code gibt es kein Ticket. Offline verkaufte sind erst nach der Übertragung bekannt.',
     },
   },
   otherTime: 'eine andere Zeit',
@@ -65,5 +66,8 @@ export const checkIn: typeof source = {
     failedTitle: 'Die Kamera ist nicht verfügbar',
     failedMessage: 'Versuchen Sie es erneut oder nutzen Sie einen Handscanner.',
   },
-  errors: {},
+  errors: {
+    ticket_not_synced:
+      'Auf diesem Gerät als Bestellung {{orderNumber}} bezahlt, aber noch nicht übertragen. Der Einlass ist nicht erfasst.',
+  },
 };

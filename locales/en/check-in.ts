@@ -37,7 +37,7 @@ export const checkIn = {
     refused: { title: 'Not valid here', message: 'An entry rule of the online shop applies.' },
     unknown: {
       title: 'Unknown ticket',
-      message: 'No ticket has this code.',
+      message: 'No ticket has this code. One sold offline is known once its register has synced.',
     },
   },
   otherTime: 'another time',
@@ -59,5 +59,8 @@ export const checkIn = {
     failedTitle: 'The camera is not available',
     failedMessage: 'Try again, or use a hand scanner.',
   },
-  errors: {},
+  errors: {
+    ticket_not_synced:
+      'Paid on this device as order {{orderNumber}}, but not synced yet. The entry is not recorded.',
+  },
 };

@@ -76,3 +76,19 @@ export function syncCatalogue(context: ServerContext, organisationId: string): P
     run: (session) => syncEvents(session, new Map()),
   });
 }
+
+/** Reads one event in full now, beside those that are due. Throws `ShopError`. */
+export function syncCatalogueEvent(
+  context: ServerContext,
+  organisationId: string,
+  eventId: string,
+): Promise<void> {
+  return runShopSync(context, organisationId, {
+    ...catalogueSync,
+    async run(session) {
+      const states = await getRecentStates(session);
+      states.delete(eventId);
+      await syncEvents(session, states);
+    },
+  });
+}

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { LocalizedText } from '@/domain/api/catalogue';
-import { MIN_CODE_PREFIX_LENGTH } from '@/domain/api/check-in';
+import { toTicketCodePrefix } from '@/domain/api/check-in';
 import type { Database } from '../database/schema';
 
 const PRINTABLE_ASCII = /^[ -~]+$/;
@@ -80,8 +80,8 @@ export async function findTicket(
   const [exactMatch] = await selectTickets(database, organisationId, code, code);
   if (exactMatch) return exactMatch;
 
-  const prefix = code.replaceAll(' ', '').toLowerCase();
-  if (prefix.length < MIN_CODE_PREFIX_LENGTH) return null;
+  const prefix = toTicketCodePrefix(code);
+  if (prefix === null) return null;
   const [match, otherMatch] = await selectTickets(database, organisationId, prefix, `${prefix}~`);
   return match && !otherMatch ? match : null;
 }

@@ -7,7 +7,12 @@ import { countCheckInsEndpoint, listEntranceEventsEndpoint } from '@/domain/api/
 import { type Scan, scanTicketEndpoint } from '@/domain/api/check-in';
 import { cancelOrderEndpoint } from '@/domain/api/order-cancellation';
 import { submitOrderEndpoint } from '@/domain/api/orders';
-import { addEventSeries, addSingleEvent, deleteAllEvents } from '@/tests/support/shop-events';
+import {
+  addEventSeries,
+  addSingleEvent,
+  deleteAllEvents,
+  getTimeInMinutes,
+} from '@/tests/support/shop-events';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 import { importOrders } from '../online-orders/import-orders';
@@ -20,12 +25,13 @@ let door: ApiDevice;
 let eventSlug: string;
 let eventId: string;
 
-function scan(code: string, overrides: Partial<Scan> = {}, device = door) {
+function sendScan(code: string, overrides: Partial<Scan> = {}, device = door) {
   const body = { id: randomUUID(), eventId, code, isOverridden: false, ...overrides };
   return device.call(scanTicketEndpoint, { body });
 }
 
-const getOutcome = async (...input: Parameters<typeof scan>) => (await scan(...input)).outcome;
+const getOutcome = async (...input: Parameters<typeof sendScan>) =>
+  (await sendScan(...input)).outcome;
 
 async function sellAtBoxOffice() {
   const item = findCatalogueItem(await backend.organisation.syncCatalogue(), {
@@ -70,7 +76,7 @@ afterAll(() => backend.stop());
 
 describe('outcomes', () => {
   it('admits a box-office ticket and describes it', async () => {
-    expect(await scan((await sellAtBoxOffice()).code)).toMatchObject({
+    expect(await sendScan((await sellAtBoxOffice()).code)).toMatchObject({
       outcome: 'valid',
       ticket: { priceCategoryName: { en: 'Adult' }, holderName: 'Anna Müller' },
     });
@@ -78,8 +84,8 @@ describe('outcomes', () => {
 
   it('tells when a ticket was first scanned', async () => {
     const code = await sellOnline();
-    const { checkedInAt } = await scan(code);
-    expect(await scan(code)).toMatchObject({ outcome: 'already_scanned', checkedInAt });
+    const { checkedInAt } = await sendScan(code);
+    expect(await sendScan(code)).toMatchObject({ outcome: 'already_scanned', checkedInAt });
   });
 
   it('admits a ticket once when two devices scan it at the same time', async () => {
@@ -95,7 +101,7 @@ describe('outcomes', () => {
   it('answers a repeated request with valid again', async () => {
     const code = await sellOnline();
     const id = randomUUID();
-    await scan(code, { id });
+    await sendScan(code, { id });
     expect(await getOutcome(code, { id })).toBe('valid');
   });
 
@@ -118,7 +124,7 @@ describe('outcomes', () => {
   it.each(['abcdefghjkmnpqrs', 'https://example.org/?q=%_', 'Größe 🎭'])(
     'says unknown for "%s"',
     async (code) => {
-      expect(await scan(code)).toEqual({ outcome: 'unknown', checkedInAt: null, ticket: null });
+      expect(await sendScan(code)).toEqual({ outcome: 'unknown', checkedInAt: null, ticket: null });
     },
   );
 
@@ -166,6 +172,12 @@ describe('time slots', () => {
     );
   });
 
+  it('admits a ticket of a current slot that the catalogue has not read yet', async () => {
+    const subeventId = backend.shop.addSubevent(eventSlug, { date_from: getTimeInMinutes(1) }).id;
+    backend.shop.addQuota(eventSlug, { size: 10, subevent: subeventId });
+    expect(await getOutcome(await sellOnline({ subeventId }))).toBe('valid');
+  });
+
   it('admits the wrong slot when overridden', async () => {
     const code = await sellOnline({ subeventId: subeventIds[1] });
     expect(await getOutcome(code, { isOverridden: true })).toBe('valid');
@@ -175,7 +187,7 @@ describe('time slots', () => {
 describe('the shop', () => {
   it('receives the scan', async () => {
     const code = await sellOnline();
-    await scan(code);
+    await sendScan(code);
     expect(backend.shop.findPosition(code)?.checkins).toMatchObject([{ type: 'entry' }]);
   });
 
@@ -204,7 +216,7 @@ describe('the shop', () => {
   it('receives a scan from an outage afterwards, with its time', async () => {
     const code = await sellOnline();
     backend.shop.setDown(true);
-    const { checkedInAt } = await scan(code);
+    const { checkedInAt } = await sendScan(code);
     backend.shop.setDown(false);
     await pushAllCheckIns();
     await waitUntil(() => backend.shop.findPosition(code)?.checkins.length);
@@ -214,7 +226,7 @@ describe('the shop', () => {
   it('records one entry when its reply is lost', async () => {
     const code = await sellOnline();
     backend.shop.loseNextReply(/checkinrpc/);
-    await scan(code);
+    await sendScan(code);
     await pushAllCheckIns();
     expect(backend.shop.findPosition(code)?.checkins).toHaveLength(1);
   });
@@ -222,8 +234,8 @@ describe('the shop', () => {
 
 describe('entrances', () => {
   it('counts admitted and paid tickets of both channels', async () => {
-    await scan((await sellAtBoxOffice()).code);
-    await scan(await sellOnline({ ticketCount: 2 }));
+    await sendScan((await sellAtBoxOffice()).code);
+    await sendScan(await sellOnline({ ticketCount: 2 }));
     await cancelOrder((await sellAtBoxOffice()).orderId);
     await sellOnline({ isPaid: false });
     expect(await door.call(countCheckInsEndpoint, { query: { eventId } })).toEqual({

@@ -2,15 +2,15 @@
  * Our own table decides between our devices, so a ticket is admitted once even without the shop.
  * The shop is then asked too, for what its own app or its staff did in the last seconds.
  */
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isOverridable, isSlotAdmitting } from '@/domain/admission';
 import type { Scan, ScanOutcome, ScanResult } from '@/domain/api/check-in';
+import { syncCatalogueEvent } from '../catalogue/sync-catalogue';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
 import { importOrders } from '../online-orders/import-orders';
 import { getFirstEntryTime } from '../online-orders/store-check-ins';
-import { isShopError } from '../shop/errors';
 import type { ShopRedeemResult } from '../shop/order-schemas';
+import { waitForShopSync } from '../shop/wait-for-sync';
 import { findTicket, type ScannedTicket } from './find-ticket';
 import { PUSH_RETRY_MS, redeemInShop, SHOP_TIMEOUT_MS } from './shop-check-in';
 
@@ -37,21 +37,23 @@ function toResult(outcome: ScanOutcome, ticket: ScannedTicket, checkedInAt?: Dat
   };
 }
 
-/** A ticket can have been bought or paid online since the last read of the order feed. */
+/** The ticket, its payment or its time slot can be newer than our last read from the shop. */
 async function findCurrentTicket(
   context: ServerContext,
   organisationId: string,
   code: string,
 ): Promise<ScannedTicket | null> {
-  const ticket = await findTicket(context.database, organisationId, code);
-  if (ticket && ticket.state !== 'unpaid') return ticket;
-  const feedRead = context.backgroundWork.start('import-orders', () =>
-    importOrders(context, organisationId).catch((error: unknown) => {
-      if (!isShopError(error)) throw error;
-    }),
-  );
-  await Promise.race([feedRead, sleep(SHOP_TIMEOUT_MS, undefined, { ref: false })]);
-  return findTicket(context.database, organisationId, code);
+  const findAfterSync = async (runSync: () => Promise<void>): Promise<ScannedTicket | null> => {
+    await waitForShopSync(context, runSync, SHOP_TIMEOUT_MS);
+    return findTicket(context.database, organisationId, code);
+  };
+  let ticket = await findTicket(context.database, organisationId, code);
+  if (!ticket || ticket.state === 'unpaid') {
+    ticket = await findAfterSync(() => importOrders(context, organisationId));
+  }
+  if (!ticket || ticket.startsAt !== null) return ticket;
+  const { eventId } = ticket;
+  return findAfterSync(() => syncCatalogueEvent(context, organisationId, eventId));
 }
 
 function isSlotAccepted(ticket: ScannedTicket, scan: Scan): boolean {
