@@ -3,6 +3,7 @@ import { serverQueries } from './api/server-queries';
 import { sessionSlice } from './session/slice';
 import { connectionSlice } from './connection/slice';
 import { catalogueSlice } from './catalogue/slice';
+import { ordersSlice } from './orders/slice';
 import { outboxSlice } from './outbox/slice';
 import { printingSlice } from './printing/slice';
 import { cardSlice } from './card/slice';
@@ -20,6 +21,7 @@ export const reducers = {
   cart: cartSlice.reducer,
   checkout: checkoutSlice.reducer,
   card: cardSlice.reducer,
+  orders: ordersSlice.reducer,
   seats: seatsSlice.reducer,
   cashBook: cashBookSlice.reducer,
   serverQueries: serverQueries.reducer,

@@ -10,16 +10,16 @@ export function isTicketActive({ state }: TicketDetail): boolean {
   return state === 'valid' || state === 'scanned';
 }
 
-export type ScheduledTicket = TicketDetail & { slotStartsAt: string };
-
-/** False for an online ticket of a slot that ended before the catalogue was first read. */
-export function hasTimeSlot(ticket: TicketDetail): ticket is ScheduledTicket {
+/** False for an online ticket whose slot is not in the catalogue. */
+export function hasTimeSlot(
+  ticket: TicketDetail,
+): ticket is TicketDetail & { slotStartsAt: string } {
   return ticket.slotStartsAt !== null;
 }
 
 /** Unpaid, expired and cancelled orders have none. */
-export function getPrintableTickets(order: OrderDetail): ScheduledTicket[] {
-  return isOrderPaid(order) ? order.tickets.filter(isTicketActive).filter(hasTimeSlot) : [];
+export function getPrintableTickets(order: OrderDetail): TicketDetail[] {
+  return isOrderPaid(order) ? order.tickets.filter(isTicketActive) : [];
 }
 
 /** An online order has none: it is refunded in the shop. */

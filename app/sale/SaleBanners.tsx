@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useAppSelector } from '@/hooks/use-store';
+import { OpenPayOutBanner } from '../orders/cancel/OpenPayOutBanner';
 import { useSaleNavigation } from './use-sale-navigation';
 
 /** The state of the connection and the outbox, of which only the most urgent shows. */
@@ -106,6 +107,7 @@ export function SaleBanners(): ReactElement {
   return (
     <>
       <SyncBanner />
+      <OpenPayOutBanner isFullWidth />
       <FloatPrompt />
     </>
   );

@@ -19,6 +19,7 @@ export function createSale(paymentEntry: OutboxEntry, cartId: string): Sale {
   if (!order) throw new Error(`Outbox entry ${paymentEntry.id} is not a payment`);
   return {
     order,
+    namedTicketIds: order.tickets.filter(({ holderName }) => holderName).map(({ id }) => id),
     number: formatOrderNumber(paymentEntry.numberPrefix, order.origin.recordNumber),
     accountId: paymentEntry.caller.accountId,
     cashierName: paymentEntry.cashierName,

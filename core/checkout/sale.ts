@@ -7,6 +7,8 @@ import { calculateTotalCents } from '@/domain/order';
 export interface Sale {
   /** Its tickets lose their holders once the sale is printed and stored. */
   order: PaidOrder;
+  /** The tickets that were printed with a name. Absent in a sale that an older version stored. */
+  namedTicketIds?: string[];
   number: string;
   accountId: string;
   cashierName: string;
@@ -23,6 +25,14 @@ export function needsSignature({ fiscalResult }: Sale): boolean {
 
 export function hasHolders({ order }: Sale): boolean {
   return order.tickets.some(({ holderName, holderEmail }) => holderName ?? holderEmail);
+}
+
+/** Whether a reprint of one of `ticketIds` from this copy would lack the name on the original. */
+export function lacksHolderName(sale: Sale, ticketIds: readonly string[]): boolean {
+  return sale.order.tickets.some(
+    ({ id, holderName }) =>
+      ticketIds.includes(id) && holderName === null && sale.namedTicketIds?.includes(id),
+  );
 }
 
 /** Null for a card payment. */

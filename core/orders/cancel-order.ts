@@ -2,9 +2,10 @@ import { callApi } from '@/core/api/call-api';
 import { cashBookRefreshRequested } from '@/core/cash-book/slice';
 import { saleForgotten } from '@/core/checkout/slice';
 import { callWhileOnline } from '@/core/connection/call-while-online';
+import { getServerTime } from '@/core/connection/server-time';
 import { openDrawer } from '@/core/printing/drawer';
-import { discardPrintJobs } from '@/core/printing/print-queue';
-import { selectPendingJobs } from '@/core/printing/selectors';
+import { discardJobsWhere } from '@/core/printing/print-queue';
+import { selectRegister } from '@/core/session/selectors';
 import type { AppThunk } from '@/core/thunk';
 import {
   cancelOrderEndpoint,
@@ -14,9 +15,15 @@ import {
 } from '@/domain/api/order-cancellation';
 import type { OrderDetail } from '@/domain/api/order-search';
 import { signOrderEndpoint } from '@/domain/api/orders';
+import { removeAttempt, storeAttempt } from './attempt-storage';
 import { buildReversalReceipt } from './documents';
 import { enqueueOrderDocuments } from './print-order';
 import { invalidateOrders } from './queries';
+import {
+  type CancellationAttempt,
+  interruptedCancellationRemoved,
+  interruptedCancellationSet,
+} from './slice';
 
 /** Waits for the signature first. Without one the receipt prints with "TSE failure". */
 export function printReversalReceipt(
@@ -42,25 +49,47 @@ export function printReversalReceipt(
   };
 }
 
-/** A ticket's print job, first print or reprint, has an id that ends in the ticket's id. */
-function discardTicketJobs(ticketIds: readonly string[]): AppThunk<Promise<unknown>> {
-  return (dispatch, getState) => {
-    const jobs = selectPendingJobs(getState()).filter(({ id }) =>
-      ticketIds.some((ticketId) => id.endsWith(ticketId)),
-    );
-    return Promise.all(jobs.map(({ id }) => dispatch(discardPrintJobs({ id }))));
-  };
-}
-
-function finishCancellation(order: OrderDetail, reversal: Reversal): AppThunk<Promise<void>> {
+/** Brings this device in line with a reversal that the server has committed. Never rejects. */
+export function applyReversal(order: OrderDetail, reversal: Reversal): AppThunk<Promise<void>> {
   return async (dispatch) => {
+    dispatch(saleForgotten(order.id));
+    dispatch(cashBookRefreshRequested());
     const results = await Promise.allSettled([
-      dispatch(discardTicketJobs(reversal.ticketIds)),
+      // A ticket's print job, first print or reprint, has an id that ends in the ticket's id.
+      dispatch(
+        discardJobsWhere(({ id }) => reversal.ticketIds.some((ticketId) => id.endsWith(ticketId))),
+      ),
       // The receipt of a terminal refund prints once that refund is settled.
       reversal.isRefundDue || dispatch(printReversalReceipt(order, reversal)),
     ]);
     for (const result of results) {
       if (result.status === 'rejected') console.warn('Storing a print job failed', result.reason);
+    }
+  };
+}
+
+/** Stores the attempt first, so that a reversal whose reply is lost is still paid out. */
+function requestReversal(orderId: string, cancellation: Cancellation): AppThunk<Promise<Reversal>> {
+  return async (dispatch, getState) => {
+    const register = selectRegister(getState());
+    if (!register) throw new Error(`Cannot cancel order ${orderId} without a register`);
+    const attempt: CancellationAttempt = {
+      reversalId: cancellation.id,
+      registerId: register.id,
+      sentAtMs: dispatch(getServerTime()),
+      payOut: null,
+    };
+    dispatch(interruptedCancellationRemoved(cancellation.id));
+    try {
+      await dispatch(storeAttempt(attempt));
+      const input = { params: { id: orderId }, body: cancellation };
+      return await dispatch(callApi(cancelOrderEndpoint, input));
+    } catch (error) {
+      // Also after a refusal: an earlier request with this id may have been committed.
+      dispatch(interruptedCancellationSet(attempt));
+      throw error;
+    } finally {
+      dispatch(invalidateOrders());
     }
   };
 }
@@ -74,16 +103,12 @@ export function cancelOrder(
   cancellation: Cancellation,
 ): AppThunk<Promise<Reversal>> {
   return async (dispatch) => {
-    const input = { params: { id: order.id }, body: cancellation };
-    const reversal = await dispatch(callApi(cancelOrderEndpoint, input)).finally(() =>
-      dispatch(invalidateOrders()),
-    );
-    if (order.sale?.payment.method === 'cash' && reversal.totalCents < 0) {
-      void dispatch(openDrawer(reversal.id));
-    }
-    dispatch(saleForgotten(order.id));
-    dispatch(cashBookRefreshRequested());
-    void dispatch(finishCancellation(order, reversal));
+    const reversal = await dispatch(requestReversal(order.id, cancellation));
+    const isCashRefund = order.sale?.payment.method === 'cash' && reversal.totalCents < 0;
+    void Promise.all([
+      isCashRefund && dispatch(openDrawer(reversal.id)),
+      dispatch(applyReversal(order, reversal)),
+    ]).then(() => dispatch(removeAttempt(reversal.id)));
     return reversal;
   };
 }

@@ -1,12 +1,12 @@
 import type { Organisation } from '@/domain/api/accounts';
 import type { Reversal } from '@/domain/api/order-cancellation';
-import type { OrderDetail, SaleDetail } from '@/domain/api/order-search';
+import type { OrderDetail, SaleDetail, TicketDetail } from '@/domain/api/order-search';
 import type { Payment } from '@/domain/api/orders';
 import type { PrintDocument } from '@/domain/documents/blocks';
 import { buildReceiptDocument } from '@/domain/documents/receipt';
 import { buildCardDocument, buildTicketDocument } from '@/domain/documents/ticket';
 import type { Language } from '@/domain/language';
-import { hasTimeSlot, type ScheduledTicket, toReceiptContent } from '@/domain/order-detail';
+import { hasTimeSlot, toReceiptContent } from '@/domain/order-detail';
 
 export type TicketMedium = 'ticket' | 'plastic_card';
 
@@ -18,7 +18,7 @@ export interface DocumentOptions {
 
 export function buildOrderTicket(
   order: OrderDetail,
-  ticket: ScheduledTicket,
+  ticket: TicketDetail,
   medium: TicketMedium,
   options: DocumentOptions,
 ): PrintDocument {

@@ -2,16 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { callApi } from '@/core/api/call-api';
 import { refundOnTerminal } from '@/core/card/refund-on-terminal';
 import { pairTerminal } from '@/core/card/settings';
+import { setHolders } from '@/core/cart/edit-cart';
+import { selectCartLines } from '@/core/cart/selectors';
 import { recordOpeningFloat } from '@/core/cash-book/movements';
 import { payCash } from '@/core/checkout/commit-payment';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { healthCheckRequested } from '@/core/connection/slice';
 import { selectWaitingCount } from '@/core/outbox/selectors';
 import { loadPrinters } from '@/core/printing/printers';
+import { selectFailedJobCount } from '@/core/printing/selectors';
 import { fillCart } from '@/dev/seed/cart';
 import { buildOrder, findCatalogueItem } from '@/dev/seed/orders';
 import { EVENT_SLUGS } from '@/dev/simulators/shop';
-import { getOrderEndpoint, searchOrdersEndpoint } from '@/domain/api/order-search';
+import {
+  eraseBuyerDataEndpoint,
+  getOrderEndpoint,
+  searchOrdersEndpoint,
+} from '@/domain/api/order-search';
 import { importOrders } from '@/server/src/online-orders/import-orders';
 import { sellOrder, TERMINAL_PAYMENT } from '@/tests/support/order-fixtures';
 import { startTestBackend, type TestBackend } from '@/tests/support/test-backend';
@@ -30,6 +37,7 @@ beforeAll(async () => {
 afterAll(() => backend.stop());
 beforeEach(async () => {
   backend.gateway.setNetworkState('connected');
+  backend.printer.setFault(null);
   backend.printer.clear();
   store = await startTestStore(backend);
   await store.dispatch(loadPrinters());
@@ -46,9 +54,15 @@ async function waitForPrintouts(count: number) {
   return backend.printer.getPrintouts();
 }
 
-/** Sells one ticket, and clears the printer once the ticket and the receipt are out. */
-async function sellTicket() {
+async function fillCartFor(name: string | null) {
   await fillCart(store, 1);
+  const [line] = selectCartLines(store.getState());
+  store.dispatch(setHolders({ [line!.id]: [{ name, email: null }] }));
+}
+
+/** Sells one ticket, and clears the printer once the ticket and the receipt are out. */
+async function sellTicket(holderName: string | null = null) {
+  await fillCartFor(holderName);
   const sale = await store.dispatch(payCash(1250));
   await waitForPrintouts(2);
   await waitUntil(() => selectWaitingCount(store.getState()) === 0);
@@ -86,6 +100,50 @@ it('reprints a recent sale offline and counts it after reconnecting', async () =
   await setOnline(true);
   await waitUntil(() => selectWaitingCount(store.getState()) === 0);
   expect((await getOrder(order.id)).tickets).toMatchObject([{ printCount: 1 }]);
+});
+
+it('refuses an offline reprint of a ticket whose name it has dropped', async () => {
+  const order = await sellTicket('Anna Berg');
+  await setOnline(false);
+
+  await expect(printTickets(order)).rejects.toMatchObject({ code: 'holder_name_unavailable' });
+});
+
+it('reprints a ticket of an unsynced sale with its name', async () => {
+  await fillCartFor('Anna Berg');
+  await setOnline(false);
+  const sale = await store.dispatch(payCash(1250));
+  await waitForPrintouts(2);
+
+  await printTickets(sale!.order);
+
+  expect((await waitForPrintouts(3))[2]!.text).toContain('Anna Berg');
+});
+
+it("finds an unsynced sale offline by its holder's name", async () => {
+  await fillCartFor('Jürgen Müller');
+  await setOnline(false);
+  const sale = await store.dispatch(payCash(1250));
+  await waitForPrintouts(2);
+
+  const orders = filterLocalOrders(selectLocalOrders(store.getState()), 'mueller j');
+
+  expect(orders).toMatchObject([{ id: sale!.order.id }]);
+});
+
+it('drops an unprinted ticket whose buyer data another device has erased', async () => {
+  await fillCartFor('Anna Berg');
+  backend.printer.setFault('paper_out');
+  const sale = await store.dispatch(payCash(1250));
+  await waitUntil(() => selectFailedJobCount(store.getState()) === 2);
+  const otherDevice = await backend.organisation.signInDevice();
+  await otherDevice.call(eraseBuyerDataEndpoint, { params: { id: sale!.order.id } });
+
+  await setOnline(false);
+  await setOnline(true);
+
+  await waitUntil(() => selectFailedJobCount(store.getState()) === 1);
+  expect([...store.dependencies.storage.values.values()].join()).not.toContain('Anna Berg');
 });
 
 it('finds a recent sale offline by its number without zeros', async () => {

@@ -1,4 +1,6 @@
 /** Prints from Customer Search. The server is asked first, so a cancelled ticket never prints. */
+import { lacksHolderName } from '@/core/checkout/sale';
+import { selectSale } from '@/core/checkout/selectors';
 import { callWhileOnline } from '@/core/connection/call-while-online';
 import { getServerTimestamp } from '@/core/connection/server-time';
 import { enqueueRequest } from '@/core/outbox/enqueue';
@@ -6,6 +8,7 @@ import type { NewPrintJob } from '@/core/printing/print-job';
 import { enqueuePrintJobs } from '@/core/printing/print-queue';
 import { selectOrganisation } from '@/core/session/selectors';
 import type { AppThunk } from '@/core/thunk';
+import { ApiError } from '@/domain/api/errors';
 import {
   collectTicketsEndpoint,
   getOrderEndpoint,
@@ -81,6 +84,10 @@ function recordPrint(request: PrintRequest): AppThunk<Promise<OrderDetail>> {
     const printedAt = dispatch(getServerTimestamp());
     const body: Reprint = { id, document, ticketIds, printedAt, isAlreadyPrinted: !!localOrder };
     if (localOrder) {
+      const sale = selectSale(getState(), orderId);
+      if (sale && lacksHolderName(sale, ticketIds)) {
+        throw new ApiError('holder_name_unavailable', `Order ${orderId} has dropped its holders`);
+      }
       await dispatch(enqueueRequest({ kind: 'reprint', input: { params, body } }));
       return localOrder;
     }

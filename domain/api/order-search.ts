@@ -171,6 +171,17 @@ export const eraseBuyerDataEndpoint = defineEndpoint({
   response: emptyResponseSchema,
 });
 
+export const MAX_ERASURE_QUERY_SIZE = 1000;
+
+/** Which of `orderIds` have had their buyer data erased. A device asks while it holds a copy. */
+export const findErasedOrdersEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/buyer-data-erasures/search',
+  access: 'device',
+  body: z.object({ orderIds: z.array(idSchema).min(1).max(MAX_ERASURE_QUERY_SIZE) }),
+  response: z.object({ orderIds: z.array(idSchema) }),
+});
+
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
 export type OrderPage = z.infer<typeof orderPageSchema>;
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;

@@ -19,6 +19,15 @@ describe.each([
     },
   );
 
+  it('has its code and no date if the slot is unknown', async () => {
+    const ticket = { ...TICKET_INPUT.ticket, slotStartsAt: null };
+
+    const { qrCodes, text } = await printOnPaper(buildDocument({ ...TICKET_INPUT, ticket }));
+
+    expect(qrCodes).toEqual(['k7m2xq9dhv4tzr8bnw3pcj6ysf5gea2u']);
+    expect(text).not.toContain('Jan');
+  });
+
   it('says Reprint only on a reprint', async () => {
     const original = await printOnPaper(buildDocument(TICKET_INPUT));
     const reprint = await printOnPaper(buildDocument({ ...TICKET_INPUT, isReprint: true }));

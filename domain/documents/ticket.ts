@@ -1,4 +1,4 @@
-import type { Ticket } from '@/domain/api/orders';
+import type { TicketDetail } from '@/domain/api/order-search';
 import { formatInstant } from '@/domain/dates';
 import type { Language } from '@/domain/language';
 import { formatCents } from '@/domain/money';
@@ -13,13 +13,15 @@ export interface TicketInput {
   orderNumber: string;
   order: { eventTitle: string; venue: string };
   ticket: Pick<
-    Ticket,
+    TicketDetail,
     'code' | 'slotStartsAt' | 'priceCategoryName' | 'priceCents' | 'seatLabel' | 'holderName'
   >;
   isReprint?: boolean;
 }
 
-function formatSlot({ ticket, language, organisation }: TicketInput): string {
+/** Null for an online ticket whose slot is not in the catalogue. Its code admits all the same. */
+function formatSlot({ ticket, language, organisation }: TicketInput): string | null {
+  if (ticket.slotStartsAt === null) return null;
   const display = { language, timeZone: organisation.timeZone };
   const date = formatInstant(ticket.slotStartsAt, 'weekdayDate', display);
   return `${date} · ${formatInstant(ticket.slotStartsAt, 'time', display)}`;
@@ -32,14 +34,14 @@ function buildHeadlineBlocks(text: string | null, size: TextBlock['size']): Docu
 export function buildTicketDocument(input: TicketInput): PrintDocument {
   const { organisation, language, order, ticket } = input;
   const t = getTranslator(language);
+  const slotText = formatSlot(input);
   return [
     ...buildCentredBlocks([organisation.name]),
     { type: 'rule' },
     ...buildHeadlineBlocks(order.eventTitle, 'large'),
     ...buildCentredBlocks([order.venue]),
     { type: 'space' },
-    { type: 'banner', text: formatSlot(input) },
-    { type: 'space' },
+    ...(slotText ? ([{ type: 'banner', text: slotText }, { type: 'space' }] as const) : []),
     ...buildHeadlineBlocks(ticket.seatLabel, 'large'),
     ...buildHeadlineBlocks(ticket.holderName, 'tall'),
     ...(ticket.seatLabel || ticket.holderName ? [{ type: 'space' } as const] : []),

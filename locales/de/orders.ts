@@ -52,7 +52,7 @@ export const orders: typeof source = {
     register: 'Kasse',
     signatureCounter: 'TSE-Signaturzähler',
     refundedInShop: 'Online-Bestellungen werden im Shop erstattet',
-    refundedInShopHint: 'Stornieren Sie diese Bestellung in der Verwaltung des Onlineshops.',
+    refundedInShopHint: 'Zum Stornieren nutzen Sie die Verwaltung des Onlineshops.',
     unpaid: 'Diese Bestellung ist nicht bezahlt',
     unpaidHint:
       'Die Tickets lassen sich drucken, sobald die Zahlung im Onlineshop eingegangen ist.',
@@ -126,6 +126,16 @@ export const orders: typeof source = {
     recordHint: 'Tun Sie das nur, wenn das Geld auf anderem Weg zurückgezahlt wurde.',
     recordReason: 'Wie wurde erstattet?',
   },
+  payOut: {
+    cancelled: 'Bestellung {{number}} wurde storniert',
+    needsRight: 'Bestellung {{number}}. Holen Sie jemanden mit Stornorecht.',
+    action: 'Erstatten',
+    message:
+      'Das Storno wurde auf diesem Gerät unterbrochen, ist aber gebucht. Das Geld wurde vielleicht noch nicht zurückgegeben.',
+    confirm: { cash: 'Kassenlade öffnen', card_external: 'Ist erstattet' },
+    alreadyPaid: 'Schon ausgezahlt',
+    later: 'Später',
+  },
   buyerData: {
     email: 'E-Mail',
     export: 'Käuferdaten exportieren',
@@ -163,6 +173,8 @@ export const orders: typeof source = {
     order_not_printable: 'Dieses Ticket ist ungültig und kann nicht gedruckt werden.',
     order_not_cancellable: 'Diese Bestellung kann nicht an der Kasse storniert werden.',
     refund_not_due: 'Diese Erstattung ist an dieser Kasse nicht mehr offen.',
+    holder_name_unavailable:
+      'Ein Ticket mit Namen lässt sich nur online nachdrucken. Dieses Gerät speichert keine Namen.',
     ticket_already_collected:
       'Dieses Ticket wurde schon abgeholt. Bei Verlust nutzen Sie „Nachdruck“.',
   },

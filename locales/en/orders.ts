@@ -50,7 +50,7 @@ export const orders = {
     register: 'Register',
     signatureCounter: 'TSE signature counter',
     refundedInShop: 'Online orders are refunded in the shop',
-    refundedInShopHint: 'Cancel this order in the online shop’s back office.',
+    refundedInShopHint: 'To cancel it, use the online shop’s back office.',
     unpaid: 'This order is not paid',
     unpaidHint: 'Its tickets can be printed once the online shop has the payment.',
     expired: 'This order has expired',
@@ -122,6 +122,16 @@ export const orders = {
     recordHint: 'Do this only if the buyer has received the money in another way.',
     recordReason: 'How was it refunded?',
   },
+  payOut: {
+    cancelled: 'Order {{number}} was cancelled',
+    needsRight: 'Order {{number}}. Ask a colleague who may cancel.',
+    action: 'Refund',
+    message:
+      'The cancellation was interrupted on this device, but it is booked. The buyer may not have the money yet.',
+    confirm: { cash: 'Open the drawer', card_external: 'It is refunded' },
+    alreadyPaid: 'Already handed back',
+    later: 'Later',
+  },
   buyerData: {
     email: 'E-mail',
     export: 'Export buyer data',
@@ -155,6 +165,8 @@ export const orders = {
     order_not_printable: 'This ticket is not valid, so it cannot be printed.',
     order_not_cancellable: 'This order cannot be cancelled at the box office.',
     refund_not_due: 'This refund is not due on this register any more.',
+    holder_name_unavailable:
+      'A ticket with a name can only be reprinted online. This device does not keep names.',
     ticket_already_collected: 'This ticket has already been collected. Use Reprint if it is lost.',
   },
 };

@@ -98,6 +98,7 @@ describe('tokens and rights', () => {
       'POST /auth/first-manager',
       'POST /auth/logout',
       'POST /auth/pin',
+      'POST /buyer-data-erasures/search',
     ]);
   });
 

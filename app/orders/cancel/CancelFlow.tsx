@@ -1,17 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { TerminalRefundButton } from '@/components/card/TerminalRefundButton';
 import { Dialog } from '@/components/Dialog';
-import { Text } from '@/components/Text';
 import type { Reversal } from '@/domain/api/order-cancellation';
 import type { OrderDetail } from '@/domain/api/order-search';
 import type { PaymentMethod } from '@/domain/api/orders';
-import { useFormat } from '@/hooks/use-format';
-import { useTheme } from '@/hooks/use-theme';
-import { radii, spacing } from '@/theme/layout';
 import { CancelDialog } from './CancelDialog';
+import { RefundAmount } from './RefundAmount';
 
 interface CancelFlowProps {
   order: OrderDetail;
@@ -22,8 +18,6 @@ interface CancelFlowProps {
 /** Asks what to cancel, and then shows the amount to refund until the cashier has done so. */
 export function CancelFlow({ order, method, onClose }: CancelFlowProps): ReactElement {
   const { t } = useTranslation();
-  const { tones } = useTheme();
-  const { formatMoney } = useFormat();
   const [reversal, setReversal] = useState<Reversal | null>(null);
 
   if (!reversal) {
@@ -56,25 +50,8 @@ export function CancelFlow({ order, method, onClose }: CancelFlowProps): ReactEl
       }
     >
       {reversal.totalCents < 0 && (
-        <View accessible style={[styles.refund, { backgroundColor: tones.primary.tint }]}>
-          <Text variant="label" color="primary" align="center">
-            {t(`orders.cancel.payOut.${method}`)}
-          </Text>
-          <Text
-            variant="amountLarge"
-            align="center"
-            isTabular
-            adjustsFontSizeToFit
-            numberOfLines={1}
-          >
-            {formatMoney(-reversal.totalCents)}
-          </Text>
-        </View>
+        <RefundAmount method={method} amountCents={-reversal.totalCents} />
       )}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  refund: { gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card },
-});

@@ -22,6 +22,7 @@ import {
   type TestEvent,
   waitForShopOrders,
 } from '@/tests/support/order-fixtures';
+import { addEventSeries } from '@/tests/support/shop-events';
 import type { TestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 import { importOrders } from '../online-orders/import-orders';
@@ -109,6 +110,32 @@ describe('will-call', () => {
     backend.shop.cancelOrder(order.number);
 
     await expect(collect(order)).rejects.toMatchObject({ code: 'ticket_cancelled' });
+  });
+
+  it('yields the time of a slot that the catalogue has not read yet', async () => {
+    const { eventSlug } = addEventSeries(backend.shop, []);
+    await backend.organisation.syncCatalogue();
+    const startsAt = '2040-05-01T18:00:00.000Z';
+    const subeventId = backend.shop.addSubevent(eventSlug, { date_from: startsAt }).id;
+    backend.shop.addQuota(eventSlug, { size: 10, subevent: subeventId });
+    const order = await sellOnline(backend, device, { eventSlug, subeventId });
+
+    await collect(order);
+
+    expect((await getOrderDetail(device, order.id)).tickets).toMatchObject([
+      { isPrinted: true, slotStartsAt: startsAt },
+    ]);
+  });
+
+  it('succeeds for a slot that ended before the catalogue was first read', async () => {
+    const { eventSlug, subeventIds } = addEventSeries(backend.shop, [-48 * 60]);
+    const order = await sellOnline(backend, device, { eventSlug, subeventId: subeventIds[0] });
+
+    await collect(order);
+
+    expect((await getOrderDetail(device, order.id)).tickets).toMatchObject([
+      { isPrinted: true, slotStartsAt: null },
+    ]);
   });
 
   it('yields the code that the shop has just replaced', async () => {

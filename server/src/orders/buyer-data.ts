@@ -1,4 +1,5 @@
 /** A buyer's rights under the GDPR. Both are audited by order number, without the data itself. */
+import { sql } from 'kysely';
 import type { BuyerData } from '@/domain/api/order-search';
 import type { Language } from '@/domain/language';
 import { writeAuditEntry } from '../accounts/audit-log';
@@ -67,4 +68,19 @@ export async function eraseBuyerData(
     await writeAuditEntry(transaction, principal, 'buyer_data_erased', { orderId, name: number });
   });
   if (source === 'box_office') await syncShopOrder(context, orderId);
+}
+
+export async function findErasedOrderIds(
+  database: Database,
+  organisationId: string,
+  orderIds: readonly string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from orders join buyer_data_erasures on order_id = id
+    where organisation_id = ${organisationId} and id = any (${orderIds})
+    union all
+    select id from online_orders
+    where organisation_id = ${organisationId} and id = any (${orderIds})
+      and buyer_erased_at is not null`.execute(database);
+  return rows.map(({ id }) => id);
 }

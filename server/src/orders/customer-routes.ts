@@ -2,10 +2,11 @@ import {
   collectTicketsEndpoint,
   eraseBuyerDataEndpoint,
   exportBuyerDataEndpoint,
+  findErasedOrdersEndpoint,
 } from '@/domain/api/order-search';
 import { reprintOrderEndpoint } from '@/domain/api/orders';
 import { defineRoute, type Route } from '../http/route';
-import { eraseBuyerData, exportBuyerData } from './buyer-data';
+import { eraseBuyerData, exportBuyerData, findErasedOrderIds } from './buyer-data';
 import { recordPickup, recordReprint } from './prints';
 
 export const customerRoutes: Route[] = [
@@ -24,4 +25,7 @@ export const customerRoutes: Route[] = [
     await eraseBuyerData(context, principal, params.id);
     return {};
   }),
+  defineRoute(findErasedOrdersEndpoint, async ({ context, principal, body }) => ({
+    orderIds: await findErasedOrderIds(context.database, principal.organisationId, body.orderIds),
+  })),
 ];
