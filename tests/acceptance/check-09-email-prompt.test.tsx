@@ -1,7 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton, renderCardCart } from '@/tests/support/card-cart';
 import { startAppTestBackend } from '@/tests/support/render-app';
-import { waitUntil } from '@/tests/support/wait-until';
 
 let backend;
 
@@ -39,7 +38,8 @@ it('prints the tickets and receipts after the prompt is answered', async () => {
   backend.cardTerminal.setBehaviour({ decision: 'wait' });
   await pressButton('Card');
   await screen.findByRole('button', { name: 'Cancel payment' });
-  (await waitUntil(backend.cardTerminal.getWaitingTransaction)).decide('approve');
+  await waitFor(() => expect(backend.cardTerminal.getWaitingTransaction()).toBeTruthy());
+  backend.cardTerminal.getWaitingTransaction()?.decide('approve');
   await screen.findByText('The tickets print after your answer.');
   const listJobKeys = () =>
     [...dependencies.storage.values.keys()].filter((key) => key.startsWith('print-job:'));
