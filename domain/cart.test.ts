@@ -11,7 +11,7 @@ function buildLine(quantity: number, offer: Partial<Offer>, names: string[] = []
   return { id: 'line', offer: offer as Offer, seat: null, quantity, holders };
 }
 
-it('rounds VAT once per rate (F8)', () => {
+it('rounds VAT once per rate', () => {
   const offer = { priceCents: 1250, vatRatePercent: 7 } as const;
 
   expect(calculateCartVatTotals([buildLine(2, offer), buildLine(1, offer)])).toMatchObject([

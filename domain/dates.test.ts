@@ -3,14 +3,11 @@ import { calculateDayOffset, formatDuration, formatInstant, toIsoDate } from './
 const BERLIN = { language: 'en', timeZone: 'Europe/Berlin' };
 
 describe('formatInstant', () => {
-  it.each(['2027-03-27T09:00:00Z', '2027-03-28T08:00:00Z'])(
-    'shows %s as 10:00 (F11)',
-    (instant) => {
-      expect(formatInstant(instant, 'time', BERLIN)).toBe('10:00');
-    },
-  );
+  it.each(['2027-03-27T09:00:00Z', '2027-03-28T08:00:00Z'])('shows %s as 10:00', (instant) => {
+    expect(formatInstant(instant, 'time', BERLIN)).toBe('10:00');
+  });
 
-  it('shows 22:30Z on 10 July as 11 July 00:30 (F10)', () => {
+  it('shows 22:30Z on 10 July as 11 July 00:30', () => {
     expect(formatInstant('2027-07-10T22:30:00Z', 'dayMonthTime', BERLIN)).toBe('11 July 00:30');
   });
 });

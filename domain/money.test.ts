@@ -31,11 +31,11 @@ describe('parseAmountCents', () => {
     [',50', 50],
     [' 20 EUR ', 2000],
     ['0', 0],
-  ])('reads %j as %i cents (F6)', (text, expectedCents) => {
+  ])('reads %j as %i cents', (text, expectedCents) => {
     expect(parseAmountCents(text)).toBe(expectedCents);
   });
 
-  it.each(['1.250', '1,250', '0,125'])('refuses %j as ambiguous (F6)', (text) => {
+  it.each(['1.250', '1,250', '0,125'])('refuses %j as ambiguous', (text) => {
     expect(parseAmountCents(text)).toBeNull();
   });
 
@@ -57,11 +57,11 @@ describe('parseAmountCents', () => {
 });
 
 describe('calculateVatCents', () => {
-  it('returns 245 for 3750 at 7 % (F8)', () => {
+  it('returns 245 for 3750 at 7 %', () => {
     expect(calculateVatCents(3750, 7)).toBe(245);
   });
 
-  it('returns -245 for the reversal (F8)', () => {
+  it('returns -245 for the reversal', () => {
     expect(calculateVatCents(-3750, 7)).toBe(-245);
   });
 
@@ -87,7 +87,7 @@ describe('calculateVatCents', () => {
 });
 
 describe('calculateVatTotals', () => {
-  it('rounds once per rate, not once per ticket (F8)', () => {
+  it('rounds once per rate, not once per ticket', () => {
     const tickets = Array(3).fill({ grossCents: 1250, vatRatePercent: 7 });
 
     expect(calculateVatTotals(tickets)).toEqual([
@@ -109,7 +109,7 @@ describe('calculateVatTotals', () => {
 });
 
 describe('calculateChangeCents', () => {
-  it('returns 1250 for 5000 tendered on 3750 (F7)', () => {
+  it('returns 1250 for 5000 tendered on 3750', () => {
     expect(calculateChangeCents(5000, 3750)).toBe(1250);
   });
 });

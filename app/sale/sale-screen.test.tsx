@@ -60,7 +60,7 @@ describe('selling', () => {
     expect(screen.getByText('1 ticket')).toBeOnTheScreen();
   });
 
-  it('counts both taps of a double tap on a tile, and one of a double tap on Confirm (F4)', async () => {
+  it('counts both taps of a double tap on a tile, and one of a double tap on Confirm', async () => {
     await openSale();
     const pressTwice = async (name: string): Promise<void> => {
       const button = screen.getByRole('button', { name });
@@ -161,7 +161,7 @@ describe('selling', () => {
 });
 
 describe('time slots', () => {
-  it('shows 10:00 on both sides of the change to daylight saving time (F11)', async () => {
+  it('shows 10:00 on both sides of the change to daylight saving time', async () => {
     listSlots('2027-03-27T09:00:00.000Z', '2027-03-28T08:00:00.000Z');
 
     await openSale();

@@ -90,7 +90,7 @@ describe('3,000 queued sales', () => {
     }
   });
 
-  it('remain after a restart (F20)', async () => {
+  it('remain after a restart', async () => {
     await register.restart();
 
     expect(selectWaitingCount(register.store.getState())).toBe(3000);

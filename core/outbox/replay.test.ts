@@ -68,7 +68,7 @@ async function listStoredSales(): Promise<string[]> {
 const waitUntilEmpty = (someStore: NodeStore) =>
   waitUntil(() => selectAllEntries(someStore.getState()).length === 0);
 
-it('stores 3 queued sales once when a reconnect and a restart both replay them (F2)', async () => {
+it('stores 3 queued sales once when a reconnect and a restart both replay them', async () => {
   await setOnline(false);
   await sellTicket();
   await sellTicket();
@@ -134,7 +134,7 @@ describe('A, B and C are queued, and the cashier of B has lost the right to sell
     await waitUntil(() => selectWaitingCount(store.getState()) === 0);
   });
 
-  it('syncs A and C, and keeps B across a restart (F3)', async () => {
+  it('syncs A and C, and keeps B across a restart', async () => {
     await store.dispatch(flushPersistedState());
     store.stop();
     store = { ...store, ...(await startNodeStore(store.dependencies)) };

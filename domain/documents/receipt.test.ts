@@ -47,7 +47,7 @@ describe('a signed receipt', () => {
     );
   });
 
-  it('rounds the VAT once for each rate (F8)', async () => {
+  it('rounds the VAT once for each rate', async () => {
     const tickets = [
       ...Array(3).fill(ADULT_TICKET),
       { ...ADULT_TICKET, priceCents: 1190, vatRatePercent: 19 },
@@ -112,7 +112,7 @@ describe('other receipts', () => {
     expect(await printLines({ isReprint: true })).toContain('Reprint');
   });
 
-  it('negates a reversal and names its original (F8)', async () => {
+  it('negates a reversal and names its original', async () => {
     const tickets = Array(3).fill(ADULT_TICKET);
 
     expect(await printLines({ reversedOrderNumber: 'R1-004100' }, { tickets })).toEqual(

@@ -13,7 +13,7 @@ async function measureQrCodeDots(data: string): Promise<number> {
 }
 
 describe('renderEscPos', () => {
-  it('prints characters of several code pages in one line (F15)', async () => {
+  it('prints characters of several code pages in one line', async () => {
     const { text } = await printOnPaper([{ type: 'text', text: 'Größe 5 € Łukasz Şahin Жанна ½' }]);
 
     expect(text).toBe('Größe 5 € Łukasz Şahin Жанна ½');
@@ -28,7 +28,7 @@ describe('renderEscPos', () => {
         { type: 'row', label: text, value: text },
         { type: 'table', header: [text, text], rows: [[text, text]] },
         { type: 'qr', data: text },
-      ])('neither opens the drawer nor cuts from a $type block (F17)', async (block) => {
+      ])('neither opens the drawer nor cuts from a $type block', async (block) => {
         const { eventTypes } = await printOnPaper([block]);
 
         expect(eventTypes).toEqual(['printout']);

@@ -4,7 +4,7 @@ import { CODEPAGES, sanitizePrintText } from './text';
 
 describe('sanitizePrintText', () => {
   it.each(['Größe 5 €', 'Łukasz', 'Şahin', 'Жанна', '„Faust“ – Teil 1', 'Really?'])(
-    'keeps %s (F15)',
+    'keeps %s',
     (text) => {
       expect(sanitizePrintText(text)).toBe(text);
     },
@@ -18,7 +18,7 @@ describe('sanitizePrintText', () => {
     ['−5,00\u202f€', '-5,00 €'],
     ['Mu\u0308ller', 'Müller'],
     ['Jazz 🎷', 'Jazz '],
-  ])('transliterates %s (F15)', (text, expected) => {
+  ])('transliterates %s', (text, expected) => {
     expect(sanitizePrintText(text)).toBe(expected);
   });
 
@@ -28,11 +28,11 @@ describe('sanitizePrintText', () => {
     ['a\x10\x14\x01\x00\x01b', 'ab'],
     ['first\r\nsecond\tthird', 'first second third'],
     ['\u202eabc\u200b', 'abc'],
-  ])('neutralises the control characters of %j (F17)', (text, expected) => {
+  ])('neutralises the control characters of %j', (text, expected) => {
     expect(sanitizePrintText(text)).toBe(expected);
   });
 
-  it('returns only characters that no code page encodes as a control byte (F17)', () => {
+  it('returns only characters that no code page encodes as a control byte', () => {
     const everyCharacter = Array.from({ length: 0x3000 }, (_, code) => String.fromCharCode(code));
     const text = sanitizePrintText(everyCharacter.join(''));
 

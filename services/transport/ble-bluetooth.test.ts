@@ -92,7 +92,7 @@ describe('connect', () => {
 });
 
 describe('transport', () => {
-  it('sends 1,000 bytes at MTU 23 as 50 sequential writes of 20 bytes (F16)', async () => {
+  it('sends 1,000 bytes at MTU 23 as 50 sequential writes of 20 bytes', async () => {
     const { manager, transport } = await connectPrinter({ mtu: 23 });
 
     await transport.write(THOUSAND_BYTES);

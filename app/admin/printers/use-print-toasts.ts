@@ -1,21 +1,20 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { mayHavePrinted, type PrintJobFilter } from '@/core/printing/print-job';
 import { retryPrintJobs } from '@/core/printing/print-queue';
 import { printJobsFailed } from '@/core/printing/run-queue';
 import { selectFailedJobs, selectIsPaperLow } from '@/core/printing/selectors';
 import { drawerAttempted } from '@/core/printing/slice';
-import { addAppListener, type RootState } from '@/core/thunk';
+import { addAppListener } from '@/core/thunk';
 import { useHaptics } from '@/hooks/use-haptics';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppStore } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { describeJobs } from './printer-text';
 
 /** Tells the cashier about printing problems on whatever screen is open. */
 export function usePrintToasts(): void {
   const { t } = useTranslation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const { playError } = useHaptics();

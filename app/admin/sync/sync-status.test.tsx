@@ -25,7 +25,7 @@ async function confirmWithReason(label: string): Promise<void> {
 const waitUntilGone = (text: RegExp) =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
-describe('a rejected sale (F3)', () => {
+describe('a rejected sale', () => {
   beforeEach(async () => {
     await renderSignedInApp(backend, { prepare: (store) => seedRejectedSale(backend, store) });
     await pressButton('View');

@@ -180,7 +180,7 @@ describe("the advisor's pages", () => {
     expect(html).not.toMatch(/buyerson|zora@/i);
   });
 
-  it('keep typed markup as text (F17)', async () => {
+  it('keep typed markup as text', async () => {
     const html = await readHtml(`/closings/${day.id}`);
 
     expect(html).toContain('&lt;script&gt;alert(1)');

@@ -23,7 +23,7 @@ beforeAll(async () => {
 afterAll(() => backend.stop());
 
 describe('cash book', () => {
-  it('counts a cash sale without its change (F7)', async () => {
+  it('counts a cash sale without its change', async () => {
     const { device, getCashBook } = await openFiscalDay(backend, 10_000);
 
     await sellOrder(device, buildOrder(item, 3), { method: 'cash', tenderedCents: 5000 });
@@ -48,7 +48,7 @@ describe('cash book', () => {
     });
   });
 
-  it('keeps an entry after midnight in the business day of its float (F10)', async () => {
+  it('keeps an entry after midnight in the business day of its float', async () => {
     const { device, getCashBook } = await openFiscalDay(
       backend,
       10_000,

@@ -170,7 +170,7 @@ describe('day close', () => {
   });
 
   it.each([{ isTseDown: true }, { isUnreachable: true }])(
-    'signs one closing with the kept count after the fault %j during the close (F14)',
+    'signs one closing with the kept count after the fault %j during the close',
     async (faults) => {
       const { device, setFaults, checkConnection, listReceipts } = await openFiscalDay(
         backend,

@@ -69,7 +69,7 @@ describe('reserveQuotas', () => {
     expect(await reserveTickets(Array(500).fill(ticket))).toBe(true);
   });
 
-  it('accepts exactly the capacity of 60 concurrent orders over two slots (F18)', async () => {
+  it('accepts exactly the capacity of 60 concurrent orders over two slots', async () => {
     addEventSeries(backend.shop, [0, 15], { size: 25 });
     const [first, second] = await syncTickets();
     const orders = Array(30)

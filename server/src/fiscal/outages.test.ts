@@ -48,7 +48,7 @@ describe('while the middleware is unreachable', () => {
     expect(outages).toMatchObject([{ endedAt: expect.any(String), affectedReceiptNumbers }]);
   });
 
-  it('books a record once when its reply is lost (F1)', async () => {
+  it('books a record once when its reply is lost', async () => {
     const { device, checkConnection, waitForResult, listReceipts } =
       await openFiscalRegister(backend);
     backend.fiscal.loseNextReply();

@@ -149,7 +149,7 @@ it('books the refund for a closed day on the next business day', async () => {
   expect(records).toEqual([{ zNumber: 2, originalRecordId: order.id }]);
 });
 
-it('refunds once when two registers cancel at once (F9)', async () => {
+it('refunds once when two registers cancel at once', async () => {
   const order = await sellOrder(device, buildOrder(event, 2));
 
   const results = await Promise.allSettled([cancel(device, order), cancel(otherDevice, order)]);
@@ -161,7 +161,7 @@ it('refunds once when two registers cancel at once (F9)', async () => {
   ]);
 });
 
-it('refuses to cancel a reversal (F9)', async () => {
+it('refuses to cancel a reversal', async () => {
   const reversal = await cancel(device, await sellOrder(device, buildOrder(event, 2)));
 
   await expect(cancel(device, reversal)).rejects.toMatchObject({ code: 'order_not_cancellable' });
@@ -189,7 +189,7 @@ it.each<[string, Partial<Cancellation>]>([
   expect(await listFiscalRecords(backend, device)).toHaveLength(1);
 });
 
-it('refuses to reprint a cancelled ticket (F19)', async () => {
+it('refuses to reprint a cancelled ticket', async () => {
   const order = await sellOrder(device, buildOrder(event, 1));
   await cancel(device, order);
 

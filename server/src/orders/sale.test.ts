@@ -57,7 +57,7 @@ describe('opening an order', () => {
     expect(await getAvailableCount(backend, event)).toBe(23);
   });
 
-  it('gives the last 2 tickets to one of two registers (F18)', async () => {
+  it('gives the last 2 tickets to one of two registers', async () => {
     const otherDevice = await backend.organisation.signInDevice();
     await sellOrder(device, buildOrder(event, 23));
 
@@ -127,7 +127,7 @@ describe('opening an order', () => {
 });
 
 describe('paying an order', () => {
-  it('books a resent payment once everywhere (F1)', async () => {
+  it('books a resent payment once everywhere', async () => {
     const order = buildOrder(event, 2);
     await submitOrder(device, order);
     const paidOrder = buildPaidOrder(device, order);
