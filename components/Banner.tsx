@@ -19,6 +19,9 @@ interface BannerProps {
   isFullWidth?: boolean;
 }
 
+/** In a narrow banner, a longer action label would leave the text a column of single words. */
+const MAX_TRAILING_LABEL_LENGTH = 12;
+
 export function Banner({
   title,
   message,
@@ -28,7 +31,9 @@ export function Banner({
   isFullWidth,
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
-  const { gutter } = useLayout();
+  const { gutter, isTablet, isWide } = useLayout();
+  const hasRoom = isFullWidth ? isTablet : isWide;
+  const isActionBelow = !hasRoom && (action?.label.length ?? 0) > MAX_TRAILING_LABEL_LENGTH;
   return (
     <View
       style={[
@@ -38,28 +43,39 @@ export function Banner({
       ]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} color={tone} size={22} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
-        <Text variant="bodyStrong" color={tone} style={styles.title}>
-          {title}
-        </Text>
-        {Boolean(message) && (
-          <Text variant="caption" color="neutral">
-            {message}
+      <View style={[styles.body, !isActionBelow && styles.rowBody]}>
+        <View
+          accessible
+          role="alert"
+          aria-live="polite"
+          style={[styles.texts, !isActionBelow && styles.rowTexts]}
+        >
+          <Text variant="bodyStrong" color={tone} style={styles.title}>
+            {title}
           </Text>
+          {Boolean(message) && (
+            <Text variant="caption" color="neutral">
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={action.onPress}
+            style={[styles.action, isActionBelow ? styles.lowerAction : styles.trailingAction]}
+          >
+            <Text
+              variant="bodyStrong"
+              color={tone}
+              align="center"
+              style={[styles.title, styles.actionLabel]}
+            >
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text
-            variant="bodyStrong"
-            color={tone}
-            align="center"
-            style={[styles.title, styles.actionLabel]}
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -71,13 +87,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
-  texts: { flex: 1, paddingVertical: 6 },
+  body: { flex: 1 },
+  rowBody: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  texts: { paddingVertical: 6 },
+  rowTexts: { flex: 1 },
   title: { fontSize: 14, lineHeight: 19 },
-  action: {
-    maxWidth: '40%',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.small,
-  },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.small },
+  trailingAction: { maxWidth: '45%' },
+  lowerAction: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginLeft: -spacing.xs },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,12 @@ export interface DialogProps {
  * outside the screen's navigation context.
  */
 export function Dialog({ isVisible, ...surfaceProps }: DialogProps): ReactElement | null {
+  // A keyboard that is already open would cover the sheet. This runs before the portal mounts the
+  // dialog's own fields, so their `autoFocus` still applies.
+  useLayoutEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   if (!isVisible) return null;
   return (
     <Portal>
@@ -101,7 +107,7 @@ const styles = StyleSheet.create({
   surface: { flexShrink: 1 },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   dialog: { borderRadius: radii.sheet, paddingBottom: PADDING },
-  content: { gap: spacing.lg, padding: PADDING, paddingTop: spacing.xl },
+  content: { gap: spacing.lg, padding: PADDING, paddingTop: spacing.xl, paddingBottom: spacing.sm },
   texts: { gap: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: PADDING },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: PADDING },
 });

@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'testID'> {
   title: string;
   caption?: string;
+  /** Truncates the caption. By default it wraps without limit. */
+  captionLineCount?: number;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon. */
@@ -30,6 +32,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
 export function ListRow({
   title,
   caption,
+  captionLineCount,
   icon,
   tone,
   leading,
@@ -53,7 +56,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(caption) && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={captionLineCount}>
             {caption}
           </Text>
         )}

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
@@ -12,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { maxWidths, spacing } from '@/theme/layout';
+import { PullToRefresh } from './PullToRefresh';
 
 interface ScreenProps {
   /** A `ScreenHeader`. It takes over the top safe area. */
@@ -20,6 +20,8 @@ interface ScreenProps {
   banner?: ReactNode;
   /** The primary action. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Shown on tablets only, beside the content and the footer. */
+  sidePanel?: ReactNode;
   /**
    * `scroll` pads and scrolls the content and `fixed` only pads it. `bare` leaves padding, width
    * and the bottom safe area to the content, for virtualised lists and split panes.
@@ -36,6 +38,7 @@ export function Screen({
   header,
   banner,
   footer,
+  sidePanel,
   layout = 'scroll',
   width = 'regular',
   onRefresh,
@@ -44,7 +47,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
-  const { gutter } = useLayout();
+  const { gutter, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
 
   const maxWidth = width === 'full' ? undefined : maxWidths[width] + 2 * gutter;
@@ -52,7 +55,7 @@ export function Screen({
   const paddingBottom = Math.max(insets.bottom + spacing.xs, gutter);
   const paddedStyle = [
     columnStyle,
-    { paddingTop: gutter, paddingBottom: footer ? spacing.md : paddingBottom },
+    { paddingTop: gutter, paddingBottom: footer ? spacing.xs : paddingBottom },
     contentStyle,
   ];
 
@@ -71,37 +74,38 @@ export function Screen({
     >
       {header}
       {banner}
-      {layout === 'scroll' ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={Boolean(onRefresh)}
-          contentContainerStyle={[styles.scrollContent, paddedStyle]}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={onRefresh}
-                tintColor={colors.muted}
-                colors={[colors.primary]}
-                progressBackgroundColor={colors.card}
-              />
-            )
-          }
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, layout === 'fixed' ? paddedStyle : contentStyle]}>
-          {children}
+      <View style={styles.panes}>
+        <View style={styles.fill}>
+          {layout === 'scroll' ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={Boolean(onRefresh)}
+              contentContainerStyle={[styles.scrollContent, paddedStyle]}
+              refreshControl={
+                onRefresh && <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
+              }
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, layout === 'fixed' ? paddedStyle : contentStyle]}>
+              {children}
+            </View>
+          )}
+          {Boolean(footer) && (
+            <View style={[columnStyle, styles.footer, { paddingBottom }]}>{footer}</View>
+          )}
         </View>
-      )}
-      {Boolean(footer) && <View style={[columnStyle, { paddingBottom }]}>{footer}</View>}
+        {isTablet && sidePanel}
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
   scrollContent: { flexGrow: 1 },
+  footer: { paddingTop: spacing.sm },
   column: { width: '100%', alignSelf: 'center', gap: spacing.md },
 });

@@ -5,6 +5,7 @@ export const radii = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } a
 
 export const MIN_TOUCH_SIZE = 44;
 export const TABLET_MIN_WIDTH = 768;
+export const WIDE_MIN_WIDTH = 1100;
 
 export const maxWidths = { narrow: 440, regular: 720 } as const;
 

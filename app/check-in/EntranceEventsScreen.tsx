@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DateBadge } from '@/components/DateBadge';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListGroup } from '@/components/ListGroup';
@@ -19,6 +21,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useAppSelector } from '@/hooks/use-store';
+import { spacing } from '@/theme/layout';
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -29,6 +32,7 @@ export function EntranceEventsScreen({
   const isOnline = useAppSelector(selectIsOnline);
   const isFocused = useIsFocused();
   const [isRefreshing, setIsRefreshing] = useState(false);
+
   const { data, error, isFetching, refetch } = checkInQueries.useListEntranceEventsQuery(
     undefined,
     { pollingInterval: isFocused ? POLL_INTERVAL_MS : 0 },
@@ -80,21 +84,23 @@ interface EventSectionsProps {
 function EventSections({ events, onSelect }: EventSectionsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatTime, formatRelativeDay } = useFormat();
+  const { formatTime, formatDate } = useFormat();
   const timeZone = useAppSelector(selectTimeZone);
   const nowMs = useServerTime();
 
-  const getStart = (event: EntranceEvent): string | number => event.timeSlots[0]?.startsAt ?? nowMs;
+  const getStartMs = ({ timeSlots: [firstSlot] }: EntranceEvent): number =>
+    firstSlot ? Date.parse(firstSlot.startsAt) : nowMs;
   const isToday = (event: EntranceEvent): boolean =>
-    calculateDayOffset(getStart(event), nowMs, timeZone) <= 0;
+    calculateDayOffset(getStartMs(event), nowMs, timeZone) <= 0;
   const sections = [
     { label: t('common.today'), events: events.filter(isToday) },
     { label: t('checkIn.upcoming'), events: events.filter((event) => !isToday(event)) },
   ].filter((section) => section.events.length > 0);
 
   function describeEvent(event: EntranceEvent): string {
-    const day = isToday(event) ? '' : formatRelativeDay(getStart(event), nowMs);
-    const time = event.timeSlots.length > 1 ? t('checkIn.timeSlots') : formatTime(getStart(event));
+    const day = isToday(event) ? '' : formatDate(getStartMs(event), 'weekday');
+    const time =
+      event.timeSlots.length > 1 ? t('checkIn.timeSlots') : formatTime(getStartMs(event));
     return [event.venue[language], day, time].filter(Boolean).join(' · ');
   }
 
@@ -107,8 +113,9 @@ function EventSections({ events, onSelect }: EventSectionsProps): ReactElement {
             {section.events.map((event) => (
               <ListRow
                 key={event.id}
-                icon="scan-outline"
-                tone={isToday(event) ? 'primary' : 'neutral'}
+                leading={<DateBadge dayMs={Math.max(getStartMs(event), nowMs)} />}
+                captionLineCount={2}
+                style={styles.row}
                 title={event.title[language]}
                 caption={describeEvent(event)}
                 hasChevron
@@ -121,3 +128,5 @@ function EventSections({ events, onSelect }: EventSectionsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import type { TicketCheck } from '@/core/check-in/check-ticket';
 import { isOverridable } from '@/domain/admission';
 import type { Scan, ScanOutcome } from '@/domain/api/check-in';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
@@ -57,12 +58,14 @@ export function ScanResultView({
     instant ? `${formatRelativeDay(instant, nowMs)} ${formatTime(instant)}` : null;
   const startText = formatMoment(result?.ticket?.slotStartsAt);
   const time = formatMoment(result?.checkedInAt) ?? startText ?? t('checkIn.otherTime');
+  const wideTitleVariant = isTablet ? 'amountLarge' : 'amount';
   const title = result ? t(`checkIn.outcomes.${result.outcome}.title`) : t('checkIn.failed');
   const message =
     check.status === 'checked'
       ? t(`checkIn.outcomes.${check.result.outcome}.message`, { time })
       : getErrorText(check.failure);
 
+  useAndroidBack(true, onDismiss);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }, [title, message]);
@@ -89,7 +92,7 @@ export function ScanResultView({
         <Icon name={icon} color="onPrimary" size={isNarrow ? 72 : 144} />
         <Text
           role="heading"
-          variant={isTablet ? 'amountLarge' : 'amount'}
+          variant={isNarrow ? 'title' : wideTitleVariant}
           color="onPrimary"
           align="center"
         >
@@ -126,7 +129,7 @@ export function ScanResultView({
 const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0 },
   column: { width: '100%', maxWidth: maxWidths.narrow, alignSelf: 'center', gap: spacing.sm },
-  actions: { gap: spacing.md },
+  actions: { gap: spacing.md, paddingTop: spacing.md },
   content: {
     flexGrow: 1,
     alignItems: 'center',

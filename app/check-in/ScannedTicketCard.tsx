@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { ScanResult } from '@/domain/api/check-in';
 import { useLanguage } from '@/hooks/use-language';
+import { useLayout } from '@/hooks/use-layout';
 import { spacing } from '@/theme/layout';
 
 interface ScannedTicketCardProps {
@@ -17,13 +18,22 @@ interface ScannedTicketCardProps {
 export function ScannedTicketCard({ ticket, startText }: ScannedTicketCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isNarrow } = useLayout();
   const { priceCategoryName, holderName, seatLabel, eventTitle, orderNumber } = ticket;
   return (
     <Card style={styles.card}>
-      {priceCategoryName && <Text variant="title">{priceCategoryName[language]}</Text>}
-      {holderName !== null && <Text variant="heading">{holderName}</Text>}
+      {priceCategoryName && (
+        <Text variant={isNarrow ? 'heading' : 'title'} numberOfLines={3}>
+          {priceCategoryName[language]}
+        </Text>
+      )}
+      {holderName !== null && (
+        <Text variant={isNarrow ? 'subheading' : 'heading'}>{holderName}</Text>
+      )}
       {seatLabel !== null && <Text variant="subheading">{seatLabel[language]}</Text>}
-      <Text color="muted">{[eventTitle?.[language], startText].filter(Boolean).join(' · ')}</Text>
+      <Text color="muted" numberOfLines={3}>
+        {[eventTitle?.[language], startText].filter(Boolean).join(' · ')}
+      </Text>
       <Text variant="caption" color="muted">
         {t('checkIn.order', { orderNumber })}
       </Text>

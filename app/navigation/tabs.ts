@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { MoreNavigator } from '@/app/admin/MoreNavigator';
 import { CashBookNavigator } from '@/app/cash-book/CashBookNavigator';
-import { CheckInScreen } from '@/app/check-in/CheckInScreen';
+import { CheckInNavigator } from '@/app/check-in/CheckInNavigator';
 import { OrdersNavigator } from '@/app/orders/OrdersNavigator';
 import { SaleNavigator } from '@/app/sale/SaleNavigator';
 import type { IconName } from '@/components/Icon';
@@ -42,7 +42,7 @@ const TABS: Tab[] = [
     labelKey: 'entry',
     icon: 'scan-outline',
     activeIcon: 'scan',
-    component: CheckInScreen,
+    component: CheckInNavigator,
     rights: ['scan'],
   },
   {

@@ -10,6 +10,7 @@ import type { IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { applyOpacity, type Tone } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
@@ -25,7 +26,7 @@ interface CardStatusProps {
   isPulsing?: boolean;
 }
 
-function Rings({ color }: { color: string }): ReactElement {
+function Rings({ color, ringWidth }: { color: string; ringWidth: number }): ReactElement {
   const scale = useSharedValue(0.9);
   useEffect(() => {
     scale.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
@@ -34,7 +35,12 @@ function Rings({ color }: { color: string }): ReactElement {
   const backgroundColor = applyOpacity(color, 0.06);
   return (
     <Animated.View
-      style={[StyleSheet.absoluteFill, styles.outerRing, { backgroundColor }, pulseStyle]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.outerRing,
+        { backgroundColor, padding: ringWidth },
+        pulseStyle,
+      ]}
     >
       <View style={[styles.innerRing, { backgroundColor }]} />
     </Animated.View>
@@ -51,13 +57,20 @@ export function CardStatus({
 }: CardStatusProps): ReactElement {
   const { tones } = useTheme();
   const { formatMoney } = useFormat();
+  const { isNarrow } = useLayout();
+  const ringWidth = isNarrow ? 10 : 19;
   return (
     <View style={styles.status}>
-      <View style={isPulsing && styles.rings}>
-        {isPulsing && <Rings color={tones[tone].solid} />}
-        <IconBadge icon={icon} tone={tone} shape="circle" size={88} />
+      <View style={isPulsing && { padding: 2 * ringWidth }}>
+        {isPulsing && <Rings color={tones[tone].solid} ringWidth={ringWidth} />}
+        <IconBadge icon={icon} tone={tone} shape="circle" size={isNarrow ? 48 : 88} />
       </View>
-      <Text variant="amountLarge" align="center" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isNarrow ? 'amount' : 'amountLarge'}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatMoney(amountCents)}
       </Text>
       <Text role="alert" aria-live="polite" variant="heading" align="center">
@@ -74,7 +87,7 @@ export function CardStatus({
 
 const styles = StyleSheet.create({
   status: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  rings: { padding: 38 },
-  outerRing: { padding: 20, borderRadius: radii.pill },
+
+  outerRing: { borderRadius: radii.pill },
   innerRing: { flex: 1, borderRadius: radii.pill },
 });

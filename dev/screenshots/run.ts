@@ -14,15 +14,21 @@ const DEVICE_GROUPS: DeviceName[][] = [
   ['tablet', 'portrait'],
 ];
 
+/** Its scenes show no screen, so they run on one device only. */
+const PAPER_AREA = 'printouts';
+
 async function listRuns(options: ScreenshotOptions): Promise<SceneRun[]> {
   const scenes = await loadScenes(options.area, options.scene);
-  return DEVICE_GROUPS.map((group) => group.filter((device) => options.device.includes(device)))
-    .filter((devices): devices is DeviceGroup => devices.length > 0)
-    .flatMap((devices) =>
-      options.language.flatMap((language) =>
-        scenes.map((scene) => ({ ...scene, devices, language })),
-      ),
-    );
+  const deviceGroups = DEVICE_GROUPS.map((group) =>
+    group.filter((device) => options.device.includes(device)),
+  ).filter((devices): devices is DeviceGroup => devices.length > 0);
+  return deviceGroups.flatMap((devices, groupIndex) =>
+    options.language.flatMap((language) =>
+      scenes
+        .filter(({ area }) => area !== PAPER_AREA || groupIndex === 0)
+        .map((scene) => ({ ...scene, devices, language })),
+    ),
+  );
 }
 
 function logResult(run: SceneRun, { pictures, problems }: SceneResult, durationMs: number): void {

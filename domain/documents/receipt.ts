@@ -1,8 +1,9 @@
 import type { FiscalResult } from '@/domain/api/fiscal';
-import type { Payment, Ticket } from '@/domain/api/orders';
+import type { Payment } from '@/domain/api/orders';
 import { formatInstant } from '@/domain/dates';
 import type { Language } from '@/domain/language';
 import { calculateChangeCents, calculateVatTotals, formatCents, sumCents } from '@/domain/money';
+import { groupTickets, type LineTicket, type OrderLine } from '@/domain/order-lines';
 import { getTranslator } from '@/locales';
 import type { DocumentBlock, PrintDocument } from './blocks';
 import {
@@ -14,17 +15,12 @@ import {
 import { buildTseBlocks } from './tse-blocks';
 import { buildVatTable, VAT_LETTERS } from './vat-table';
 
-type ReceiptTicket = Pick<
-  Ticket,
-  'priceCategoryName' | 'priceCents' | 'vatRatePercent' | 'slotStartsAt'
->;
-
 /** A `PaidOrder` fits. A reversal passes the cancelled tickets with their positive prices. */
 export interface ReceiptOrder {
   eventTitle: string;
   startedAt: string;
   paidAt: string;
-  tickets: readonly ReceiptTicket[];
+  tickets: readonly LineTicket[];
   payment: Payment;
 }
 
@@ -41,25 +37,6 @@ export interface ReceiptInput {
   /** Makes it the receipt of a reversal of that order, with negated quantities and amounts. */
   reversedOrderNumber?: string | null;
   isReprint?: boolean;
-}
-
-interface ReceiptLine extends ReceiptTicket {
-  quantity: number;
-  grossCents: number;
-}
-
-/** One line for each slot, category and price, ordered by slot. */
-function groupTickets(tickets: readonly ReceiptTicket[], sign: 1 | -1): ReceiptLine[] {
-  const linesByKey = new Map<string, ReceiptLine>();
-  for (const ticket of tickets) {
-    const { slotStartsAt, priceCategoryName, priceCents, vatRatePercent } = ticket;
-    const key = [slotStartsAt, priceCents, vatRatePercent, priceCategoryName].join('/');
-    const quantity = (linesByKey.get(key)?.quantity ?? 0) + sign;
-    linesByKey.set(key, { ...ticket, quantity, grossCents: quantity * priceCents });
-  }
-  return [...linesByKey.values()].sort(
-    (first, second) => Date.parse(first.slotStartsAt) - Date.parse(second.slotStartsAt),
-  );
 }
 
 function buildDetailBlocks(input: ReceiptInput): DocumentBlock[] {
@@ -80,7 +57,7 @@ function buildDetailBlocks(input: ReceiptInput): DocumentBlock[] {
 }
 
 function buildLineBlocks(
-  lines: ReceiptLine[],
+  lines: OrderLine[],
   { language, organisation }: ReceiptInput,
 ): DocumentBlock[] {
   const t = getTranslator(language);
@@ -137,7 +114,7 @@ function buildPaymentBlocks(
   );
 }
 
-function buildVatBlocks(lines: ReceiptLine[], language: Language): DocumentBlock[] {
+function buildVatBlocks(lines: OrderLine[], language: Language): DocumentBlock[] {
   const t = getTranslator(language);
   const vatTotals = calculateVatTotals(lines);
   const blocks = [buildVatTable(vatTotals, language)];

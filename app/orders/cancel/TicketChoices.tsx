@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { CheckboxRow } from '@/components/CheckboxRow';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { TicketDetail } from '@/domain/api/order-search';
 import { useFormat } from '@/hooks/use-format';
@@ -48,17 +47,10 @@ export function TicketChoices({ tickets, chosenIds, onChange }: TicketChoicesPro
               scannedAt && t('orders.ticket.scanned', { time: formatShortTime(scannedAt) }),
             ];
             return (
-              <ListRow
+              <CheckboxRow
                 key={id}
-                role="checkbox"
-                aria-checked={isChosen}
-                leading={
-                  <Icon
-                    name={isChosen ? 'checkbox' : 'square-outline'}
-                    color={isChosen ? 'primary' : 'muted'}
-                    size={24}
-                  />
-                }
+                isChecked={isChosen}
+
                 title={seatLabel ?? priceCategoryName}
                 caption={facts.filter(Boolean).join(' · ')}
                 value={formatMoney(priceCents)}

@@ -15,7 +15,6 @@ interface OrderActionsProps {
   order: OrderDetail;
   permissions: OrderPermissions;
   printing: OrderPrinting;
-  isWide: boolean;
   onCancel: () => void;
 }
 
@@ -23,12 +22,11 @@ export function OrderActions({
   order,
   permissions,
   printing,
-  isWide,
   onCancel,
 }: OrderActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { gutter } = useLayout();
+  const { gutter, isWide } = useLayout();
   const insets = useSafeAreaInsets();
 
   const printableTickets = getPrintableTickets(order);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import type { OrderDetail } from '@/domain/api/order-search';
+import { useLayout } from '@/hooks/use-layout';
 import { spacing } from '@/theme/layout';
 import { useOrderTime } from '../use-order-time';
 
@@ -17,16 +18,15 @@ const STATE_TONES = {
 
 const FISCAL_TONES = { signed: 'success', pending: 'warning', failed: 'error' } as const;
 
-export function OrderHeading({
-  order,
-  isWide,
-}: {
-  order: OrderDetail;
-  isWide: boolean;
-}): ReactElement {
+/** A longer name is set smaller and not truncated: the cashier compares it with an identity card. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
+export function OrderHeading({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { formatDayAndTime } = useOrderTime();
   const { number, state, sale } = order;
+  const title = order.buyerName ?? order.eventTitle;
   const facts = [
     t(sale ? 'orders.orderNumber' : 'orders.onlineNumber', { number }),
     formatDayAndTime(order.orderedAt),
@@ -35,8 +35,8 @@ export function OrderHeading({
   return (
     <View style={[styles.heading, isWide && styles.wideHeading]}>
       <View style={isWide && styles.fill}>
-        <Text role="heading" variant="title" numberOfLines={3}>
-          {order.buyerName ?? order.eventTitle}
+        <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+          {title}
         </Text>
         <Text variant="caption" color="muted">
           {facts.join(' · ')}

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmailReceiptButton } from '@/components/card/EmailReceiptButton';
 import { ErrorState } from '@/components/ErrorState';
+import { PullToRefresh } from '@/components/PullToRefresh';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton, SkeletonList } from '@/components/Skeleton';
 import { getPrintableTickets } from '@/domain/order-detail';
@@ -23,21 +24,17 @@ import { useOrder } from './use-order';
 import { useOrderPermissions } from './use-order-permissions';
 import { useOrderPrinting } from './use-order-printing';
 
-/** From this window width at normal text size, the pane has room for its controls in one row. */
-const WIDE_MIN_WIDTH = 1100;
-
 /** An order's detail: a screen of its own on phones, and the pane beside the results on tablets. */
 export function OrderPane({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation();
   const { gutter } = useLayout();
-  const { width, fontScale } = useWindowDimensions();
+
   const orderTime = useOrderTime();
   const orderState = useOrder(orderId);
   const permissions = useOrderPermissions(orderState);
   const printing = useOrderPrinting(orderId);
   const [isCancelling, setIsCancelling] = useState(false);
   const { order, error, isRefreshing, refresh } = orderState;
-  const isWide = width / fontScale >= WIDE_MIN_WIDTH;
 
   if (!order) {
     return (
@@ -64,11 +61,10 @@ export function OrderPane({ orderId }: { orderId: string }): ReactElement {
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: gutter }}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
         ListHeaderComponent={
           <View style={[styles.sections, styles.header]}>
-            <OrderHeading order={order} isWide={isWide} />
+            <OrderHeading order={order} />
             <OrderNotice {...orderState} order={order} />
             {!isCancelling &&
               dueReversals.map((reversal) => (
@@ -90,7 +86,7 @@ export function OrderPane({ orderId }: { orderId: string }): ReactElement {
               ticket={ticket}
               position={index + 1}
               orderTime={orderTime}
-              isWide={isWide}
+
               printing={hasRight && printableIds.has(ticket.id) ? printing : null}
               canPrintCard={permissions.canPrintCard}
             />
@@ -109,7 +105,7 @@ export function OrderPane({ orderId }: { orderId: string }): ReactElement {
         order={order}
         permissions={permissions}
         printing={printing}
-        isWide={isWide}
+
         onCancel={() => setIsCancelling(true)}
       />
       {isCancelling && order.sale && (

@@ -22,7 +22,6 @@ interface TicketCardProps {
   /** From 1. It tells the tickets' buttons apart for a screen reader. */
   position: number;
   orderTime: OrderTimeFormatters;
-  isWide: boolean;
   /** Null if the ticket cannot be printed. */
   printing: OrderPrinting | null;
   canPrintCard: boolean;
@@ -83,10 +82,10 @@ function TicketButtons({
 }
 
 export function TicketCard(props: TicketCardProps): ReactElement {
-  const { order, ticket, orderTime, isWide } = props;
+  const { order, ticket, orderTime } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isTablet, isNarrow } = useLayout();
+  const { isTablet, isNarrow, isWide } = useLayout();
   const { formatMoney } = useFormat();
   const { slotStartsAt, printCount } = ticket;
   const isValid = isOrderPaid(order) && isTicketActive(ticket);
@@ -127,9 +126,10 @@ export function TicketCard(props: TicketCardProps): ReactElement {
       )}
       <View style={[styles.body, isWide && styles.wideBody]}>
         <View style={[styles.texts, isWide && styles.wideTexts]}>
-          <Text variant="bodyStrong">
-            {[order.eventTitle, ticket.seatLabel].filter(Boolean).join(' · ')}
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {order.eventTitle}
           </Text>
+          {ticket.seatLabel !== null && <Text variant="bodyStrong">{ticket.seatLabel}</Text>}
           {lines.map((line) => (
             <Text key={line} variant="caption" color="muted">
               {line}

@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListGroupCell } from '@/components/ListGroup';
+import { PullToRefresh } from '@/components/PullToRefresh';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SkeletonList } from '@/components/Skeleton';
 import { Spinner } from '@/components/Spinner';
@@ -67,12 +68,17 @@ export function OrderList(props: OrderListProps): ReactElement {
   const { formatShortDay } = useOrderTime();
   const { orders, hasNextPage } = search;
   const paddingStyle = { paddingHorizontal: gutter, paddingBottom: gutter };
+  const refreshControl = (
+    <PullToRefresh refreshing={search.isRefreshing} onRefresh={search.refresh} />
+  );
 
   if (!orders?.length) {
     return (
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.placeholder, paddingStyle]}
+        refreshControl={refreshControl}
       >
         <Placeholder {...props} />
       </ScrollView>
@@ -94,8 +100,7 @@ export function OrderList(props: OrderListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={paddingStyle}
-      refreshing={search.isRefreshing}
-      onRefresh={search.refresh}
+      refreshControl={refreshControl}
       onEndReached={search.loadNextPage}
       ListHeaderComponent={
         <SectionLabel style={styles.label}>

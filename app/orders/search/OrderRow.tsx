@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import type { OrderSummary } from '@/domain/api/order-search';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 
 interface OrderRowProps {
   order: OrderSummary;
@@ -24,6 +25,8 @@ const STATE_APPEARANCES = {
 export function OrderRow({ order, timeText, isSelected, onPress }: OrderRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const { isNarrow, isTablet, isWide } = useLayout();
+  const isNarrowList = isTablet ? !isWide : isNarrow;
   const { source, number, buyerName, eventTitle, state, ticketCount } = order;
   const numberText = source === 'online' ? t('orders.onlineNumber', { number }) : number;
   const contentText = buyerName ? eventTitle : t('orders.ticketCount', { count: ticketCount });
@@ -31,6 +34,9 @@ export function OrderRow({ order, timeText, isSelected, onPress }: OrderRowProps
     <ListRow
       icon={SOURCE_ICONS[source]}
       {...STATE_APPEARANCES[state]}
+      // The caption names the source and the state too, and needs the width.
+      {...(isNarrowList && { icon: undefined })}
+      captionLineCount={2}
       title={buyerName ?? eventTitle}
       caption={`${numberText} · ${state === 'paid' ? contentText : t(`orders.states.${state}`)}`}
       value={formatMoney(order.totalCents)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { CameraScanner } from '@/components/scanner/CameraScanner';
+import { useHaptics } from '@/hooks/use-haptics';
 
 interface ScanDialogProps {
   onScan: (code: string) => void;
@@ -12,6 +13,7 @@ interface ScanDialogProps {
 
 export function ScanDialog({ onScan, onClose }: ScanDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { playSuccess } = useHaptics();
   return (
     <Dialog
       isVisible
@@ -20,7 +22,12 @@ export function ScanDialog({ onScan, onClose }: ScanDialogProps): ReactElement {
       footer={<Button variant="text" label={t('common.cancel')} onPress={onClose} />}
     >
       <View style={styles.viewfinder}>
-        <CameraScanner onScan={onScan} />
+        <CameraScanner
+          onScan={(code) => {
+            playSuccess();
+            onScan(code);
+          }}
+        />
       </View>
     </Dialog>
   );

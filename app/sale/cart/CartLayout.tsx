@@ -6,7 +6,7 @@ import { CartPanel } from './CartPanel';
 import { CartSheet } from './CartSheet';
 
 interface CartLayoutProps {
-  /** For the seat plan, which needs the height: phones show no quick tender. */
+  /** For the seat plan, which needs the space: no quick tender on phones, no panel in portrait. */
   isCompact?: boolean;
   children: ReactNode;
 }
@@ -14,15 +14,17 @@ interface CartLayoutProps {
 /** Puts the cart below `children` on a phone and beside them on a tablet. Use it in a bare screen. */
 export function CartLayout({ isCompact = false, children }: CartLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isTablet, isPortrait } = useLayout();
+  const hasPanel = isTablet && !(isCompact && isPortrait);
   const emptyHint = t(isCompact ? 'sale.cart.emptySeatHint' : 'sale.cart.emptyHint');
+
   return (
-    <View style={[styles.fill, isTablet && styles.row]}>
+    <View style={[styles.fill, hasPanel && styles.row]}>
       <View style={styles.fill}>{children}</View>
-      {isTablet ? (
+      {hasPanel ? (
         <CartPanel emptyHint={emptyHint} />
       ) : (
-        <CartSheet hasQuickTender={!isCompact} emptyHint={emptyHint} />
+        <CartSheet hasQuickTender={isTablet || !isCompact} emptyHint={emptyHint} />
       )}
     </View>
   );

@@ -1,21 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { changeQuantity, removeLines } from '@/core/cart/edit-cart';
+import { removeLines } from '@/core/cart/edit-cart';
 import { selectCartLines } from '@/core/cart/selectors';
 import { seatPriceChoiceOpened } from '@/core/seats/slice';
 import { calculateLineCents, type CartLine, type CartSeat } from '@/domain/cart';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { useTheme } from '@/hooks/use-theme';
 import { radii, spacing } from '@/theme/layout';
 import { HoldCountdown } from '../seat-plan/HoldCountdown';
-import { QuantityDialog } from './QuantityDialog';
+import { QuantityStepper } from './QuantityStepper';
 import { useCartEdit } from './use-cart-edit';
 import { useSlotLabel } from './use-slot-label';
 
@@ -44,9 +43,7 @@ export function CartLines({ style }: CartLinesProps): ReactElement {
 function LineTexts({ title, caption }: { title: string; caption: string }): ReactElement {
   return (
     <>
-      <Text variant="bodyStrong" numberOfLines={2}>
-        {title}
-      </Text>
+      <Text variant="bodyStrong">{title}</Text>
       <Text variant="caption" color="muted" numberOfLines={2}>
         {caption}
       </Text>
@@ -63,56 +60,41 @@ function LineTotal({ line }: { line: CartLine }): ReactElement {
   );
 }
 
+/** A longer name does not fit beside the stepper and the total. */
+const MAX_INLINE_NAME_LENGTH = 14;
+
 function UnseatedLine({ line }: { line: CartLine }): ReactElement {
-  const { offer, quantity } = line;
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { categoryName, slotStartsAt, priceCents } = line.offer;
   const { formatMoney } = useFormat();
   const getSlotLabel = useSlotLabel();
-  const editCart = useCartEdit();
-  const { isNarrow } = useLayout();
-  const [isTyping, setIsTyping] = useState(false);
-  const name = offer.categoryName;
+  const { isNarrow, isTablet, isWide } = useLayout();
+  const caption = `${getSlotLabel(slotStartsAt)} · ${formatMoney(priceCents)}`;
 
-  return (
-    <View style={styles.line}>
-      <View style={styles.texts}>
-        <LineTexts
-          title={name}
-          caption={`${getSlotLabel(offer.slotStartsAt)} · ${formatMoney(offer.priceCents)}`}
-        />
-      </View>
-      <View style={[styles.stepper, { borderColor: colors.border }]}>
-        <IconButton
-          icon="remove"
-          iconSize={18}
-          label={t('sale.tiles.removeOne', { name })}
-          onPress={() => editCart(changeQuantity(offer, -1))}
-        />
-        <Touchable
-          aria-label={t('sale.tiles.quantity', { name, quantity })}
-          onPress={() => setIsTyping(true)}
-          style={styles.quantity}
-        >
-          <Text variant="subheading" isTabular maxFontSizeMultiplier={1.3}>
-            {quantity}
+  if ((isTablet && !isWide) || categoryName.length > MAX_INLINE_NAME_LENGTH) {
+    return (
+      <View style={styles.stackedLine}>
+        <View style={styles.row}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.stackedText}>
+            {categoryName}
           </Text>
-        </Touchable>
-        <IconButton
-          icon="add"
-          iconSize={18}
-          label={t('sale.tiles.addOne', { name })}
-          onPress={() => editCart(changeQuantity(offer, 1))}
-        />
+          <LineTotal line={line} />
+        </View>
+        <View style={styles.row}>
+          <Text variant="caption" color="muted" style={styles.stackedText}>
+            {caption}
+          </Text>
+          <QuantityStepper line={line} />
+        </View>
       </View>
+    );
+  }
+  return (
+    <View style={[styles.row, styles.line]}>
+      <View style={styles.texts}>
+        <LineTexts title={categoryName} caption={caption} />
+      </View>
+      <QuantityStepper line={line} />
       {!isNarrow && <LineTotal line={line} />}
-      {isTyping && (
-        <QuantityDialog
-          offer={offer}
-          initialQuantity={quantity}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
     </View>
   );
 }
@@ -124,7 +106,7 @@ function SeatLine({ line, seat }: { line: CartLine; seat: CartSeat }): ReactElem
   const dispatch = useAppDispatch();
   const { categoryName, slotStartsAt } = line.offer;
   return (
-    <View style={styles.line}>
+    <View style={[styles.row, styles.line]}>
       <Touchable
         aria-label={t('sale.cart.changePrice', { name: `${seat.label}, ${categoryName}` })}
         onPress={() => dispatch(seatPriceChoiceOpened(line.id))}
@@ -144,10 +126,11 @@ function SeatLine({ line, seat }: { line: CartLine; seat: CartSeat }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { paddingVertical: 10 },
+  stackedLine: { gap: spacing.xs, paddingVertical: 10 },
+  stackedText: { flex: 1, minWidth: 0 },
   texts: { flex: 1, justifyContent: 'center', borderRadius: radii.small },
-  stepper: { flexDirection: 'row', borderWidth: 1, borderRadius: radii.control },
-  quantity: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
   footer: { paddingBottom: spacing.xs },
   total: { minWidth: 60 },
 });

@@ -10,6 +10,7 @@ import { selectCartLines, selectIsCartEmpty } from '@/core/cart/selectors';
 import { selectLastSale } from '@/core/checkout/selectors';
 import { calculateCartTotalCents, countTickets, hasSeats } from '@/domain/cart';
 import { summariseSeatLabels } from '@/domain/seating/seat-label';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
@@ -72,6 +73,8 @@ function SheetContent({ hasQuickTender, emptyHint }: CartSheetProps): ReactEleme
   const getSlotLabel = useSlotLabel();
   const lines = useAppSelector(selectCartLines);
   const [isExpanded, setIsExpanded] = useState(false);
+
+  useAndroidBack(isExpanded, () => setIsExpanded(false));
 
   const isEmpty = lines.length === 0;
   const total = formatMoney(calculateCartTotalCents(lines));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Card } from '@/components/Card';
+import { DateBadge } from '@/components/DateBadge';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { StatusPill } from '@/components/StatusPill';
@@ -12,8 +13,7 @@ import { isCapacityLow } from '@/domain/capacity';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppSelector } from '@/hooks/use-store';
-import { useTheme } from '@/hooks/use-theme';
-import { radii, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 import type { EventDay } from './list-event-days';
 
 interface EventCardProps {
@@ -97,33 +97,9 @@ export function EventCard({ eventDay, nowMs, onPress }: EventCardProps): ReactEl
   );
 }
 
-function DateBadge({ dayMs }: { dayMs: number }): ReactElement {
-  const { tones } = useTheme();
-  const { formatDate } = useFormat();
-  return (
-    <View style={[styles.badge, { backgroundColor: tones.primary.tint }]}>
-      <Text variant="label" color="primary" maxFontSizeMultiplier={1.2} style={styles.month}>
-        {formatDate(dayMs, 'month')}
-      </Text>
-      <Text variant="price" color="primary" maxFontSizeMultiplier={1.2} style={styles.day}>
-        {formatDate(dayMs, 'day')}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10, padding: 14, justifyContent: 'space-between' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   footer: { minHeight: 26 },
   fill: { flex: 1 },
-  badge: {
-    width: 48,
-    minHeight: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
-  month: { fontSize: 11, lineHeight: 14, letterSpacing: 0.2 },
-  day: { lineHeight: 22 },
 });

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card } from '@/components/Card';
+import { PullToRefresh } from '@/components/PullToRefresh';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Skeleton } from '@/components/Skeleton';
 import { useLayout } from '@/hooks/use-layout';
-import { radii, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 import { splitIntoRows } from '../split-into-rows';
 import { EventCard } from './EventCard';
 import type { EventDay } from './list-event-days';
@@ -42,8 +41,7 @@ export function EventList(props: EventListProps): ReactElement {
       ]}
       keyExtractor={(item) => (typeof item === 'string' ? item : (item[0]?.event.id ?? ''))}
       getItemType={(item) => typeof item}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: gutter, paddingBottom: insets.bottom + spacing.xs }}
       renderItem={({ item }) => (
@@ -63,39 +61,7 @@ export function EventList(props: EventListProps): ReactElement {
   );
 }
 
-export function EventListSkeleton(): ReactElement {
-  const { t } = useTranslation();
-  const { gutter } = useLayout();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={{ padding: gutter, gap: spacing.md }}
-    >
-      <Skeleton width={64} />
-      {[0, 1, 2].map((index) => (
-        <Card key={index}>
-          <View style={styles.row}>
-            <Skeleton width={48} height={48} radius={radii.control} />
-            <View style={styles.skeletonLines}>
-              <Skeleton width="60%" />
-              <Skeleton width="40%" height={10} />
-            </View>
-          </View>
-          <View style={styles.skeletonFooter}>
-            <Skeleton height={5} />
-            <Skeleton width="35%" height={10} />
-          </View>
-        </Card>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
   cell: { flex: 1 },
-  skeletonLines: { flex: 1, justifyContent: 'center', gap: spacing.sm },
-  skeletonFooter: { gap: spacing.md },
 });

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { PullToRefresh } from '@/components/PullToRefresh';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { clearCart } from '@/core/cart/edit-cart';
@@ -22,7 +23,8 @@ import { useCartEdit } from '../cart/use-cart-edit';
 import { SaleBanners } from '../SaleBanners';
 import { useCatalogueRefresh } from '../use-catalogue-refresh';
 import { useSaleNavigation } from '../use-sale-navigation';
-import { EventList, EventListSkeleton } from './EventList';
+import { EventList } from './EventList';
+import { EventListSkeleton } from './EventListSkeleton';
 import { listEventDays } from './list-event-days';
 
 export function EventSelectScreen(): ReactElement {
@@ -82,7 +84,10 @@ function Events({ onSelect }: { onSelect: (eventId: string) => void }): ReactEle
   if (!hasCatalogue && !failure) return <EventListSkeleton />;
   if (failure || eventDays.length === 0) {
     return (
-      <View style={{ flex: 1, padding: gutter }}>
+      <ScrollView
+        contentContainerStyle={{ flexGrow: 1, padding: gutter }}
+        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
+      >
         {failure ? (
           <ErrorState error={failure} onRetry={refresh} isRetrying={isRefreshing} />
         ) : (
@@ -98,7 +103,7 @@ function Events({ onSelect }: { onSelect: (eventId: string) => void }): ReactEle
             }}
           />
         )}
-      </View>
+      </ScrollView>
     );
   }
   return (

@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { selectCart } from '@/core/cart/selectors';
 import { payCash } from '@/core/checkout/commit-payment';
-import { selectIsCheckoutBusy } from '@/core/checkout/selectors';
+import { selectIsCheckoutBusy, selectOpenOrder } from '@/core/checkout/selectors';
 import { calculateCartTotalCents, countTickets } from '@/domain/cart';
 import { calculateChangeCents } from '@/domain/money';
 import { applyTenderInput, EMPTY_TENDER } from '@/domain/tender-entry';
@@ -16,6 +16,7 @@ import { useHaptics } from '@/hooks/use-haptics';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
+import { OrderPanel } from '../cart/OrderPanel';
 import { useSaleNavigation } from '../use-sale-navigation';
 import { NoteButtons } from './NoteButtons';
 import { TenderDisplay } from './TenderDisplay';
@@ -31,6 +32,7 @@ export function CashPaymentScreen(): ReactElement {
   const currentCart = useAppSelector(selectCart);
   // The screen keeps its amounts while it slides away from a cart that is already empty.
   const [cart] = useState(currentCart);
+  const [order] = useState(useAppSelector(selectOpenOrder)?.order);
   const [tender, enterTender] = useReducer(applyTenderInput, EMPTY_TENDER);
 
   const eventId = cart.lines[0]?.offer.eventId;
@@ -57,6 +59,7 @@ export function CashPaymentScreen(): ReactElement {
           onBack={() => navigation.goBack()}
         />
       }
+      sidePanel={order && <OrderPanel order={order} />}
       footer={
         <Button
           icon="checkmark"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { selectIsCardOutcomeOpen, selectIsTerminalPaired } from '@/core/card/selectors';
@@ -14,7 +14,6 @@ import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 import { CardPaymentNotice } from '../card/CardPaymentNotice';
-import { WIDE_WINDOW_WIDTH } from '../cart/panel-width';
 import { type PaymentActions, usePayment } from './use-payment';
 
 interface ButtonRowProps {
@@ -51,9 +50,8 @@ export function PaymentButtons({ hasQuickTender }: { hasQuickTender: boolean }):
 function QuickTenderRow({ totalCents, payment }: ButtonRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatCompactMoney } = useFormat();
-  const { isNarrow, isTablet } = useLayout();
-  const { width } = useWindowDimensions();
-  const chipCount = isNarrow || (isTablet && width < WIDE_WINDOW_WIDTH) ? 3 : 4;
+  const { isNarrow, isTablet, isWide } = useLayout();
+  const chipCount = isNarrow || (isTablet && !isWide) ? 3 : 4;
   const isLocked = useAppSelector(selectIsPaymentLocked);
   const amountsCents = [totalCents, ...suggestTendersCents(totalCents)].slice(0, chipCount);
 

@@ -20,16 +20,26 @@ export function TenderDisplay({ tenderedCents, changeCents }: TenderDisplayProps
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatMoney } = useFormat();
-  const { isNarrow, isTablet } = useLayout();
+  const { isNarrow, isTablet, isPortrait } = useLayout();
+  // A tablet in portrait has the height to show each amount in full width.
+  const isStacked = isTablet && isPortrait;
   const tendered = formatMoney(tenderedCents);
   const change = formatMoney(changeCents);
   const isLong = Math.max(tendered.length, change.length) > MAX_LARGE_LENGTH;
-  const variant = isNarrow || (isLong && !isTablet) ? 'amountSmall' : 'amount';
+  const halfWidthVariant = isNarrow || isLong ? 'amountSmall' : 'amount';
+  const variant = isStacked ? 'amountLarge' : halfWidthVariant;
   const shortfallTone = tenderedCents === 0 ? 'neutral' : 'error';
   const tone = changeCents >= 0 ? 'success' : shortfallTone;
 
   return (
-    <Card style={[styles.card, !isNarrow && styles.tallCard]}>
+    <Card
+      style={[
+        styles.card,
+        !isNarrow && styles.tallCard,
+        isTablet && styles.tabletCard,
+        isStacked && styles.stackedCard,
+      ]}
+    >
       <View accessible aria-label={`${t('sale.cash.tendered')} ${tendered}`} style={styles.half}>
         <Text variant="label" color="muted">
           {t('sale.cash.tendered')}
@@ -58,5 +68,7 @@ export function TenderDisplay({ tenderedCents, changeCents }: TenderDisplayProps
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
   tallCard: { minHeight: 104 },
+  tabletCard: { flexGrow: 1 },
+  stackedCard: { flexDirection: 'column' },
   half: { flex: 1, justifyContent: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
 });

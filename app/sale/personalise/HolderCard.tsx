@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/FormTextField';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { useLayout } from '@/hooks/use-layout';
 import { spacing } from '@/theme/layout';
 import type { PersonaliseValues } from './personalise-form';
 
@@ -34,12 +35,14 @@ export function HolderCard({
   onSubmitEmail,
 }: HolderCardProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   // Autofill is off: it would offer the cashier's own details, and keep the buyer's on the device.
   const sharedProps = {
     control,
     autoComplete: 'off',
     autoCorrect: false,
     submitBehavior: 'submit',
+    style: isTablet && styles.rowField,
   } as const;
   return (
     <Card style={styles.card}>
@@ -60,23 +63,25 @@ export function HolderCard({
           />
         )}
       </View>
-      <FormTextField
-        {...sharedProps}
-        name={`holders.${index}.name`}
-        label={t(requiresName ? 'seats.personalise.name' : 'seats.personalise.optionalName')}
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={onSubmitName}
-      />
-      <FormTextField
-        {...sharedProps}
-        name={`holders.${index}.email`}
-        label={t('seats.personalise.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        returnKeyType={isLast ? 'done' : 'next'}
-        onSubmitEditing={onSubmitEmail}
-      />
+      <View style={[styles.fields, isTablet && styles.fieldRow]}>
+        <FormTextField
+          {...sharedProps}
+          name={`holders.${index}.name`}
+          label={t(requiresName ? 'seats.personalise.name' : 'seats.personalise.optionalName')}
+          autoCapitalize="words"
+          returnKeyType="next"
+          onSubmitEditing={onSubmitName}
+        />
+        <FormTextField
+          {...sharedProps}
+          name={`holders.${index}.email`}
+          label={t('seats.personalise.email')}
+          inputMode="email"
+          autoCapitalize="none"
+          returnKeyType={isLast ? 'done' : 'next'}
+          onSubmitEditing={onSubmitEmail}
+        />
+      </View>
     </Card>
   );
 }
@@ -84,5 +89,8 @@ export function HolderCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  fields: { gap: spacing.md },
+  fieldRow: { flexDirection: 'row' },
+  rowField: { flex: 1 },
   titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -52,7 +52,7 @@ export function PersonaliseScreen({
 }: NativeStackScreenProps<SaleStackParamList, 'Personalise'>): ReactElement {
   const { t } = useTranslation();
   const editCart = useCartEdit();
-  const { gutter } = useLayout();
+  const { gutter, isNarrow } = useLayout();
   const organisation = useAppSelector(selectOrganisation)?.name;
   const lines = useAppSelector(selectCartLines);
   // The form keeps the tickets that it opened with, so an expiring seat does not shift its fields.
@@ -88,6 +88,16 @@ export function PersonaliseScreen({
       onBack={navigation.goBack}
     />
   );
+  // On a narrow screen it would fill the first page, so there it follows the fields.
+  const privacyNotice = (
+    <Banner
+      tone="primary"
+      icon="shield-checkmark-outline"
+      title={t('seats.personalise.noticeTitle')}
+      message={t('seats.personalise.notice', { organisation })}
+    />
+  );
+
   if (lines.length === 0) {
     return (
       <Screen header={header}>
@@ -105,7 +115,7 @@ export function PersonaliseScreen({
     <Screen
       layout="bare"
       header={header}
-      footer={<Button label={t('common.save')} onPress={save} style={styles.save} />}
+      footer={<Button label={t('common.save')} onPress={save} />}
     >
       <DiscardGuard isDirty={formState.isDirty && !isSaved} />
       <FlatList
@@ -115,6 +125,7 @@ export function PersonaliseScreen({
           list.current?.scrollToOffset({ offset: index * averageItemLength })
         }
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={[
           styles.list,
           { padding: gutter, maxWidth: maxWidths.regular + 2 * gutter },
@@ -122,12 +133,7 @@ export function PersonaliseScreen({
         ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>
-            <Banner
-              tone="primary"
-              icon="shield-checkmark-outline"
-              title={t('seats.personalise.noticeTitle')}
-              message={t('seats.personalise.notice', { organisation })}
-            />
+            {!isNarrow && privacyNotice}
             {tickets.length > 1 && (
               <ListGroup>
                 <SwitchRow
@@ -143,6 +149,7 @@ export function PersonaliseScreen({
             )}
           </>
         }
+        ListFooterComponent={isNarrow ? privacyNotice : null}
         renderItem={({ item, index }) => {
           const isLast = index === sections.length - 1;
           return (
@@ -164,5 +171,4 @@ export function PersonaliseScreen({
 const styles = StyleSheet.create({
   list: { width: '100%', alignSelf: 'center', gap: spacing.md },
   listHeader: { gap: spacing.md },
-  save: { marginTop: spacing.sm },
 });

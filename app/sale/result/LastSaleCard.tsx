@@ -22,6 +22,9 @@ interface LastSaleCardProps {
   variant: 'large' | 'compact';
 }
 
+/** The longest amount that fits beside its label at the full size. */
+const MAX_LARGE_LENGTH = 7;
+
 export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement {
   const { order, number } = sale;
   const { t } = useTranslation();
@@ -57,7 +60,7 @@ export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement
             {amountLabel}
           </Text>
           <Text
-            variant="amountLarge"
+            variant={isNarrow || amount.length > MAX_LARGE_LENGTH ? 'amount' : 'amountLarge'}
             color="success"
             align="right"
             numberOfLines={1}

@@ -17,6 +17,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
+import { OrderPanel } from '../cart/OrderPanel';
 import { ReprintButton } from './ReprintButton';
 import { SaleSteps } from './SaleSteps';
 import { usePaymentLabel } from './use-payment-label';
@@ -37,6 +38,7 @@ export function SaleResultScreen({
           subtitle={sale && t('sale.result.order', { number: sale.number })}
         />
       }
+      sidePanel={sale && <OrderPanel order={sale.order} />}
       footer={
         <>
           {sale && <EmailReceiptButton orderId={sale.order.id} />}
@@ -68,9 +70,11 @@ function SaleAmount({ sale }: { sale: Sale }): ReactElement {
 
   return (
     <View accessible style={[styles.amount, !isNarrow && styles.spaciousAmount]}>
-      <View style={styles.badge}>
-        <IconBadge icon="checkmark" tone="success" shape="circle" size={isNarrow ? 44 : 88} />
-      </View>
+      {!isNarrow && (
+        <View style={styles.badge}>
+          <IconBadge icon="checkmark" tone="success" shape="circle" size={88} />
+        </View>
+      )}
       <Text variant="label" color="muted">
         {t(changeCents === null ? 'sale.result.paid' : 'sale.result.change')}
       </Text>

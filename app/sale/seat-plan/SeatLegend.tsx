@@ -13,11 +13,13 @@ const STATE_NAMES = ['free', 'inCart', 'held', 'sold', 'blocked'] as const;
 export function SeatLegend(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { isTablet } = useLayout();
+  const { isTablet, isNarrow } = useLayout();
+  // A second line would cost the plan its height, and the cashier's own seats need no key.
+  const stateNames = STATE_NAMES.filter((name) => !isNarrow || name !== 'inCart');
   const seatStyles = { ...getSeatStyles(theme), free: getFreeSeatStyle(theme.colors.primary) };
   return (
     <View style={[styles.legend, { columnGap: isTablet ? spacing.lg : 10 }]}>
-      {STATE_NAMES.map((name) => {
+      {stateNames.map((name) => {
         const { fill, stroke, isDashed } = seatStyles[name];
         const borderStyle = isDashed ? 'dashed' : 'solid';
         return (

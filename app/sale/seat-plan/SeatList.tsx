@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CheckboxRow } from '@/components/CheckboxRow';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
@@ -56,17 +57,10 @@ export function SeatList({
     const { seat } = item;
     const isInCart = selectedSeats.includes(seat);
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isInCart}
+      <CheckboxRow
+        isChecked={isInCart}
         accessibilityLabel={`${formatSeatLabel(plan, seat, wording)}, ${getSeatCaption(seat)}`}
-        leading={
-          <Icon
-            name={isInCart ? 'checkbox' : 'square-outline'}
-            color={isInCart ? 'primary' : 'muted'}
-            size={24}
-          />
-        }
+
         title={formatSeatName(seat, wording)}
         caption={getSeatCaption(seat)}
         onPress={() => onSeatPress(seat)}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { changeQuantity } from '@/core/cart/edit-cart';
 import { selectCartLine } from '@/core/cart/selectors';
 import { selectAvailableCount } from '@/core/catalogue/selectors';
@@ -13,11 +12,11 @@ import type { SlotOffer } from '@/domain/cart-offers';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
-import { useTheme } from '@/hooks/use-theme';
 import { getCategoryColor } from '@/theme/colors';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/layout';
+import { radii, spacing } from '@/theme/layout';
 import { QuantityDialog } from '../cart/QuantityDialog';
 import { useCartEdit } from '../cart/use-cart-edit';
+import { TILE_CONTROLS_WIDTH, TileControls } from './TileControls';
 
 interface OfferTileProps {
   offer: SlotOffer;
@@ -58,34 +57,46 @@ export function OfferTile({ offer, onChooseSeat }: OfferTileProps): ReactElement
             : t('sale.tiles.add', { name, price })
         }
         onPress={() => (offer.requiresSeat ? onChooseSeat() : editCart(changeQuantity(offer, 1)))}
-        style={[styles.tile, !isNarrow && { minHeight: isTablet ? 140 : 116 }]}
+        style={[styles.tile, isNarrow ? styles.rowTile : { minHeight: isTablet ? 140 : 116 }]}
       >
-        <View style={styles.texts}>
+        <View style={[styles.texts, isNarrow && isInCart && styles.besideControls]}>
           <View style={styles.row}>
             {!offer.requiresSeat && (
               <View
                 style={[styles.dot, { backgroundColor: getCategoryColor(offer.categoryIndex) }]}
               />
             )}
-            <Text variant="subheading" numberOfLines={2} style={styles.fill}>
+            <Text variant="subheading" numberOfLines={isTablet ? 3 : 2} style={styles.fill}>
               {name}
             </Text>
           </View>
           <View style={styles.captionRow}>
+            {isNarrow && (
+              <Text variant="bodyStrong" isTabular style={styles.rowPrice}>
+                {price}
+              </Text>
+            )}
             {caption.icon && <Icon name={caption.icon} size={13} color="muted" />}
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={isTablet ? 2 : 1}
+              style={styles.fill}
+            >
               {caption.text}
             </Text>
           </View>
         </View>
-        <Text
-          variant="price"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={isInCart && styles.priceBesideControls}
-        >
-          {price}
-        </Text>
+        {!isNarrow && (
+          <Text
+            variant="price"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={isInCart && styles.besideControls}
+          >
+            {price}
+          </Text>
+        )}
       </Card>
       {isInCart && (
         <TileControls
@@ -106,68 +117,15 @@ export function OfferTile({ offer, onChooseSeat }: OfferTileProps): ReactElement
   );
 }
 
-interface TileControlsProps {
-  name: string;
-  quantity: number;
-  onRemove: () => void;
-  onType: () => void;
-}
-
-function TileControls({ name, quantity, onRemove, onType }: TileControlsProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <View style={styles.controls}>
-      <Touchable
-        aria-label={t('sale.tiles.removeOne', { name })}
-        onPress={onRemove}
-        style={[styles.control, styles.removeControl]}
-      >
-        <View style={[styles.circle, { backgroundColor: colors.card, borderColor: colors.border }]}>
-          <Icon name="remove" size={18} />
-        </View>
-      </Touchable>
-      <Touchable
-        aria-label={t('sale.tiles.quantity', { name, quantity })}
-        onPress={onType}
-        style={styles.control}
-      >
-        <View
-          style={[styles.circle, { backgroundColor: colors.primary, borderColor: colors.primary }]}
-        >
-          <Text variant="bodyStrong" color="onPrimary" isTabular maxFontSizeMultiplier={1.1}>
-            {quantity}
-          </Text>
-        </View>
-      </Touchable>
-    </View>
-  );
-}
-
-const CIRCLE_SIZE = 32;
-
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: 14 },
   texts: { gap: 2 },
   row: { flexDirection: 'row', gap: 7 },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   dot: { width: 9, height: 9, marginTop: 6, borderRadius: radii.pill },
-  priceBesideControls: { marginRight: 2 * CIRCLE_SIZE + 2 },
-  controls: { position: 'absolute', right: spacing.xs, bottom: 6, flexDirection: 'row' },
-  control: {
-    width: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-  removeControl: { alignItems: 'flex-end' },
-  circle: {
-    minWidth: CIRCLE_SIZE,
-    height: CIRCLE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: radii.pill,
-  },
+  besideControls: { marginRight: TILE_CONTROLS_WIDTH },
+  // In one column a tile is a low row, so that several fit above the cart.
+  rowTile: { paddingVertical: 7 },
+  rowPrice: { marginRight: spacing.xs },
 });

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { selectSlotCapacity } from '@/core/catalogue/selectors';
 import { isCapacityLow } from '@/domain/capacity';
 import { useFormat } from '@/hooks/use-format';
+import { useHaptics } from '@/hooks/use-haptics';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
 import { radii } from '@/theme/layout';
@@ -27,6 +28,7 @@ export function SlotChip(props: SlotChipProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatCount } = useFormat();
+  const { playTap } = useHaptics();
   const capacity = useAppSelector((state) => selectSlotCapacity(state, timeSlotId), shallowEqual);
 
   const isFull = capacity.availableCount === 0;
@@ -45,7 +47,10 @@ export function SlotChip(props: SlotChipProps): ReactElement {
     <Touchable
       aria-label={`${label}, ${caption}`}
       aria-selected={isSelected}
-      onPress={() => onPress(timeSlotId)}
+      onPress={() => {
+        playTap();
+        onPress(timeSlotId);
+      }}
       style={[styles.chip, surfaceStyle, { width }]}
     >
       <Text variant="bodyStrong" color={pickColor(isFull ? 'muted' : 'text')} numberOfLines={1}>

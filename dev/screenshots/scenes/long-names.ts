@@ -6,37 +6,31 @@ import { addSeatedEvent } from '@/dev/seed/seated-event';
 import { buildGreatHallLayout } from '@/dev/simulators/shop/venue/great-hall';
 import { renameRegisterEndpoint, updateCashierEndpoint } from '@/domain/api/administration';
 import { formatCents } from '@/domain/money';
+import { shopLayoutSchema } from '@/domain/seating/shop-layout';
 import { importOrders } from '@/server/src/online-orders/import-orders';
+import { LONG_NAMES } from '../long-names';
 import { matchStart } from '../match-start';
 import type { SceneContext, Scenes } from '../scene';
 
 const EVENT_SLUG = 'long-names';
-const EVENT_TITLE =
-  'Silvestergalakonzert des Gewandhausjugendsinfonieorchesters mit anschließendem Höhenfeuerwerk';
-const VENUE = 'Mehrzweckveranstaltungshalle am Völkerschlachtdenkmal, Eingang Südost';
-const PASS = 'Familienjahreskarte mit Sonderausstellungszuschlag und Garderobenpauschale';
-const COMPANION = 'Schwerbehindertenbegleitperson';
-const HOLDER = 'Prof. Dr. Maximiliane-Friederike Freifrau von Hohenlohe-Schillingsfürst';
-const HOLDER_EMAIL = 'maximiliane-friederike.hohenlohe-schillingsfuerst@musikhochschule.example';
-const ZONE = 'Erster Rang Seitenloge links mit Sichteinschränkung';
 const PASS_PRICE_CENTS = 124_950;
 
 function addEvent({ backend: { shop } }: SceneContext): void {
   shop.addEvent({
     slug: EVENT_SLUG,
-    name: { en: EVENT_TITLE },
-    location: { en: VENUE },
+    name: { en: LONG_NAMES.eventTitle },
+    location: { en: LONG_NAMES.venue },
     date_from: new Date().toISOString(),
     date_to: new Date(Date.now() + 3_600_000).toISOString(),
   });
   shop.addItem(EVENT_SLUG, {
-    name: { en: PASS },
+    name: { en: LONG_NAMES.pass },
     description: { en: 'Zwei Erwachsene und bis zu fünf Kinder desselben Haushalts' },
     default_price: (PASS_PRICE_CENTS / 100).toFixed(2),
     vatRatePercent: 7,
   });
   shop.addItem(EVENT_SLUG, {
-    name: { en: COMPANION },
+    name: { en: LONG_NAMES.companion },
     default_price: '119.00',
     vatRatePercent: 19,
   });
@@ -70,11 +64,11 @@ export const scenes: Scenes = {
     addEvent(context);
     const app = await openRegister(context);
     await capture('events');
-    await app.press(matchStart(EVENT_TITLE));
-    await app.press(new RegExp(`${COMPANION}, `));
+    await app.press(matchStart(LONG_NAMES.eventTitle));
+    await app.press(new RegExp(LONG_NAMES.companion));
     const price = formatCents(PASS_PRICE_CENTS, language);
-    await app.press(t('sale.tiles.add', { name: PASS, price }));
-    await app.press(t('sale.tiles.quantity', { name: PASS, quantity: 1 }));
+    await app.press(t('sale.tiles.add', { name: LONG_NAMES.pass, price }));
+    await app.press(t('sale.tiles.quantity', { name: LONG_NAMES.pass, quantity: 1 }));
     await app.fill(t('sale.quantity.label'), '12');
     await app.press(t('sale.quantity.submit'));
     await capture('cart');
@@ -106,18 +100,18 @@ export const scenes: Scenes = {
     addEvent(context);
     const { positions } = backend.shop.sellOnline({
       eventSlug: EVENT_SLUG,
-      buyerName: HOLDER,
-      email: HOLDER_EMAIL,
-      attendeeNames: [HOLDER],
+      buyerName: LONG_NAMES.holder,
+      email: LONG_NAMES.holderEmail,
+      attendeeNames: [LONG_NAMES.holder],
     });
     const app = await openRegister(context);
     await importOrders(backend.context, backend.organisation.id);
     await app.selectTab('orders');
     await app.fill(t('orders.search.label'), 'Hohenlohe');
-    await app.waitForText(HOLDER);
+    await app.waitForText(LONG_NAMES.holder);
     if (!isTablet) {
       await capture('search');
-      await app.press(new RegExp(HOLDER));
+      await app.press(new RegExp(LONG_NAMES.holder));
     }
     await app.waitForText(t('orders.ticket.toCollect'));
     await capture('order');
@@ -126,7 +120,7 @@ export const scenes: Scenes = {
     const code = positions[0]?.secret ?? '';
     backend.shop.checkIn(code);
     await app.selectTab('entry');
-    await app.press(new RegExp(EVENT_TITLE));
+    await app.press(new RegExp(LONG_NAMES.eventTitle));
     await app.scanCode(code);
     await app.waitForText(t('checkIn.outcomes.already_scanned.title'));
     await capture('scan-result');
@@ -134,11 +128,14 @@ export const scenes: Scenes = {
 
   async seats(context) {
     const { backend, capture, t } = context;
-    const layout = buildGreatHallLayout();
-    const zones = layout.zones.map((zone, index) => ({ ...zone, name: `${ZONE} ${index + 1}` }));
-    addSeatedEvent(backend.shop, EVENT_TITLE, { ...layout, zones });
+    const layout = shopLayoutSchema.parse(buildGreatHallLayout());
+    const zones = layout.zones.map((zone, index) => ({
+      ...zone,
+      name: `${LONG_NAMES.zone} ${index + 1}`,
+    }));
+    addSeatedEvent(backend.shop, LONG_NAMES.eventTitle, { ...layout, zones });
     const app = await openRegister(context);
-    await app.press(matchStart(EVENT_TITLE));
+    await app.press(matchStart(LONG_NAMES.eventTitle));
     await app.press(t('sale.tiles.seatPlan'));
     await app.press(t('seats.best.title'));
     await app.press(t('seats.best.hold', { count: 2 }));

@@ -15,6 +15,7 @@ import { buildTestPageDocument } from '@/domain/documents/test-page';
 import { buildCardDocument, buildTicketDocument } from '@/domain/documents/ticket';
 import { createHttpApi } from '@/services/api/http-api';
 import { renderEscPos } from '@/services/printer/escpos-renderer';
+import { LONG_NAMES } from '../long-names';
 import type { Scenes } from '../scene';
 
 /** Resolves to the printout at `index`, counted from the printer's first. */
@@ -86,5 +87,25 @@ export const scenes: Scenes = {
     await captureDocument('receipt-58mm', buildReceiptDocument(receipt), 32);
     await captureDocument('reversal-tse-failure', reversal, 42);
     await captureDocument('test-page', testPage, 48);
+
+    const { eventTitle, venue, pass: priceCategoryName, holder: holderName, zone } = LONG_NAMES;
+    const longTicket = {
+      ...ticket,
+      order: { eventTitle, venue },
+      ticket: {
+        ...ticket.ticket,
+        priceCategoryName,
+        holderName,
+        seatLabel: `${zone} · Reihe 12 · Platz 108`,
+      },
+    };
+    const tickets = receipt.order.tickets.map((soldTicket) => ({
+      ...soldTicket,
+      priceCategoryName,
+    }));
+    const longReceipt = { ...receipt, order: { ...receipt.order, eventTitle, tickets } };
+    await captureDocument('long-names-ticket', buildTicketDocument(longTicket), 32);
+    await captureDocument('long-names-card', buildCardDocument(longTicket), 48);
+    await captureDocument('long-names-receipt', buildReceiptDocument(longReceipt), 32);
   },
 };

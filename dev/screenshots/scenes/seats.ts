@@ -67,11 +67,12 @@ export const scenes: Scenes = {
   },
 
   async personalise(context) {
-    const { capture, t, isTablet } = context;
+    const { capture, t } = context;
     const app = await openEvent(context, OPERA);
     await openSeatPlan(app, context);
     await holdBestSeats(app, context);
-    if (!isTablet) await app.press(matchStart(t('sale.cart.expand', { summary: '.*' })));
+    const showCart = app.getControl(matchStart(t('sale.cart.expand', { summary: '' })));
+    if (await showCart.isVisible()) await showCart.click();
     await app.press(t('sale.cart.personalise'));
     await app.fill(t('seats.personalise.optionalName'), 'Anna von der Heide');
     await app.fill(t('seats.personalise.email'), 'anna@example');

@@ -7,7 +7,7 @@ import { ScanScreen } from './ScanScreen';
 const Stack = createNativeStackNavigator<CheckInStackParamList>();
 
 /** The Entry tab. */
-export function CheckInScreen(): ReactElement {
+export function CheckInNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="EntranceEvents" component={EntranceEventsScreen} />

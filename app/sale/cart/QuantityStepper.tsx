@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { changeQuantity } from '@/core/cart/edit-cart';
+import type { CartLine } from '@/domain/cart';
+import { useTheme } from '@/hooks/use-theme';
+import { radii } from '@/theme/layout';
+import { QuantityDialog } from './QuantityDialog';
+import { useCartEdit } from './use-cart-edit';
+
+export function QuantityStepper({ line: { offer, quantity } }: { line: CartLine }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const editCart = useCartEdit();
+  const [isTyping, setIsTyping] = useState(false);
+  const name = offer.categoryName;
+
+  return (
+    <View style={[styles.stepper, { borderColor: colors.border }]}>
+      <IconButton
+        icon="remove"
+        iconSize={18}
+        label={t('sale.tiles.removeOne', { name })}
+        onPress={() => editCart(changeQuantity(offer, -1))}
+      />
+      <Touchable
+        aria-label={t('sale.tiles.quantity', { name, quantity })}
+        onPress={() => setIsTyping(true)}
+        style={styles.quantity}
+      >
+        <Text variant="subheading" isTabular maxFontSizeMultiplier={1.3}>
+          {quantity}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="add"
+        iconSize={18}
+        label={t('sale.tiles.addOne', { name })}
+        onPress={() => editCart(changeQuantity(offer, 1))}
+      />
+      {isTyping && (
+        <QuantityDialog
+          offer={offer}
+          initialQuantity={quantity}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', borderWidth: 1, borderRadius: radii.control },
+  quantity: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
+});
