@@ -15,20 +15,16 @@ const APP_ESM_PACKAGES = [
 ].join('|');
 
 // Node can require ESM-only packages, but Jest cannot.
-const NODE_ESM_PACKAGES = [
-  '@noble',
-  '@peculiar',
-  '@point-of-sale',
-  'asn1js',
-  // Dependencies of pdfkit.
-  'brotli|dfa|fontkit|linebreak|unicode-',
-].join('|');
+const NODE_ESM_PACKAGES = ['@noble', '@peculiar', '@point-of-sale', 'asn1js'].join('|');
 
+// Looking up a global is slow in Jest's sandbox. These are passed to each module instead.
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Number', 'Object', 'String'];
 const ignoredPaths = ['/node_modules/', '/dist/'];
 
 const nodeProject = {
   testEnvironment: 'node',
   testPathIgnorePatterns: ignoredPaths,
+  sandboxInjectedGlobals,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: { [SOURCE_PATTERN]: '<rootDir>/tests/support/esbuild-transformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!${NODE_ESM_PACKAGES})`],
@@ -36,19 +32,29 @@ const nodeProject = {
 
 /** Tests of the native component tree (`*.test.tsx`), compiled as for the phone. */
 function createAppProject(platform, testMatch) {
-  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  const caller = { name: 'metro', bundler: 'metro', platform, engine: 'hermes' };
   const [presetAllowlist, ...otherPatterns] = iosPreset.transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     testPathIgnorePatterns: ignoredPaths,
+    sandboxInjectedGlobals,
     testEnvironment: '<rootDir>/tests/support/app-environment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/app-setup.js'],
-    transform: { [SOURCE_PATTERN]: ['babel-jest', { caller }] },
+    transform: {
+      // Like Metro, apply the React Compiler to the project's files only.
+      [`/node_modules/.+${SOURCE_PATTERN}`]: [
+        'babel-jest',
+        { caller: { ...caller, isNodeModule: true }, inputSourceMap: false },
+      ],
+      [SOURCE_PATTERN]: ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
+    },
     transformIgnorePatterns: [
       presetAllowlist.replace('(?!(', `(?!(${APP_ESM_PACKAGES}|`),
       ...otherPatterns,
+      // These builds are compiled already.
+      '/node_modules/.+/lib/commonjs/.+\\.js$',
     ],
     // The build for React Native needs XMLHttpRequest, which Jest lacks.
     moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
@@ -60,7 +66,6 @@ module.exports = {
   testTimeout: 180_000,
   // Each worker runs a server with its own connection pool.
   maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
-  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...nodeProject,

@@ -15,3 +15,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Acceptance checks wait for a real server.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+
+// The preset's mock records each call, and React reads this clock for every component.
+performance.now = Date.now;
+
+// react-native-toast-notifications 3.4.0 renders React Native's deprecated SafeAreaView.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('SafeAreaView has been deprecated')) warn(message, ...details);
+};
+
+// Modules load on first use, and this one must subclass the real Date, not that of fake timers.
+require('@date-fns/tz');

@@ -8,6 +8,8 @@ import { startTestStore, type TestStoreOptions } from './test-store';
 
 /** `startTestBackend` for `*.test.tsx`: the backend runs in this process, outside Jest's sandbox. */
 export function startAppTestBackend(...options): Promise<TestBackend> {
+  // A real server replies at any time, so React must schedule updates itself, as on a device.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return globalThis.requireNodeModule('tests/support/test-backend.ts').startTestBackend(...options);
 }
 
