@@ -102,7 +102,7 @@ describe('DSFinV-K', () => {
     expect(readColumns('references', 'BON_ID', 'REF_Z_NR', 'REF_BON_ID')).toEqual(['4 1 2']);
   });
 
-  it('keeps a cash reason as text (F17)', () => {
+  it('keeps a cash reason as text', () => {
     expect(readRows('lines').find((row) => row.GV_TYP === 'Auszahlung').ARTIKELTEXT).toBe(
       `'=1+1;"Blumen" für die Bühne`,
     );

@@ -67,7 +67,7 @@ describe('POST /orders/:id/receipt-emails', () => {
     expect(message.subject).toBe(`Ihr Beleg ${order.number} von Stadttheater Lindenau`);
   });
 
-  it('keeps markup in an event title as text (F17)', async () => {
+  it('keeps markup in an event title as text', async () => {
     const order = await sellOrder({ eventTitle: '<script>alert(1)</script>' });
 
     const message = await waitForMessage((await requestEmail(order)).email);
