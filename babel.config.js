@@ -1,10 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   env: {
-    // A module loads on first use, so a suite compiles and runs only what it renders.
-    // Test code loads eagerly, since it registers hooks.
+    // A package's modules load on first use, so Jest does not compile all that its index exports.
     test: {
-      exclude: ['./tests', /\.test\.tsx$/],
+      include: /node_modules/,
       presets: [['babel-preset-expo', { lazyImports: () => true }]],
     },
   },

@@ -24,6 +24,3 @@ const { warn } = console;
 console.warn = (message, ...details) => {
   if (!String(message).startsWith('SafeAreaView has been deprecated')) warn(message, ...details);
 };
-
-// Modules load on first use, and this one must subclass the real Date, not that of fake timers.
-require('@date-fns/tz');
