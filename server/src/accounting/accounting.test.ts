@@ -62,7 +62,7 @@ async function linkDatev() {
 }
 
 /** Exports, and resolves to the newest transfer once `isSettled` holds for it. */
-async function transfer(isSettled = ({ state }) => state !== 'pending') {
+async function exportAndTransfer(isSettled = ({ state }) => state !== 'pending') {
   await runExport(device, 'accounting');
   return waitUntil(async () => {
     await runTransfers(backend.context, backend.organisation.id);
@@ -139,7 +139,7 @@ describe('connect', () => {
     expect(records.slice(0, 3).map(({ length }) => length)).toEqual([31, 125, 125]);
   });
 
-  it('keeps a cash reason as text in Windows-1252 (F17)', async () => {
+  it('keeps a cash reason as text in Windows-1252', async () => {
     const records = readExtf(findFile(await exportFiles(), 'EXTF_Kasse'));
 
     expect(records[6][13]).toBe(`'=1+1 <Blumen> &amp; "Grüße" für Sahin`);
@@ -169,7 +169,7 @@ describe('online_company', () => {
     ]);
   });
 
-  it('escapes a cash reason (F17)', async () => {
+  it('escapes a cash reason', async () => {
     expect(await exportLedger()).toContain('&lt;Blumen&gt; &amp;amp;');
   });
 });
@@ -211,7 +211,7 @@ describe('linking', () => {
     await linkDatev();
     backend.datev.revokeRefreshTokens();
 
-    await transfer(({ detail }) => detail !== null);
+    await exportAndTransfer(({ detail }) => detail !== null);
 
     expect((await getAccounting()).link).toBe('expired');
   });
@@ -226,9 +226,9 @@ describe.each(['connect', 'online_company'])('transfer as %s', (variant) => {
   });
 
   it('uploads a closing once for two exports', async () => {
-    await transfer();
+    await exportAndTransfer();
 
-    const { state } = await transfer();
+    const { state } = await exportAndTransfer();
 
     expect([state, listNewImports().length]).toEqual(['succeeded', 1]);
   });
@@ -236,31 +236,46 @@ describe.each(['connect', 'online_company'])('transfer as %s', (variant) => {
   it('uploads once when the reply is lost', async () => {
     backend.datev.setFaults({ isNextReplyLost: true });
 
-    const { state } = await transfer();
+    const { state } = await exportAndTransfer();
 
     expect([state, listNewImports().length]).toEqual(['succeeded', 1]);
   });
 
   it('resumes after an outage', async () => {
     backend.datev.setFaults({ isUnavailable: true });
-    await transfer(({ detail }) => detail?.includes('503'));
+    await exportAndTransfer(({ detail }) => detail?.includes('503'));
     backend.datev.setFaults({ isUnavailable: false });
 
-    expect(await transfer()).toMatchObject({ state: 'succeeded' });
+    expect(await exportAndTransfer()).toMatchObject({ state: 'succeeded' });
+  });
+
+  it('schedules the next attempt at least 5 s later', async () => {
+    backend.datev.setFaults({ isUnavailable: true });
+    await exportAndTransfer(({ detail }) => detail?.includes('503'));
+
+    const { createdAt, nextAttemptAt } = await backend.database
+      .selectFrom('accountingTransfers')
+      .selectAll()
+      .executeTakeFirstOrThrow();
+
+    expect(nextAttemptAt - createdAt).toBeGreaterThanOrEqual(5000);
   });
 
   it("shows DATEV's reason for a refusal", async () => {
     backend.datev.setFaults({ validationError: 'Konto 8300 ist gesperrt.' });
 
-    expect(await transfer()).toMatchObject({ state: 'failed', detail: 'Konto 8300 ist gesperrt.' });
+    expect(await exportAndTransfer()).toMatchObject({
+      state: 'failed',
+      detail: 'Konto 8300 ist gesperrt.',
+    });
   });
 
   it('sends a refused closing with the next export', async () => {
     backend.datev.setFaults({ validationError: 'Konto 8300 ist gesperrt.' });
-    await transfer();
+    await exportAndTransfer();
     backend.datev.setFaults({ validationError: null });
 
-    await transfer();
+    await exportAndTransfer();
 
     expect(listNewImports()).toHaveLength(1);
   });
@@ -281,13 +296,13 @@ describe('a waiting transfer after a change of variant', () => {
     await saveSettings({ variant: 'connect' });
     await linkDatev();
     backend.datev.setFaults({ isUnavailable: true });
-    await transfer(({ detail }) => detail?.includes('503'));
+    await exportAndTransfer(({ detail }) => detail?.includes('503'));
   });
 
   it('is uploaded in the new variant if it was never sent', async () => {
     await switchToOnlineCompany();
 
-    await transfer();
+    await exportAndTransfer();
 
     expect(listNewImports()).toMatchObject([{ service: 'dxso' }]);
   });

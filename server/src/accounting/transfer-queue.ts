@@ -13,6 +13,8 @@ import type { AccountingTables } from './tables';
 type TransferRow = Selectable<AccountingTables['accountingTransfers']>;
 
 const SWEEP_INTERVAL_MS = 5000;
+/** DATEV's `Retry-After` for a new job. */
+const MIN_DELAY_MS = 5000;
 const MAX_DELAY_MS = 15 * 60_000;
 
 async function updateTransfer(
@@ -37,7 +39,8 @@ async function advanceTransfer(
   try {
     const accessToken = await getAccessToken(context, organisationId, clientId);
     if (!accessToken) return { state: 'pending', detail: `DATEV client ${clientId} is not linked` };
-    return await UPLOADERS[variant].advance(createClientCaller(context, clientId, accessToken), {
+    const callClient = createClientCaller(context, clientId, accessToken);
+    return await UPLOADERS[variant].advanceUpload(callClient, {
       ...transfer,
       files: files.map(({ name, contentBase64 }) => ({
         name,
@@ -59,7 +62,8 @@ function storeResult(
   result: UploadResult,
 ): Promise<void> {
   // The delay grows with the transfer's age.
-  const delayMs = Math.min((Date.now() - createdAt.getTime()) / 4, MAX_DELAY_MS);
+  const ageMs = Date.now() - createdAt.getTime();
+  const delayMs = Math.min(Math.max(ageMs / 4, MIN_DELAY_MS), MAX_DELAY_MS);
   return database.transaction().execute(async (transaction) => {
     await updateTransfer(transaction, id, {
       ...result,

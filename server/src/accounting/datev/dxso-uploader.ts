@@ -54,16 +54,19 @@ async function getStatus(callClient: CallClient, jobId: string): Promise<number>
 /** The job of an interrupted upload may lack files or hold one twice, so it is cancelled. */
 async function findSubmittedJobId(
   callClient: CallClient,
-  jobId: string | null,
+  { datevJobId: jobId, storeJobId }: Upload,
 ): Promise<string | null> {
   if (jobId === null) return null;
   const status = await getStatus(callClient, jobId);
+  if (status !== OPEN_STATUS && status !== CANCELLED_STATUS) return jobId;
   if (status === OPEN_STATUS) await callClient('dxso', `/dxso-jobs/${jobId}`, { method: 'DELETE' });
-  return status === OPEN_STATUS || status === CANCELLED_STATUS ? null : jobId;
+  // DATEV removes a cancelled job's data, so a later attempt must not ask for it.
+  await storeJobId(null);
+  return null;
 }
 
-async function advance(callClient: CallClient, upload: Upload): Promise<UploadResult> {
-  let jobId = await findSubmittedJobId(callClient, upload.datevJobId);
+async function advanceUpload(callClient: CallClient, upload: Upload): Promise<UploadResult> {
+  let jobId = await findSubmittedJobId(callClient, upload);
   try {
     jobId ??= await submitJob(callClient, upload);
   } catch (error) {
@@ -85,7 +88,7 @@ async function advance(callClient: CallClient, upload: Upload): Promise<UploadRe
 }
 
 export const dxsoUploader: Uploader = {
-  advance,
+  advanceUpload,
   async isServiceAvailable(callClient) {
     const client = clientSchema.parse(await (await callClient('dxso', '')).json());
     return client.basic_accounting_information.some(

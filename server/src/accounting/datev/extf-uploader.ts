@@ -41,15 +41,21 @@ async function sendFile(callClient: CallClient, { id, files, markSent }: Upload)
   return z.string().min(1).parse(response.headers.get('location')?.split('/').at(-1));
 }
 
-async function advance(callClient: CallClient, upload: Upload): Promise<UploadResult> {
-  let jobId = upload.datevJobId ?? (await findJobId(callClient, upload.id));
+/** Returns `pending` for a new job, which may be read only after DATEV's `Retry-After`. */
+async function startJob(callClient: CallClient, upload: Upload): Promise<UploadResult> {
   try {
-    jobId ??= await sendFile(callClient, upload);
+    await upload.storeJobId(await sendFile(callClient, upload));
   } catch (error) {
     if (!(error instanceof DatevError && REFUSAL_STATUSES.includes(error.status))) throw error;
-    jobId = await findJobId(callClient, upload.id);
-    if (!jobId) return { state: 'failed', detail: error.message };
+    if (!(await findJobId(callClient, upload.id)))
+      return { state: 'failed', detail: error.message };
   }
+  return { state: 'pending', detail: null };
+}
+
+async function advanceUpload(callClient: CallClient, upload: Upload): Promise<UploadResult> {
+  const jobId = upload.datevJobId ?? (await findJobId(callClient, upload.id));
+  if (!jobId) return startJob(callClient, upload);
   await upload.storeJobId(jobId);
   const job = jobSchema.parse(await (await callClient('extf', `/extf-files/jobs/${jobId}`)).json());
   return {
@@ -59,7 +65,7 @@ async function advance(callClient: CallClient, upload: Upload): Promise<UploadRe
 }
 
 export const extfUploader: Uploader = {
-  advance,
+  advanceUpload,
   async isServiceAvailable(callClient) {
     const { services } = clientSchema.parse(await (await callClient('clients', '')).json());
     return services.some(({ name }) => name === 'Buchungsdatenservice');

@@ -9,15 +9,15 @@ export interface Upload {
   datevJobId: string | null;
   /** Call it before a request that could make DATEV book the files. */
   markSent(): Promise<void>;
-  storeJobId(datevJobId: string): Promise<void>;
+  storeJobId(datevJobId: string | null): Promise<void>;
 }
 
 export type UploadResult = Pick<AccountingTransfer, 'state' | 'detail'>;
 
-/** Neither service has an idempotency key, so `advance` finds out what an earlier call achieved. */
+/** Neither service has an idempotency key, so each call looks up the state of the earlier one. */
 export interface Uploader {
   /** Whether the DATEV client has ordered this service. */
   isServiceAvailable(callClient: CallClient): Promise<boolean>;
   /** Is called until the state is not `pending`. Throws if DATEV's state is unknown. */
-  advance(callClient: CallClient, upload: Upload): Promise<UploadResult>;
+  advanceUpload(callClient: CallClient, upload: Upload): Promise<UploadResult>;
 }
