@@ -38,7 +38,7 @@ describe('payByCard', () => {
     expect(sale.order.id).toBe(openOrderId);
   });
 
-  it('pays the order once when the socket drops after the approval (F5)', async () => {
+  it('pays the order once when the socket drops after the approval', async () => {
     register.terminal.setBehaviour({ decision: 'approve_and_drop' });
 
     await register.store.dispatch(payByCard());
@@ -48,7 +48,7 @@ describe('payByCard', () => {
     expect(await register.listCardOrders()).toMatchObject([{ totalCents: 4800 }]);
   });
 
-  it('refuses cash and a second charge while the outcome is unknown (F5)', async () => {
+  it('refuses cash and a second charge while the outcome is unknown', async () => {
     await register.payWithoutResult();
 
     const sale = await register.store.dispatch(payCash(5000));

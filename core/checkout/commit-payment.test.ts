@@ -40,7 +40,7 @@ describe('cash payment', () => {
     expect(selectCartTicketCount(getState())).toBe(0);
   });
 
-  it('takes one payment and opens the drawer once on a double tap (F4)', async () => {
+  it('takes one payment and opens the drawer once on a double tap', async () => {
     await Promise.all([
       register.store.dispatch(payCash(3000)),
       register.store.dispatch(payCash(3000)),
