@@ -4,6 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
 import type { Language } from './language';
 
 /** An ISO timestamp, Unix milliseconds or a Date. */
@@ -37,19 +38,21 @@ export function toZonedDate(instant: Instant, timeZone: string): TZDate {
   return new TZDate(new Date(instant), timeZone);
 }
 
+function formatDate(date: Date, style: DateStyle, language: Language): string {
+  return format(date, DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
+}
+
 export function formatInstant(
   instant: Instant,
   style: DateStyle,
   { language, timeZone }: DisplayContext,
 ): string {
-  return format(toZonedDate(instant, timeZone), DATE_PATTERNS[style][language], {
-    locale: DATE_LOCALES[language],
-  });
+  return formatDate(toZonedDate(instant, timeZone), style, language);
 }
 
 /** Formats an ISO date such as a business date, which belongs to no time zone. */
 export function formatIsoDate(isoDate: string, style: DateStyle, language: Language): string {
-  return formatInstant(`${isoDate}T00:00:00Z`, style, { language, timeZone: 'UTC' });
+  return formatDate(parseISO(isoDate), style, language);
 }
 
 /** The calendar date of `instant` in `timeZone`, as an ISO date. */

@@ -48,7 +48,7 @@ export async function openContext(
     backgroundWork: createBackgroundWork(logger),
     secretCipher: createSecretCipher(config.SECRET_KEY),
     httpDispatcher: new Agent(),
-    threadPool: createThreadPool(workerExecArgv),
+    threadPool: createThreadPool(logger, workerExecArgv),
   };
 }
 

@@ -1,4 +1,6 @@
 import type { Database } from '../database/schema';
+import { readSnapshot } from '../database/snapshot';
+import { verifyClosings } from './verify-closings';
 import { verifyFiles } from './verify-files';
 import { verifyRecords } from './verify-records';
 
@@ -12,13 +14,11 @@ export interface Verification {
 
 /** Reads one snapshot, so that sales during the check do not look like gaps. */
 export function verifyArchive(database: Database, organisationId: string): Promise<Verification> {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (transaction) => {
-      const verification = { organisationId, fileCount: 0, recordCount: 0, problems: [] };
-      await verifyFiles(transaction, verification);
-      await verifyRecords(transaction, verification);
-      return verification;
-    });
+  return readSnapshot(database, async (snapshot) => {
+    const verification = { organisationId, fileCount: 0, recordCount: 0, problems: [] };
+    await verifyFiles(snapshot, verification);
+    await verifyClosings(snapshot, verification);
+    await verifyRecords(snapshot, verification);
+    return verification;
+  });
 }

@@ -4,14 +4,6 @@ import { ApiError } from '@/domain/api/errors';
 import type { Database } from '../database/schema';
 import type { RegisterScope } from '../fiscal/ledger';
 
-/** Runs `read` on one snapshot, so that sums and lists agree while the register keeps selling. */
-export function readSnapshot<Result>(
-  database: Database,
-  read: (snapshot: Database) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction().setIsolationLevel('repeatable read').execute(read);
-}
-
 /** Throws `not_found`. */
 export async function getBusinessDay(
   database: Database,

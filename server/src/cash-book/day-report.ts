@@ -1,7 +1,8 @@
 import type { DayClose, DayReport } from '@/domain/api/day-close';
 import type { Database } from '../database/schema';
+import { readSnapshot } from '../database/snapshot';
 import { toFiscalResult } from '../fiscal/results';
-import { getBusinessDay, readSnapshot } from './business-days';
+import { getBusinessDay } from './business-days';
 import { sumCashTotals } from './entries';
 import { countReceipts, sumTakings, sumVatTotals } from './takings';
 

@@ -14,10 +14,11 @@ import {
   listDayCloseBlockersEndpoint,
 } from '@/domain/api/day-close';
 import { requireBinding } from '../accounts/record-origin';
+import { readSnapshot } from '../database/snapshot';
 import type { ServerFeature } from '../feature';
 import { waitForFiscalResult } from '../fiscal/results';
 import { defineRoute } from '../http/route';
-import { listClosedDays, readSnapshot } from './business-days';
+import { listClosedDays } from './business-days';
 import { closeDay, getDayCloseReport } from './day-close';
 import { listDayCloseBlockers } from './day-close-blockers';
 import { getDayReport } from './day-report';

@@ -1,3 +1,4 @@
+import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import { getThreadModulePath } from '../paths';
 import type renderPdf from '../threads/render-pdf';
@@ -25,7 +26,7 @@ export interface ThreadPool {
 }
 
 /** The first call starts the thread. `execArgv` defaults to the Node options of this process. */
-export function createThreadPool(execArgv?: string[]): ThreadPool {
+export function createThreadPool(logger: Logger, execArgv?: string[]): ThreadPool {
   const pool = new Piscina({
     execArgv,
     minThreads: 0,
@@ -34,6 +35,8 @@ export function createThreadPool(execArgv?: string[]): ThreadPool {
     resourceLimits: RESOURCE_LIMITS,
     recordTiming: false,
   });
+  // Without a listener, a thread's error between two calls would end the process.
+  pool.on('error', (error) => logger.error({ err: error }, 'Worker thread failed'));
   return {
     run: (name, input) => pool.run(input, { filename: getThreadModulePath(name) }),
     close: () => pool.destroy(),

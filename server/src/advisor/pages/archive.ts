@@ -36,6 +36,7 @@ export async function buildArchivePage(request: PageRequest): Promise<PageConten
     .orderBy('job.createdAt', 'desc')
     .orderBy('job.id', 'desc');
   const { rows, pageLinks } = await readPage(files, query);
+  const downloadLabel = t('exportArchive.download');
 
   return {
     tab: 'archive',
@@ -51,7 +52,7 @@ export async function buildArchivePage(request: PageRequest): Promise<PageConten
         { label: t('exportArchive.createdAt') },
         { label: t('exportArchive.retainUntil') },
         { label: t('exportArchive.size'), isNumeric: true },
-        { label: t('exportArchive.download'), isNumeric: true },
+        { label: downloadLabel, isNumeric: true },
       ],
       rows: rows.map(({ registerName, zNumber, ...file }) => [
         { text: t(`exportArchive.formats.${file.format}.title`), checksum: file.sha256 },
@@ -64,7 +65,7 @@ export async function buildArchivePage(request: PageRequest): Promise<PageConten
         { text: formatInstant(file.createdAt, 'dateTime', displayContext) },
         { text: formatIsoDate(file.retainUntil, 'date', language) },
         { text: formatByteCount(file.byteCount, language) },
-        { text: t('exportArchive.download'), url: `${baseUrl}/files/${file.id}` },
+        { text: downloadLabel, url: `${baseUrl}/files/${file.id}` },
       ]),
     },
   };

@@ -19,6 +19,7 @@ export async function buildClosingsPage(request: PageRequest): Promise<PageConte
     .orderBy('closedAt', 'desc')
     .orderBy('dayCloses.id');
   const { rows, pageLinks } = await readPage(closings, query);
+  const cashBookLabel = t('cashBook.title');
 
   return {
     tab: 'closings',
@@ -34,7 +35,7 @@ export async function buildClosingsPage(request: PageRequest): Promise<PageConte
         { label: t('cashBook.report.takings'), isNumeric: true },
         { label: t('cashBook.close.counted'), isNumeric: true },
         { label: t('cashBook.close.difference'), isNumeric: true },
-        { label: t('cashBook.title'), isNumeric: true },
+        { label: cashBookLabel, isNumeric: true },
       ],
       rows: rows.map(({ registerName, zNumber, ...closing }) => [
         {
@@ -48,7 +49,7 @@ export async function buildClosingsPage(request: PageRequest): Promise<PageConte
         { text: formatCents(closing.takingsCents, language) },
         { text: formatCents(closing.countedCents, language) },
         { text: formatSignedCents(closing.differenceCents, language) },
-        { text: t('cashBook.title'), url: `${baseUrl}/closings/${closing.id}` },
+        { text: cashBookLabel, url: `${baseUrl}/closings/${closing.id}` },
       ]),
     },
   };
