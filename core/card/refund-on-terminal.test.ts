@@ -3,6 +3,7 @@ import { callApi } from '@/core/api/call-api';
 import { createFakeCardTerminal } from '@/dev/fakes/card-terminal';
 import { cancelOrderEndpoint, listDueRefundsEndpoint } from '@/domain/api/order-cancellation';
 import { setUpCardRegister } from '@/tests/support/card-register';
+import { waitUntil } from '@/tests/support/wait-until';
 import { runTerminalEndOfDay } from './end-of-day';
 import { payByCard } from './pay-by-card';
 import { refundOnTerminal } from './refund-on-terminal';
@@ -14,6 +15,9 @@ describe('refundOnTerminal', () => {
   let reversalId;
 
   const listBookingKinds = () => register.terminal.getBookings().map(({ kind }) => kind);
+
+  const isRefundReceiptPrinted = () =>
+    register.backend.printer.getPrintouts().some(({ text }) => text.includes('Refund receipt'));
 
   async function isRefundDue() {
     const { refunds } = await register.store.dispatch(callApi(listDueRefundsEndpoint, {}));
@@ -67,9 +71,11 @@ describe('refundOnTerminal', () => {
     await register.store.dispatch(runTerminalEndOfDay());
     register.terminal.setBehaviour({ decision: 'approve_and_drop' });
     const refund = () => register.store.dispatch(refundOnTerminal(reversalId));
+    register.backend.printer.clear();
 
     await Promise.allSettled([refund(), refund()]);
     await register.waitUntilSettled();
+    await waitUntil(isRefundReceiptPrinted);
 
     await expect(refund()).rejects.toMatchObject({ code: 'refund_not_due' });
     expect(listBookingKinds()).toEqual(['payment', 'refund']);

@@ -169,7 +169,7 @@ describe('day close', () => {
     expect(count.countsByValueCents).toEqual({ 5000: 1, 2000: 2 });
   });
 
-  it('prints the Z report of a close whose reply was lost (F14)', async () => {
+  it('prints the Z report of a close whose reply was lost', async () => {
     loseReplies(closeDayEndpoint);
 
     await expect(store.dispatch(closeDay())).rejects.toMatchObject({ code: 'timeout' });
