@@ -1,4 +1,5 @@
 /** `npm run dev` and `npm run dev:device`: database, simulators, server and Expo, until Ctrl-C. */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { lanNetwork } from 'lan-network';
@@ -15,6 +16,7 @@ import { storeSettings } from '@/server/src/accounting/settings';
 import { exitWithError } from '@/server/src/startup-error';
 
 const LOOPBACK_HOST = '127.0.0.1';
+const BUNDLER_POLL_INTERVAL_MS = 250;
 const PREFERRED_PORTS = { console: 4000, server: 3000, expo: 8081 };
 
 function printSummary(consoleUrl: string, serverUrl: string): void {
@@ -51,6 +53,13 @@ function startDeviceBundler(port: number, serverUrl: string): ExpoProcess {
   });
 }
 
+/** A console that is opened earlier shows a connection error in place of the app. */
+async function waitForBundler(previewUrl: string): Promise<void> {
+  while (!(await fetch(`${previewUrl}/status`).catch(() => null))) {
+    await sleep(BUNDLER_POLL_INTERVAL_MS, undefined, { ref: false });
+  }
+}
+
 async function runDevelopment(): Promise<void> {
   const { device: isForDevice = false, host: requestedHost } = parseArgs({
     options: { device: { type: 'boolean' }, host: { type: 'string' } },
@@ -83,12 +92,13 @@ async function runDevelopment(): Promise<void> {
   const expo = isForDevice
     ? startDeviceBundler(expoPort, serverUrl)
     : startPreviewBundler(expoPort, backend);
+  const previewUrl = `http://localhost:${expoPort}`;
   const developmentConsole = await startConsole({
     backend,
-    previewUrl: `http://localhost:${expoPort}`,
+    previewUrl,
     port: await getPort({ port: PREFERRED_PORTS.console }),
   });
-  printSummary(developmentConsole.url, serverUrl);
+  void waitForBundler(previewUrl).then(() => printSummary(developmentConsole.url, serverUrl));
 
   await Promise.race([stopRequest, expo.exit]);
   await Promise.all([expo.stop(), developmentConsole.stop()]);
