@@ -18,8 +18,8 @@ function getSettingsKey(registerId: string): string {
   return `card-settings.${registerId}`;
 }
 
-/** Keeps a copy, so that recovery can reach the terminal while the server is away. */
-function keepSettings(request: AppThunk<Promise<CardSettings>>): AppThunk<Promise<void>> {
+/** Stores a copy, so that recovery can reach the terminal while the server is away. */
+function storeSettings(request: AppThunk<Promise<CardSettings>>): AppThunk<Promise<void>> {
   return async (dispatch, getState, { secureStorage }) => {
     const registerId = selectRegister(getState())?.id;
     const settings = await dispatch(request);
@@ -43,11 +43,11 @@ export function deleteCardSettings(registerId: string): AppThunk<Promise<void>> 
 }
 
 export function loadCardSettings(): AppThunk<Promise<void>> {
-  return keepSettings(callApi(getCardSettingsEndpoint, {}));
+  return storeSettings(callApi(getCardSettingsEndpoint, {}));
 }
 
 export function updateCardSettings(changes: Partial<CardSettings>): AppThunk<Promise<void>> {
-  return keepSettings(callApi(updateCardSettingsEndpoint, { body: changes }));
+  return storeSettings(callApi(updateCardSettingsEndpoint, { body: changes }));
 }
 
 export function testTerminal(

@@ -18,7 +18,7 @@ function getCursorItem<Item>(page: Item[]): Item | undefined {
   return page[CASH_BOOK_PAGE_SIZE - 1];
 }
 
-export const cashBookQueries = serverQueries.injectEndpoints({
+const cashBookQueries = serverQueries.injectEndpoints({
   endpoints: (build) => ({
     getDayReport: build.query<DayReport, string>({
       query: (id) => createQuery(getDayReportEndpoint, { params: { id } }),

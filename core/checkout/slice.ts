@@ -120,7 +120,7 @@ export const checkoutSlice = createSlice({
       if (sale && !isFinal && !isUnchanged) sale.fiscalResult = payload.fiscalResult;
     },
     /** After a cancellation or an erasure, so that the sale cannot be reprinted offline. */
-    saleForgotten(state, { payload: orderId }: PayloadAction<string>) {
+    saleRemoved(state, { payload: orderId }: PayloadAction<string>) {
       state.sales = state.sales.filter(({ order }) => order.id !== orderId);
     },
     holdersDropped(state, { payload: orderId }: PayloadAction<string>) {
@@ -150,6 +150,6 @@ export const {
   saleCommitted,
   printStepReached,
   fiscalResultReceived,
-  saleForgotten,
+  saleRemoved,
   holdersDropped,
 } = checkoutSlice.actions;

@@ -1,4 +1,5 @@
-import { parseStoredValue, readByPrefix, type StorageItem } from '@/core/outbox/storage';
+import type { StorageItem } from '@/core/outbox/storage';
+import { parseStoredValue, readByPrefix } from '@/core/stored-values';
 import type { AppThunk } from '@/core/thunk';
 import type { KeyValueStorage } from '@/services/storage/storage';
 import type { Sale } from './sale';

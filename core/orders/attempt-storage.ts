@@ -1,4 +1,4 @@
-import { readByPrefix } from '@/core/outbox/storage';
+import { readByPrefix } from '@/core/stored-values';
 import type { AppThunk } from '@/core/thunk';
 import {
   type CancellationAttempt,

@@ -1,6 +1,6 @@
 import { callApi } from '@/core/api/call-api';
 import { hasHolders } from '@/core/checkout/sale';
-import { saleForgotten } from '@/core/checkout/slice';
+import { saleRemoved } from '@/core/checkout/slice';
 import { selectIsOnline } from '@/core/connection/selectors';
 import type { PendingPrintJob } from '@/core/printing/print-job';
 import { discardJobsWhere } from '@/core/printing/print-queue';
@@ -31,7 +31,7 @@ function canHoldBuyerData({ kind }: PendingPrintJob): boolean {
 /** Drops this device's copies: the recent sale and the unprinted tickets. */
 function removeLocalBuyerData(orderId: string): AppThunk<Promise<void>> {
   return (dispatch) => {
-    dispatch(saleForgotten(orderId));
+    dispatch(saleRemoved(orderId));
     return dispatch(discardJobsWhere((job) => job.groupId === orderId && canHoldBuyerData(job)));
   };
 }

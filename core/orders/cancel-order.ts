@@ -1,6 +1,6 @@
 import { callApi } from '@/core/api/call-api';
 import { cashBookRefreshRequested } from '@/core/cash-book/slice';
-import { saleForgotten } from '@/core/checkout/slice';
+import { saleRemoved } from '@/core/checkout/slice';
 import { callWhileOnline } from '@/core/connection/call-while-online';
 import { getServerTime } from '@/core/connection/server-time';
 import { openDrawer } from '@/core/printing/drawer';
@@ -52,7 +52,7 @@ export function printReversalReceipt(
 /** Brings this device in line with a reversal that the server has committed. Never rejects. */
 export function applyReversal(order: OrderDetail, reversal: Reversal): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    dispatch(saleForgotten(order.id));
+    dispatch(saleRemoved(order.id));
     dispatch(cashBookRefreshRequested());
     const results = await Promise.allSettled([
       // A ticket's print job, first print or reprint, has an id that ends in the ticket's id.

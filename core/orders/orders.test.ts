@@ -37,7 +37,7 @@ beforeAll(async () => {
 afterAll(() => backend.stop());
 beforeEach(async () => {
   backend.gateway.setNetworkState('connected');
-  backend.printer.setFault(null);
+  await backend.printer.setFault(null);
   backend.printer.clear();
   store = await startTestStore(backend);
   await store.dispatch(loadPrinters());
@@ -133,7 +133,7 @@ it("finds an unsynced sale offline by its holder's name", async () => {
 
 it('drops an unprinted ticket whose buyer data another device has erased', async () => {
   await fillCartFor('Anna Berg');
-  backend.printer.setFault('paper_out');
+  await backend.printer.setFault('paper_out');
   const sale = await store.dispatch(payCash(1250));
   await waitUntil(() => selectFailedJobCount(store.getState()) === 2);
   const otherDevice = await backend.organisation.signInDevice();

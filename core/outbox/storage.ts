@@ -1,4 +1,5 @@
 /** One key per entry, because Android cannot read a value of more than 2 MB. */
+import { readByPrefix } from '@/core/stored-values';
 import type { KeyValueStorage } from '@/services/storage/storage';
 import type { OutboxEntry } from './entry';
 
@@ -49,29 +50,6 @@ export async function writeAllOrNone(
     }
     throw error;
   }
-}
-
-/** Returns null if `value` is missing or damaged. */
-export function parseStoredValue<Value>(value: string | null): Value | null {
-  try {
-    return JSON.parse(value ?? 'null') as Value | null;
-  } catch (error) {
-    if (error instanceof SyntaxError) return null;
-    throw error;
-  }
-}
-
-/** Reads every key that starts with `prefix`, and returns the rest of each key with its value. */
-export async function readByPrefix<Value>(
-  storage: KeyValueStorage,
-  prefix: string,
-): Promise<{ suffix: string; value: Value | null }[]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const items = keys.length === 0 ? [] : await storage.multiGet(keys);
-  return items.map(([key, value]) => ({
-    suffix: key.slice(prefix.length),
-    value: parseStoredValue<Value>(value),
-  }));
 }
 
 /** Raises the counters that a crash left behind their entries: `multiSet` is not atomic on iOS. */

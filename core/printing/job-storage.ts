@@ -1,4 +1,5 @@
 /** Each print job has its own storage key, because one large value fails on Android. */
+import { readByPrefix } from '@/core/stored-values';
 import type { AppThunk } from '@/core/thunk';
 import { isPendingJob, type PrintJob } from './print-job';
 import { oldestFinishedJobsRemoved, printJobsChanged } from './slice';
@@ -35,10 +36,8 @@ function markInterrupted(job: PrintJob): PrintJob {
 
 export function restoreJobs(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-    if (keys.length === 0) return;
-    const entries = await storage.multiGet(keys);
-    const jobs = entries.flatMap(([, value]) => (value ? [JSON.parse(value) as PrintJob] : []));
+    const items = await readByPrefix<PrintJob>(storage, KEY_PREFIX);
+    const jobs = items.flatMap(({ value }) => value ?? []);
     dispatch(printJobsChanged(jobs.map(markInterrupted)));
   };
 }

@@ -8,7 +8,7 @@ import { startTestBackend, type TestBackend } from '@/tests/support/test-backend
 import { startTestStore } from '@/tests/support/test-store';
 import { waitUntil } from '@/tests/support/wait-until';
 import { openDrawer } from './drawer';
-import { discardPrintJobs, enqueuePrintJobs, retryPrintJobs } from './print-queue';
+import { discardPrintJobs, enqueuePrintJobs, holdPrintJobs, retryPrintJobs } from './print-queue';
 import { removePrinter } from './printers';
 import {
   type PrintProgress,
@@ -85,6 +85,29 @@ describe('with a ready printer', () => {
     await waitForStatus('printed');
 
     expect(listPrintedTexts()).toEqual(['first', 'second']);
+  });
+
+  it('prints other groups before a held one', async () => {
+    const releaseJobs = store.dispatch(holdPrintJobs([ORDER_ID]));
+    await enqueueTickets(['held']);
+    await enqueueTickets(['other'], 'other-order');
+    await waitForStatus('printed', 'other-order');
+
+    releaseJobs();
+
+    await waitForStatus('printed');
+    expect(listPrintedTexts()).toEqual(['other', 'held']);
+  });
+
+  it('prints a held job after a restart, also beside a damaged one', async () => {
+    store.dispatch(holdPrintJobs([ORDER_ID]));
+    await enqueueTickets(['held']);
+    store.dependencies.storage.values.set('print-job:damaged', '{"id":');
+
+    await restartApp();
+
+    await waitForStatus('printed');
+    expect(listPrintedTexts()).toEqual(['held']);
   });
 
   it('drops buyer data from storage on completion', async () => {

@@ -19,7 +19,7 @@ type PrinterListEndpoint = Endpoint & Pick<typeof listPrintersEndpoint, 'respons
 type PrinterListThunk = AppThunk<Promise<ApiFailure | null>>;
 
 /** Every printer endpoint answers with the register's list, which the device keeps for offline use. */
-function callAndKeepList<E extends PrinterListEndpoint>(
+function callAndStoreList<E extends PrinterListEndpoint>(
   endpoint: E,
   input: EndpointInput<E>,
 ): PrinterListThunk {
@@ -36,15 +36,15 @@ function callAndKeepList<E extends PrinterListEndpoint>(
 }
 
 export function loadPrinters(): PrinterListThunk {
-  return callAndKeepList(listPrintersEndpoint, {});
+  return callAndStoreList(listPrintersEndpoint, {});
 }
 
 export function savePrinter({ id, ...settings }: PrinterConfig): PrinterListThunk {
-  return callAndKeepList(savePrinterEndpoint, { params: { id }, body: settings });
+  return callAndStoreList(savePrinterEndpoint, { params: { id }, body: settings });
 }
 
 export function removePrinter(id: string): PrinterListThunk {
-  return callAndKeepList(removePrinterEndpoint, { params: { id } });
+  return callAndStoreList(removePrinterEndpoint, { params: { id } });
 }
 
 /** Asks each printer for its status and updates its health. */

@@ -15,7 +15,7 @@ function parseCursor(cursor: string | undefined): Match | null {
   return cursorTime && orderId ? { cursorTime, orderId } : null;
 }
 
-async function findWindow(
+async function findMatchWindow(
   database: Database,
   { organisationId, binding }: Principal,
   queryText: string,
@@ -34,7 +34,7 @@ export async function searchOrders(
   let after = parseCursor(cursor);
   // A second window is needed only if group orders have filled the first one.
   do {
-    const matches = await findWindow(database, principal, q, { after, limit: MATCH_LIMIT });
+    const matches = await findMatchWindow(database, principal, q, { after, limit: MATCH_LIMIT });
     matches.forEach((match) => matchesByOrderId.set(match.orderId, match));
     after = matches[MATCH_LIMIT - 1] ?? null;
   } while (after && matchesByOrderId.size <= PAGE_SIZE);

@@ -11,7 +11,7 @@ import { createSeatTakenError } from './claims';
 import { matchSeats } from './seat-key';
 import { lockSeats, type ResolvedSeat, resolveSeats } from './seat-lookup';
 import { assertSeatsOnSale } from './seat-offers';
-import { mirrorHold, removeReleasedHolds } from './shop-holds';
+import { createShopHold, removeReleasedHolds } from './shop-holds';
 import { applyShopSeatChanges } from './shop-seat-states';
 
 export interface SeatRequest {
@@ -102,7 +102,7 @@ export async function holdSeat(context: ServerContext, request: HoldRequest): Pr
   try {
     await removeReleasedHolds(context, seat);
     for (const orderId of hold.releasedOrderIds) await syncShopOrder(context, orderId);
-    await mirrorHold(context, hold.id);
+    await createShopHold(context, hold.id);
   } catch (error) {
     // Without an answer the position may exist, and `sweepHolds` removes it.
     const isRefused = isShopError(error) && !error.isTransient;

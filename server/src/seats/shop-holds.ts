@@ -10,7 +10,7 @@ import { getShopCartId } from './claims';
 import { matchSeats } from './seat-key';
 import type { SeatKey } from './tables';
 
-interface MirroredHold extends Omit<NewShopCartPosition, 'cartId'> {
+interface ShopHold extends Omit<NewShopCartPosition, 'cartId'> {
   id: string;
   organisationId: string;
   shopSlug: string;
@@ -20,7 +20,7 @@ interface MirroredHold extends Omit<NewShopCartPosition, 'cartId'> {
 type HoldFilter = (builder: ExpressionBuilder<Tables, 'seatHolds'>) => Expression<SqlBool>;
 
 /** Lists the holds that match `filter` and can still have a position in the shop. */
-function listHolds(database: Database, filter: HoldFilter): Promise<MirroredHold[]> {
+function listHolds(database: Database, filter: HoldFilter): Promise<ShopHold[]> {
   const holds = database
     .selectFrom('seatHolds')
     .selectAll()
@@ -44,13 +44,13 @@ function listHolds(database: Database, filter: HoldFilter): Promise<MirroredHold
 }
 
 /** The hold's id is the idempotency key, so a second call returns the first call's position. */
-async function createPosition(shop: ShopClient, hold: MirroredHold): Promise<number> {
+async function createPosition(shop: ShopClient, hold: ShopHold): Promise<number> {
   const position = { ...hold, cartId: getShopCartId(hold.id) };
   return (await shop.createCartPosition(hold.shopSlug, position, hold.id)).id;
 }
 
 /** Recovers the position of a request whose reply was lost. Null if the shop has none. */
-async function findPositionId(shop: ShopClient, hold: MirroredHold): Promise<number | null> {
+async function findPositionId(shop: ShopClient, hold: ShopHold): Promise<number | null> {
   if (hold.shopPositionId !== null) return hold.shopPositionId;
   try {
     return await createPosition(shop, hold);
@@ -60,7 +60,7 @@ async function findPositionId(shop: ShopClient, hold: MirroredHold): Promise<num
   }
 }
 
-async function removePosition(context: ServerContext, hold: MirroredHold): Promise<void> {
+async function removePosition(context: ServerContext, hold: ShopHold): Promise<void> {
   const shop = await getShopClient(context, hold.organisationId);
   const shopPositionId = await findPositionId(shop, hold);
   if (shopPositionId !== null) await shop.deleteCartPosition(hold.shopSlug, shopPositionId);
@@ -72,7 +72,7 @@ async function removePosition(context: ServerContext, hold: MirroredHold): Promi
 }
 
 /** Throws a `ShopError` if the shop refuses the hold or does not answer. */
-export async function mirrorHold(context: ServerContext, holdId: string): Promise<void> {
+export async function createShopHold(context: ServerContext, holdId: string): Promise<void> {
   for (const hold of await listHolds(context.database, (builder) => builder('id', '=', holdId))) {
     const shopPositionId = await createPosition(
       await getShopClient(context, hold.organisationId),
