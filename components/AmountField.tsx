@@ -1,7 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, type TextInputProps } from 'react-native';
-import { MaskedTextInput } from 'react-native-mask-text';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { mask } from 'react-native-mask-text';
 import { MAX_AMOUNT_CENTS } from '@/domain/limits';
+import { formatCents, parseAmountCents } from '@/domain/money';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { fontFamilies } from '@/theme/typography';
@@ -12,7 +14,8 @@ export interface AmountFieldProps
   extends FieldProps, Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'testID'> {
   /** Read once. Change the field's `key` to replace the amount. */
   initialCents?: number;
-  onChangeCents: (amountCents: number) => void;
+  /** Receives 0 for an empty field, and null for a text that is not an amount. */
+  onChangeCents: (amountCents: number | null) => void;
 }
 
 const MASK_OPTIONS = {
@@ -20,45 +23,62 @@ const MASK_OPTIONS = {
   de: { precision: 2, decimalSeparator: ',', groupSeparator: '.' },
 };
 
-// The digits of the largest amount, one group separator and the decimal separator.
-const MAX_MASKED_LENGTH = String(MAX_AMOUNT_CENTS).length + 2;
+function parseFieldText(text: string): number | null {
+  return text.trim() === '' ? 0 : parseAmountCents(text);
+}
 
-/**
- * Digits enter from the right, as on a till: "1250" is 12.50. The input is uncontrolled, because
- * `MaskedTextInput` drops keystrokes and loops when its output returns as `value`.
- */
+/** Takes euros in German or English notation, and masks the text when it loses the focus. */
 export function AmountField({
   initialCents = 0,
   onChangeCents,
   autoFocus,
   onSubmitEditing,
   testID,
+  error,
   ...fieldProps
 }: AmountFieldProps): ReactElement {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { colors, scheme } = useTheme();
+  const maskCents = (amountCents: number): string =>
+    mask(amountCents, undefined, 'currency', MASK_OPTIONS[language]);
+  const [text, setText] = useState(initialCents === 0 ? '' : maskCents(initialCents));
   const [isFocused, setIsFocused] = useState(false);
+  const amountCents = parseFieldText(text);
+  const formatError = t('cashBook.amountInvalid', {
+    maximum: formatCents(MAX_AMOUNT_CENTS, language),
+  });
 
   return (
-    <FieldFrame {...fieldProps} isFocused={isFocused}>
+    <FieldFrame
+      {...fieldProps}
+      error={amountCents === null ? formatError : error}
+      isFocused={isFocused}
+    >
       <Text aria-hidden variant="price" color="muted">
         €
       </Text>
-      <MaskedTextInput
+      <TextInput
         {...{ autoFocus, onSubmitEditing, testID }}
         aria-label={fieldProps.label}
-        type="currency"
-        options={MASK_OPTIONS[language]}
-        defaultValue={String(initialCents)}
-        maxLength={MAX_MASKED_LENGTH}
+        value={text}
+        placeholder={maskCents(0)}
+        placeholderTextColor={colors.muted}
         editable={!fieldProps.isDisabled}
-        keyboardType="number-pad"
+        keyboardType="decimal-pad"
         keyboardAppearance={scheme}
         cursorColor={colors.primary}
+        maxFontSizeMultiplier={1.3}
         selectTextOnFocus
-        onChangeText={(_maskedText, digits) => onChangeCents(Number(digits) || 0)}
+        onChangeText={(newText) => {
+          setText(newText);
+          onChangeCents(parseFieldText(newText));
+        }}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onBlur={() => {
+          setIsFocused(false);
+          if (amountCents) setText(maskCents(amountCents));
+        }}
         style={[styles.input, { color: colors.text }]}
       />
     </FieldFrame>

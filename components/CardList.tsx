@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListGroupCell } from './ListGroup';
 import { useLayout } from '@/hooks/use-layout';
-import { useTheme } from '@/hooks/use-theme';
-import { maxWidths } from '@/theme/layout';
+import { useRefresh } from '@/hooks/use-refresh';
+import { maxWidths, spacing } from '@/theme/layout';
+import { ListGroupCell } from './ListGroup';
+import { PullToRefresh } from './PullToRefresh';
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -17,7 +18,7 @@ interface CardListProps<Item> {
 }
 
 /** A virtualised list that looks like one card, for a `bare` screen. */
-export function CardList<Item extends { id: string }>({
+export function CardList<Item extends { id: string | number }>({
   items,
   renderRow,
   header,
@@ -25,45 +26,33 @@ export function CardList<Item extends { id: string }>({
   onRefresh,
   onEndReached,
 }: CardListProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const { gutter } = useLayout();
   const insets = useSafeAreaInsets();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
+  const { isRefreshing, refresh } = useRefresh(onRefresh);
 
   return (
     <View style={[styles.list, { maxWidth: maxWidths.regular + 2 * gutter }]}>
       <FlashList
         data={items}
-        keyExtractor={({ id }) => id}
+        keyExtractor={({ id }) => String(id)}
         renderItem={({ item, index }) => (
           <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
             {renderRow(item)}
           </ListGroupCell>
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListFooterComponent={footer}
         onEndReached={onEndReached}
         // New entries arrive at the top and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: gutter, paddingBottom: gutter + insets.bottom }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => void refresh()}
-            tintColor={colors.muted}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.card}
-          />
-        }
+        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1, width: '100%', alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  list: { flex: 1, width: '100%', alignSelf: 'center' },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

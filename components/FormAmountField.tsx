@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { AmountField, type AmountFieldProps } from './AmountField';
 import type { FormFieldBinding } from './FormTextField';
 
 type InputProps = Omit<AmountFieldProps, 'initialCents' | 'onChangeCents' | 'error'>;
 
-/** An `AmountField` bound to a react-hook-form value in cents. */
+/** An `AmountField` bound to a react-hook-form value in cents, which is 0 while the text is invalid. */
 export function FormAmountField<Values extends FieldValues, Output>({
   control,
   name,
@@ -17,7 +17,7 @@ export function FormAmountField<Values extends FieldValues, Output>({
       {...inputProps}
       initialCents={field.value}
       error={fieldState.error?.message}
-      onChangeCents={field.onChange}
+      onChangeCents={(amountCents) => field.onChange(amountCents ?? 0)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface FormFieldBinding<Values extends FieldValues, Output> {
@@ -7,12 +7,16 @@ export interface FormFieldBinding<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
-type InputProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
+type InputProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> & {
+  /** Turns the return key into Next, which keeps the keyboard open. */
+  onNext?: () => void;
+};
 
 /** A `TextField` bound to react-hook-form. The schema's messages must be translated text. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onNext,
   ...inputProps
 }: FormFieldBinding<Values, Output> & InputProps): ReactElement {
   const {
@@ -21,6 +25,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   return (
     <TextField
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...inputProps}
       ref={ref}
       value={value ?? ''}

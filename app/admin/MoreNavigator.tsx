@@ -9,6 +9,7 @@ import { ExportsNavigator } from './exports/ExportsNavigator';
 import { FiscalStatusScreen } from './fiscal/FiscalStatusScreen';
 import { MoreScreen } from './MoreScreen';
 import { PrintersNavigator } from './printers/PrintersNavigator';
+import { RegisterScreen } from './registers/RegisterScreen';
 import { RegistersScreen } from './registers/RegistersScreen';
 import { CompanyScreen } from './settings/CompanyScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
@@ -36,6 +37,7 @@ export function MoreNavigator(): ReactElement {
           <Stack.Screen name="Users" component={UsersScreen} />
           <Stack.Screen name="Cashier" component={CashierScreen} />
           <Stack.Screen name="Registers" component={RegistersScreen} />
+          <Stack.Screen name="Register" component={RegisterScreen} />
           <Stack.Screen name="Company" component={CompanyScreen} />
           <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         </Stack.Group>

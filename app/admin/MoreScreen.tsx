@@ -1,7 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
+import { Columns } from '@/components/Columns';
 import type { IconName } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -13,8 +14,10 @@ import { lockRegister } from '@/core/session/cashier-sign-in';
 import { selectActiveAccount, selectCashier } from '@/core/session/selectors';
 import { accountListOpened } from '@/core/session/slice';
 import type { Right } from '@/domain/rights';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { PrintersRow, SyncStatusRow } from './settings/StatusRows';
+import { FiscalStatusRow } from './fiscal/FiscalStatusRow';
+import { CardTerminalRow, PrintersRow, SyncStatusRow } from './settings/StatusRows';
 import { SignOutDialog } from './SignOutDialog';
 
 const MANAGEMENT_LINKS = [
@@ -35,6 +38,7 @@ export function MoreScreen({
 }: NativeStackScreenProps<MoreStackParamList, 'More'>): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isTablet } = useLayout();
   const account = useAppSelector(selectActiveAccount);
   const cashier = useAppSelector(selectCashier);
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -43,21 +47,13 @@ export function MoreScreen({
   const { organisation, register } = account.session;
   const managementLinks = MANAGEMENT_LINKS.filter(({ right }) => cashier.rights.includes(right));
 
-  return (
-    <Screen header={<ScreenHeader title={t('common.tabs.more')} subtitle={organisation.name} />}>
-      <ListGroup>
-        <ListRow
-          leading={<Avatar name={cashier.name} size={48} isSelected />}
-          title={cashier.name}
-          caption={t('accounts.switchCashier')}
-          hasChevron
-          onPress={() => dispatch(lockRegister())}
-        />
-      </ListGroup>
-
-      <SectionLabel>{register?.name}</SectionLabel>
+  const registerSection = (
+    <>
+      <SectionLabel numberOfLines={1}>{register?.name}</SectionLabel>
       <ListGroup>
         <PrintersRow onPress={() => navigation.navigate('Printers')} />
+        {isTablet && <CardTerminalRow onPress={() => navigation.navigate('CardTerminal')} />}
+        {isTablet && <FiscalStatusRow onPress={() => navigation.navigate('FiscalStatus')} />}
         <SyncStatusRow onPress={() => navigation.navigate('SyncStatus')} />
         <ListRow
           icon="settings-outline"
@@ -67,25 +63,27 @@ export function MoreScreen({
           onPress={() => navigation.navigate('Settings')}
         />
       </ListGroup>
-
-      {managementLinks.length > 0 && (
-        <>
-          <SectionLabel>{t('accounts.more.management')}</SectionLabel>
-          <ListGroup>
-            {managementLinks.map(({ route, key, icon }) => (
-              <ListRow
-                key={route}
-                icon={icon}
-                title={t(`${key}.title`)}
-                caption={t(`${key}.caption`)}
-                hasChevron
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
-          </ListGroup>
-        </>
-      )}
-
+    </>
+  );
+  const managementSection = managementLinks.length > 0 && (
+    <>
+      <SectionLabel>{t('accounts.more.management')}</SectionLabel>
+      <ListGroup>
+        {managementLinks.map(({ route, key, icon }) => (
+          <ListRow
+            key={route}
+            icon={icon}
+            title={t(`${key}.title`)}
+            caption={t(`${key}.caption`)}
+            hasChevron
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+  const accountSection = (
+    <>
       <SectionLabel>{t('accounts.more.account')}</SectionLabel>
       <ListGroup>
         <ListRow
@@ -102,6 +100,33 @@ export function MoreScreen({
           onPress={() => setIsSigningOut(true)}
         />
       </ListGroup>
+    </>
+  );
+
+  return (
+    <Screen
+      width="full"
+      header={<ScreenHeader title={t('common.tabs.more')} subtitle={organisation.name} />}
+    >
+      <ListGroup>
+        <ListRow
+          leading={<Avatar name={cashier.name} size={48} isSelected />}
+          title={cashier.name}
+          caption={t('accounts.switchCashier')}
+          hasChevron
+          onPress={() => dispatch(lockRegister())}
+        />
+      </ListGroup>
+
+      <Columns
+        left={registerSection}
+        right={
+          <>
+            {managementSection}
+            {accountSection}
+          </>
+        }
+      />
       {isSigningOut && <SignOutDialog account={account} onClose={() => setIsSigningOut(false)} />}
     </Screen>
   );

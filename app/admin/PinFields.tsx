@@ -12,11 +12,17 @@ const PIN_INPUT_PROPS = {
   textContentType: 'oneTimeCode',
 } as const;
 
+interface PinFieldsProps<Values extends PinValues> {
+  control: Control<Values>;
+  setFocus: (name: keyof PinValues) => void;
+  onSubmit: () => void;
+}
+
 export function PinFields<Values extends PinValues>({
   control,
-}: {
-  control: Control<Values>;
-}): ReactElement {
+  setFocus,
+  onSubmit,
+}: PinFieldsProps<Values>): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -26,12 +32,15 @@ export function PinFields<Values extends PinValues>({
         name={'pin' as Path<Values>}
         label={t('accounts.pinForm.pin')}
         hint={t('accounts.pinForm.hint')}
+        onNext={() => setFocus('repeatedPin')}
       />
       <FormTextField
         {...PIN_INPUT_PROPS}
         control={control}
         name={'repeatedPin' as Path<Values>}
         label={t('accounts.pinForm.repeatedPin')}
+        returnKeyType="done"
+        onSubmitEditing={() => onSubmit()}
       />
     </>
   );

@@ -1,13 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import type { AuthStackParamList } from '@/core/navigation/auth-routes';
 import { switchAccount } from '@/core/session/organiser-sign-in';
-import { selectAccounts } from '@/core/session/selectors';
+import { selectAccounts, selectActiveAccountId } from '@/core/session/selectors';
 import type { Account } from '@/core/session/slice';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { AccountRow } from './AccountRow';
@@ -19,6 +20,19 @@ export function AccountsScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const accounts = useAppSelector(selectAccounts);
+
+  const activeAccountId = useAppSelector(selectActiveAccountId);
+  const isFocused = useIsFocused();
+
+  // The list is the root of its stack, so Android's back button would close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused || !activeAccountId) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dispatch(switchAccount(activeAccountId));
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dispatch, isFocused, activeAccountId]);
 
   function openAccount({ id, email, isSignedIn }: Account): void {
     if (isSignedIn) dispatch(switchAccount(id));

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NewRegisterDialog, ReplaceDeviceDialog } from '@/app/admin/registers/RegisterDialogs';
+import { NewRegisterDialog } from '@/app/admin/registers/NewRegisterDialog';
+import { ReplaceDeviceDialog } from '@/app/admin/registers/ReplaceDeviceDialog';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,6 +14,7 @@ import { useListRegistersQuery } from '@/core/session/administration';
 import { bindRegister } from '@/core/session/register-binding';
 import { selectHasRight, selectOrganisation } from '@/core/session/selectors';
 import type { RegisterOverview } from '@/domain/api/administration';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { RegisterChoices } from './RegisterChoices';
@@ -26,6 +28,7 @@ export function ChooseRegisterScreen(): ReactElement {
   const canManage = useAppSelector((state) => selectHasRight(state, 'manageUsers'));
   const { data, error, isLoading, isFetching, refetch } = useListRegistersQuery();
   const { isBusy, errorText, sendRequest } = useRequest();
+  const { isRefreshing, refresh } = useRefresh(refetch);
   const [isAdding, setIsAdding] = useState(false);
   const [replacedRegister, setReplacedRegister] = useState<RegisterOverview | null>(null);
   const registers = data?.registers ?? [];
@@ -68,7 +71,8 @@ export function ChooseRegisterScreen(): ReactElement {
           {!isInChecklist && <SwitchAccountButton />}
         </>
       }
-      onRefresh={refetch}
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
     >
       {isLoading && <SkeletonList rowCount={3} />}
       {error && !data && <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />}

@@ -1,18 +1,17 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createCashierSchema, EMPTY_CASHIER_VALUES } from '@/app/admin/form-schemas';
-import { FormExit } from '@/app/admin/FormExit';
 import { OfflineEditBanner } from '@/app/admin/OfflineEditBanner';
 import { PinFields } from '@/app/admin/PinFields';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FormExit } from '@/components/FormExit';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { createFirstManager } from '@/core/session/cashier-sign-in';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -23,7 +22,7 @@ export function FirstManagerScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { isBusy, errorText, sendRequest } = useRequest();
   const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: yupResolver(createCashierSchema(t)),
     defaultValues: EMPTY_CASHIER_VALUES,
   });
@@ -47,7 +46,12 @@ export function FirstManagerScreen(): ReactElement {
         </>
       }
     >
-      <Text color="muted">{t('accounts.checklist.pin.message')}</Text>
+      <Banner
+        tone="primary"
+        icon="shield-checkmark-outline"
+        title={t('accounts.users.manager')}
+        message={t('accounts.checklist.pin.message')}
+      />
       <FormTextField
         control={control}
         name="name"
@@ -55,8 +59,9 @@ export function FirstManagerScreen(): ReactElement {
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
+        onNext={() => setFocus('pin')}
       />
-      <PinFields control={control} />
+      <PinFields control={control} setFocus={setFocus} onSubmit={submitForm} />
       <FormExit isDirty={formState.isDirty} isSaved={isSaved} />
     </Screen>
   );

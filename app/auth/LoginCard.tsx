@@ -47,9 +47,7 @@ export function LoginCard({ email = '' }: { email?: string }): ReactElement {
         autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        onNext={() => setFocus('password')}
       />
       <FormTextField
         control={control}

@@ -41,7 +41,7 @@ describe('Cash Book', () => {
     await openCashBook(withFloat);
     await press('Cash out');
 
-    await userEvent.paste(await screen.findByLabelText('Amount'), '1500');
+    await userEvent.paste(await screen.findByLabelText('Amount'), '15');
     await userEvent.paste(screen.getByLabelText('Reason'), ' Stamps ');
     await press('Take out €15.00');
 
@@ -53,11 +53,21 @@ describe('Cash Book', () => {
     await openCashBook(withFloat);
     await press('Cash out');
 
-    await userEvent.paste(await screen.findByLabelText('Amount'), '10001');
+    await userEvent.paste(await screen.findByLabelText('Amount'), '100,01');
     await press('Take out €100.01');
 
     expect(await screen.findByText('The drawer holds only €100.00.')).toBeOnTheScreen();
     expect(screen.getByText('Say what the cash is for.')).toBeOnTheScreen();
+  });
+
+  it('disables the day close while the counted amount is invalid', async () => {
+    await openCashBook(withFloat);
+    await press('Day close');
+    await userEvent.press(await screen.findByRole('radio', { name: 'One amount' }));
+
+    await userEvent.paste(screen.getByLabelText('Counted cash'), '1.250');
+
+    expect(screen.getByRole('button', { name: 'Close the day' })).toBeDisabled();
   });
 
   it('hides Day close from a cashier without that right', async () => {
@@ -68,7 +78,7 @@ describe('Cash Book', () => {
     expect(screen.queryByRole('button', { name: 'Day close' })).toBeNull();
   });
 
-  it('shows an entry after midnight with its local date (F10)', async () => {
+  it('shows an entry after midnight with its local date', async () => {
     const device = await backend.organisation.signInDevice();
     await sendFloat(device, 10_000, '2027-07-10T15:00:00.000Z');
     await sendCashMovement(device, { occurredAt: '2027-07-10T22:30:00.000Z' });

@@ -17,6 +17,7 @@ import { selectIsOnline } from '@/core/connection/selectors';
 import type { CashBookScreenProps } from '@/core/navigation/cash-book-routes';
 import { selectRegister } from '@/core/session/selectors';
 import { useFormat } from '@/hooks/use-format';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { radii } from '@/theme/layout';
 import { NoOpenDay } from './NoOpenDay';
@@ -32,7 +33,7 @@ export function CashBookScreen({ navigation }: CashBookScreenProps<'CashBook'>):
   const hasLoaded = useAppSelector(selectHasLoadedCashBook);
   const failure = useAppSelector(selectCashBookFailure);
   const isOnline = useAppSelector(selectIsOnline);
-  const retry = (): void => void dispatch(refreshCashBook());
+  const { isRefreshing, refresh } = useRefresh(() => dispatch(refreshCashBook()));
 
   useEffect(() => {
     if (isFocused) dispatch(cashBookRefreshRequested());
@@ -42,7 +43,7 @@ export function CashBookScreen({ navigation }: CashBookScreenProps<'CashBook'>):
     return (
       <Screen header={<ScreenHeader title={t('cashBook.title')} subtitle={register} />}>
         {failure ? (
-          <ErrorState error={failure} onRetry={retry} />
+          <ErrorState error={failure} onRetry={refresh} isRetrying={isRefreshing} />
         ) : (
           <>
             <Skeleton height={150} radius={radii.card} />
@@ -69,11 +70,13 @@ export function CashBookScreen({ navigation }: CashBookScreenProps<'CashBook'>):
     <Banner
       isFullWidth
       title={t('cashBook.outdated')}
-      action={{ label: t('common.retry'), onPress: retry }}
+      action={{ label: t('common.retry'), onPress: refresh }}
     />
   );
   return (
     <Screen
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
       layout={openedAt ? 'bare' : 'scroll'}
       width="narrow"
       header={<ScreenHeader title={t('cashBook.title')} subtitle={subtitle} />}

@@ -2,16 +2,16 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import * as yup from 'yup';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { DiscardGuard } from '@/components/DiscardGuard';
+import { ChipGroup } from '@/components/ChipGroup';
 import { FormAmountField } from '@/components/FormAmountField';
+import { FormExit } from '@/components/FormExit';
 import { FormTextField } from '@/components/FormTextField';
+import { KeyValueRow } from '@/components/KeyValueRow';
+import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionLabel } from '@/components/SectionLabel';
 import { type CashMovementInput, recordCashMovement } from '@/core/cash-book/movements';
 import { selectCashBalanceCents } from '@/core/cash-book/selectors';
 import type { CashBookScreenProps } from '@/core/navigation/cash-book-routes';
@@ -20,7 +20,6 @@ import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { useFormat } from '@/hooks/use-format';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
-import { spacing } from '@/theme/layout';
 import { useSingleSave } from './use-single-save';
 
 type MovementForm = Omit<CashMovementInput, 'direction'>;
@@ -34,7 +33,7 @@ export function CashMovementScreen({
   const dispatch = useAppDispatch();
   const { formatMoney } = useFormat();
   const { showToast } = useToast();
-  const { saveState, save } = useSingleSave();
+  const { saveState, saveOnce } = useSingleSave();
   const balanceCents = useAppSelector(selectCashBalanceCents);
   const balance = { amount: formatMoney(balanceCents) };
   const categories = CASH_CATEGORIES_BY_DIRECTION[direction];
@@ -50,15 +49,17 @@ export function CashMovementScreen({
     category: yup.string().oneOf(categories).required(),
     reason: yup.string().trim().required(t('cashBook.movement.reasonRequired')),
   });
-  const { control, handleSubmit, formState } = useForm<MovementForm>({
+  const { control, handleSubmit, formState, setFocus } = useForm<MovementForm>({
     resolver: yupResolver(schema),
     defaultValues: { amountCents: 0, category: 'other', reason: '' },
   });
   const { field: categoryField } = useController({ control, name: 'category' });
-  const amount = formatMoney(useWatch({ control, name: 'amountCents' }));
+  const enteredCents = useWatch({ control, name: 'amountCents' });
+  const amount = formatMoney(enteredCents);
+  const newBalanceCents = balanceCents + (direction === 'cash_in' ? enteredCents : -enteredCents);
 
-  const submit = handleSubmit((values) =>
-    save(async () => {
+  const submitForm = handleSubmit((values) =>
+    saveOnce(async () => {
       await dispatch(recordCashMovement({ ...values, direction }));
       showToast(t(`cashBook.movement.saved.${direction}`, { amount }));
     }),
@@ -79,7 +80,7 @@ export function CashMovementScreen({
           label={t(`cashBook.movement.submit.${direction}`, { amount })}
           icon={direction === 'cash_in' ? 'arrow-down' : 'arrow-up'}
           isBusy={saveState !== 'editing'}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
       }
     >
@@ -88,6 +89,7 @@ export function CashMovementScreen({
         name="amountCents"
         label={t('cashBook.movement.amount')}
         autoFocus
+        onSubmitEditing={() => setFocus('reason')}
       />
       <FormTextField
         control={control}
@@ -100,29 +102,23 @@ export function CashMovementScreen({
         maxLength={MAX_TEXT_LENGTH}
         returnKeyType="done"
       />
-      <View>
-        <SectionLabel>{t('cashBook.movement.category')}</SectionLabel>
-        <View style={styles.categories}>
-          {categories.map((category) => (
-            <Chip
-              key={category}
-              label={t(`cashBook.categories.${category}`)}
-              isSelected={category === categoryField.value}
-              onPress={() => categoryField.onChange(category)}
-            />
-          ))}
-        </View>
-      </View>
-      <DiscardGuard isDirty={formState.isDirty && saveState === 'editing'} />
+      <ChipGroup
+        label={t('cashBook.movement.category')}
+        options={categories.map((value) => ({ value, label: t(`cashBook.categories.${value}`) }))}
+        value={categoryField.value}
+        onChange={categoryField.onChange}
+      />
+      <ListGroup>
+        <KeyValueRow isInset label={t('cashBook.balance')} value={balance.amount} />
+        <KeyValueRow
+          isInset
+          isEmphasised
+          label={t('cashBook.movement.newBalance')}
+          value={formatMoney(newBalanceCents)}
+          valueColor={newBalanceCents < 0 ? 'error' : 'text'}
+        />
+      </ListGroup>
+      <FormExit isDirty={formState.isDirty} isSaved={saveState === 'saved'} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-});

@@ -7,10 +7,11 @@ import { useLayout } from '@/hooks/use-layout';
 
 interface ClosedDayRowProps {
   day: ClosedDay;
+  isSelected?: boolean;
   onPress: () => void;
 }
 
-export function ClosedDayRow({ day, onPress }: ClosedDayRowProps): ReactElement {
+export function ClosedDayRow({ day, isSelected, onPress }: ClosedDayRowProps): ReactElement {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const { formatBusinessDate, formatTime, formatMoney, formatSignedMoney } = useFormat();
@@ -33,6 +34,7 @@ export function ClosedDayRow({ day, onPress }: ClosedDayRowProps): ReactElement 
           ? t('cashBook.days.balanced')
           : t('cashBook.days.difference', { amount: formatSignedMoney(differenceCents) })
       }
+      isSelected={isSelected}
       onPress={onPress}
     />
   );

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useListDayEntriesInfiniteQuery } from '@/core/cash-book/queries';
 import type { CashBookScreenProps } from '@/core/navigation/cash-book-routes';
 import { useFormat } from '@/hooks/use-format';
 import { EntryRow } from './EntryRow';
-import { PagedListScreen } from '@/components/PagedListScreen';
 
 export function DayEntriesScreen({
   navigation,
@@ -17,7 +18,8 @@ export function DayEntriesScreen({
   const { formatBusinessDate } = useFormat();
   const query = useListDayEntriesInfiniteQuery(dayId);
   return (
-    <PagedListScreen
+    <Screen
+      layout="bare"
       header={
         <ScreenHeader
           title={t('cashBook.allEntries')}
@@ -25,10 +27,13 @@ export function DayEntriesScreen({
           onBack={navigation.goBack}
         />
       }
-      query={query}
-      items={query.currentData?.pages.flatMap(({ entries }) => entries)}
-      renderRow={(entry) => <EntryRow entry={entry} businessDate={businessDate} />}
-      emptyState={<EmptyState icon="wallet-outline" title={t('cashBook.noEntries')} />}
-    />
+    >
+      <PagedList
+        query={query}
+        items={query.currentData?.pages.flatMap(({ entries }) => entries)}
+        renderRow={(entry) => <EntryRow entry={entry} businessDate={businessDate} />}
+        emptyState={<EmptyState icon="wallet-outline" title={t('cashBook.noEntries')} />}
+      />
+    </Screen>
   );
 }

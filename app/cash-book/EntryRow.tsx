@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Tone } from '@/theme/colors';
+import { EntryDialog } from './EntryDialog';
 
 const BADGES: Record<CashBookEntryType, { icon: IconName; tone: Tone }> = {
   float: { icon: 'wallet-outline', tone: 'primary' },
@@ -36,6 +37,8 @@ export function EntryRow({ entry, businessDate }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatSignedMoney } = useFormat();
   const { isNarrow } = useLayout();
+  // The entry, not a flag: the list can reuse this row for another entry.
+  const [openedEntry, setOpenedEntry] = useState<ListedEntry | null>(null);
   const timeZone = useAppSelector(selectTimeZone);
   const { type, reason, receiptNumber, occurredAt, syncState } = entry;
   const badge = syncState ? SYNC_BADGES[syncState] : BADGES[type];
@@ -49,12 +52,16 @@ export function EntryRow({ entry, businessDate }: EntryRowProps): ReactElement {
   ];
 
   return (
-    <ListRow
-      {...(!isNarrow && badge)}
-      title={reason ?? (isOrder ? `${typeName} ${receiptNumber}` : typeName)}
-      caption={captionParts.filter(Boolean).join(' · ')}
-      value={formatSignedMoney(entry.amountCents)}
-      valueCaption={formatMoney(entry.balanceAfterCents)}
-    />
+    <>
+      <ListRow
+        {...(!isNarrow && badge)}
+        title={reason ?? (isOrder ? `${typeName} ${receiptNumber}` : typeName)}
+        caption={captionParts.filter(Boolean).join(' · ')}
+        value={formatSignedMoney(entry.amountCents)}
+        valueCaption={formatMoney(entry.balanceAfterCents)}
+        onPress={() => setOpenedEntry(entry)}
+      />
+      {openedEntry && <EntryDialog entry={openedEntry} onClose={() => setOpenedEntry(null)} />}
+    </>
   );
 }

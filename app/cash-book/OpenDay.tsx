@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
 import { SectionLabel } from '@/components/SectionLabel';
 import { refreshCashBook } from '@/core/cash-book/refresh';
 import {
@@ -21,7 +22,6 @@ import { useServerTime } from '@/hooks/use-server-time';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 import { BalanceCard } from './BalanceCard';
-import { CardList } from '@/components/CardList';
 import { CashBookActions } from './CashBookActions';
 import { EntryRow } from './EntryRow';
 import { TakingsPane } from './report/TakingsPane';
@@ -47,7 +47,7 @@ export function OpenDay({ navigation, openedAt }: OpenDayProps): ReactElement {
   const businessDate = day?.businessDate ?? toIsoDate(openedAt, timeZone);
 
   const header = (
-    <View style={styles.header}>
+    <>
       <BalanceCard />
       <CashBookActions navigation={navigation} />
       {isFloatOffered && (
@@ -79,7 +79,7 @@ export function OpenDay({ navigation, openedAt }: OpenDayProps): ReactElement {
           onPress={() => navigation.navigate('PastDays')}
         />
       </View>
-    </View>
+    </>
   );
   const footer = day && storedEntries.length >= CASH_BOOK_PAGE_SIZE && (
     <Button
@@ -108,12 +108,13 @@ export function OpenDay({ navigation, openedAt }: OpenDayProps): ReactElement {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  header: { gap: spacing.md },
+
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
     marginRight: -spacing.sm,
   },
   label: { flexGrow: 1, marginTop: 0 },

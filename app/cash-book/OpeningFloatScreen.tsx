@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { FormExit } from '@/components/FormExit';
 import { Keypad } from '@/components/Keypad';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -29,8 +30,8 @@ export function OpeningFloatScreen(): ReactElement {
   const { isNarrow } = useLayout();
   const registerName = useAppSelector((state) => selectRegister(state)?.name);
   const lastFloatCents = useAppSelector((state) => selectStoredCashBook(state).lastFloatCents);
-  const [{ amountCents }, enter] = useReducer(applyTenderInput, EMPTY_TENDER);
-  const { saveState, save } = useSingleSave();
+  const [{ amountCents }, dispatchInput] = useReducer(applyTenderInput, EMPTY_TENDER);
+  const { saveState, saveOnce } = useSingleSave();
   const suggestionsCents = [
     ...new Set(lastFloatCents ? [lastFloatCents, ...COMMON_FLOATS_CENTS] : COMMON_FLOATS_CENTS),
   ];
@@ -51,7 +52,7 @@ export function OpeningFloatScreen(): ReactElement {
           variant={amountCents > 0 ? 'primary' : 'tonal'}
           icon="checkmark"
           isBusy={saveState !== 'editing'}
-          onPress={() => void save(() => dispatch(recordOpeningFloat(amountCents)))}
+          onPress={() => void saveOnce(() => dispatch(recordOpeningFloat(amountCents)))}
         />
       }
     >
@@ -81,17 +82,18 @@ export function OpeningFloatScreen(): ReactElement {
             label={formatCompactMoney(suggestionCents)}
             icon={suggestionCents === lastFloatCents ? 'time-outline' : undefined}
             isSelected={suggestionCents === amountCents}
-            onPress={() => enter({ type: 'set', amountCents: suggestionCents })}
+            onPress={() => dispatchInput({ type: 'set', amountCents: suggestionCents })}
           />
         ))}
       </View>
       <Keypad
         hasDoubleZero
-        onDigits={(digits) => enter({ type: 'digits', digits })}
-        onDelete={() => enter({ type: 'delete' })}
-        onClear={() => enter({ type: 'set', amountCents: 0 })}
+        onDigits={(digits) => dispatchInput({ type: 'digits', digits })}
+        onDelete={() => dispatchInput({ type: 'delete' })}
+        onClear={() => dispatchInput({ type: 'set', amountCents: 0 })}
         style={styles.keypad}
       />
+      <FormExit isDirty={amountCents > 0} isSaved={saveState === 'saved'} />
     </Screen>
   );
 }

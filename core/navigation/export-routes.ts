@@ -8,7 +8,7 @@ export type ExportStackParamList = {
   Accounting: undefined;
   AccountingSettings: { accounting: Accounting };
   AdvisorGrants: undefined;
-  AdvisorAccesses: { grantId: string; email: string };
+  AdvisorGrant: { grantId: string };
 };
 
 export type ExportScreenProps<Name extends keyof ExportStackParamList> = NativeStackScreenProps<

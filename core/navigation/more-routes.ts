@@ -1,3 +1,4 @@
+
 export type MoreStackParamList = {
   More: undefined;
   Settings: undefined;
@@ -9,6 +10,7 @@ export type MoreStackParamList = {
   Users: undefined;
   Cashier: { cashierId: string };
   Registers: undefined;
+  Register: { registerId: string };
   Company: undefined;
   AuditLog: undefined;
 };

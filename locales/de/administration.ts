@@ -99,7 +99,12 @@ export const administration: typeof source = {
     rename: 'Kasse umbenennen',
     thisDevice: 'Dieses Gerät',
     noDevice: 'Noch kein Gerät',
-    boundTo: '{{deviceName}} · {{numberPrefix}} · seit {{date}}',
+    device: 'Gerät',
+    boundAt: 'Im Einsatz seit',
+    noDeviceMessage:
+      'Melden Sie sich auf einem Tablet oder Smartphone bei Foyer an und wählen Sie dort diese Kasse.',
+    replaceHint:
+      'Ist das Gerät verloren, defekt oder ausgemustert, geben Sie die Kasse für ein anderes frei.',
     replace: 'Gerät ersetzen',
     replaceTitle: 'Gerät von {{name}} ersetzen?',
     replaceMessage:

@@ -41,6 +41,7 @@ export const cashBook: typeof source = {
   },
   categories: { transit: 'Tresor oder Bank', private: 'Privat', wages: 'Lohn', other: 'Sonstiges' },
   paymentTypes: { cash: 'Bar', debit_card: 'Debitkarte', credit_card: 'Kreditkarte' },
+  amountInvalid: 'Eurobetrag wie 20 oder 12,50 eingeben, höchstens {{maximum}}.',
   saveFailed:
     'Das Gerät konnte die Buchung nicht speichern. Geben Sie Speicher frei und versuchen Sie es erneut.',
   float: {
@@ -52,6 +53,7 @@ export const cashBook: typeof source = {
   movement: {
     amount: 'Betrag',
     available: '{{amount}} in der Kasse',
+    newBalance: 'Neuer Bestand',
     amountRequired: 'Geben Sie einen Betrag ein.',
     amountTooHigh: 'In der Kasse sind nur {{amount}}.',
     category: 'Kategorie',

@@ -106,12 +106,20 @@ export const printing: typeof source = {
     replaces: 'Bisher auf {{name}}',
     drawer: 'Mit Kassenschublade',
     remove: 'Drucker entfernen',
+    withoutRight: 'Die Einstellungen dieses Druckers kann die Kassenleitung ändern.',
     removeTitle: '{{name}} entfernen?',
     removeMessage:
       'Diese Kasse druckt dann nicht mehr darauf. Sie können ihn jederzeit wieder hinzufügen.',
   },
   wizard: {
     title: 'Neuer Drucker',
+    stepNames: {
+      kind: 'Druckerart',
+      connection: 'Verbindung',
+      test: 'Testseite',
+      defaults: 'Standard',
+      drawer: 'Kassenschublade',
+    },
     editTitle: 'Drucker ändern',
     save: 'Drucker speichern',
     kind: {

@@ -91,7 +91,10 @@ export const administration = {
     rename: 'Rename register',
     thisDevice: 'This device',
     noDevice: 'No device yet',
-    boundTo: '{{deviceName}} · {{numberPrefix}} · since {{date}}',
+    device: 'Device',
+    boundAt: 'In use since',
+    noDeviceMessage: 'Sign in to Foyer on a tablet or phone, and choose this register there.',
+    replaceHint: 'If the device is lost, broken or retired, free the register for another one.',
     replace: 'Replace device',
     replaceTitle: 'Replace the device of {{name}}?',
     replaceMessage:

@@ -39,6 +39,7 @@ export const cashBook = {
   },
   categories: { transit: 'Safe or bank', private: 'Private', wages: 'Wages', other: 'Other' },
   paymentTypes: { cash: 'Cash', debit_card: 'Debit card', credit_card: 'Credit card' },
+  amountInvalid: 'Enter euros such as 20 or 12.50, up to {{maximum}}.',
   saveFailed: 'This could not be saved on the device. Free up storage and try again.',
   float: {
     title: 'Opening float',
@@ -49,6 +50,7 @@ export const cashBook = {
   movement: {
     amount: 'Amount',
     available: '{{amount}} in the drawer',
+    newBalance: 'New balance',
     amountRequired: 'Enter an amount.',
     amountTooHigh: 'The drawer holds only {{amount}}.',
     category: 'Category',

@@ -99,11 +99,19 @@ export const printing = {
     replaces: 'Now on {{name}}',
     drawer: 'Cash drawer attached',
     remove: 'Remove printer',
+    withoutRight: 'Ask a manager to change this printer’s settings.',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'This register will no longer print on it. You can add it again at any time.',
   },
   wizard: {
     title: 'Add printer',
+    stepNames: {
+      kind: 'Type',
+      connection: 'Connection',
+      test: 'Test page',
+      defaults: 'Default',
+      drawer: 'Cash drawer',
+    },
     editTitle: 'Edit printer',
     save: 'Save printer',
     kind: {

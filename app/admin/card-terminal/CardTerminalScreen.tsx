@@ -18,6 +18,7 @@ import { loadCardSettings, updateCardSettings } from '@/core/card/settings';
 import { selectIsOnline } from '@/core/connection/selectors';
 import { selectRegister } from '@/core/session/selectors';
 import type { CardSettings } from '@/domain/api/card-terminal';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { PairedTerminalRows } from './PairedTerminalRows';
@@ -90,15 +91,15 @@ export function CardTerminalScreen(): ReactElement {
   const settings = useAppSelector(selectCardSettings);
   const [loadError, setLoadError] = useState<unknown>();
 
-  function loadSettings(): void {
-    dispatch(loadCardSettings()).catch(setLoadError);
-  }
-
+  const loadSettings = (): Promise<unknown> => dispatch(loadCardSettings()).catch(setLoadError);
+  const { isRefreshing, refresh } = useRefresh(loadSettings);
   const loadOnMount = useEffectEvent(loadSettings);
-  useEffect(() => loadOnMount(), []);
+  useEffect(() => void loadOnMount(), []);
 
   return (
     <Screen
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
       header={
         <ScreenHeader
           title={t('card.settings.title')}
@@ -112,7 +113,7 @@ export function CardTerminalScreen(): ReactElement {
       {settings && <CardSettingsContent settings={settings} />}
       {!settings &&
         (loadError ? (
-          <ErrorState error={loadError} onRetry={loadSettings} />
+          <ErrorState error={loadError} onRetry={refresh} isRetrying={isRefreshing} />
         ) : (
           <SkeletonList rowCount={3} />
         ))}

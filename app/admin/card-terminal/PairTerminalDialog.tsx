@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '@/components/FormDialog';
 import { NetworkAddressFields } from '@/components/NetworkAddressFields';
@@ -6,8 +7,8 @@ import { TextField } from '@/components/TextField';
 import { selectPairedTerminal } from '@/core/card/selectors';
 import { pairTerminal } from '@/core/card/settings';
 import {
-  DEFAULT_TERMINAL_PORT,
   type DeclineReason,
+  DEFAULT_TERMINAL_PORT,
   isTerminalPassword,
 } from '@/domain/card-terminal';
 import { useNetworkAddressForm } from '@/hooks/use-network-address-form';
@@ -27,7 +28,7 @@ export function PairTerminalDialog({ onClose }: { onClose: () => void }): ReactE
   const [failureReason, setFailureReason] = useState<DeclineReason>();
   const password = passwordText.replace(/\s/g, '');
 
-  async function pair(address: TcpAddress): Promise<void> {
+  async function submitPairing(address: TcpAddress): Promise<void> {
     setIsSubmitted(true);
     setFailureReason(undefined);
     if (!isTerminalPassword(password)) return;
@@ -39,13 +40,15 @@ export function PairTerminalDialog({ onClose }: { onClose: () => void }): ReactE
 
   const form = useNetworkAddressForm(
     terminal ?? { host: '', port: DEFAULT_TERMINAL_PORT },
-    (address) => void sendRequest(() => pair(address)),
+    (address) => void sendRequest(() => submitPairing(address)),
   );
+
+  const { isDirty } = useFormState({ control: form.control });
 
   return (
     <FormDialog
       isVisible
-      isDirty
+      isDirty={isDirty || isSubmitted || passwordText !== (terminal?.password ?? '')}
       title={t('card.settings.pair')}
       submitLabel={t('card.settings.pairSubmit')}
       isBusy={isBusy}

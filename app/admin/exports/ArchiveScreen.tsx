@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { DetailHeading } from '@/components/DetailHeading';
+import { IconBadge } from '@/components/IconBadge';
+import { ListDetailScreen } from '@/components/ListDetailScreen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
@@ -11,20 +13,22 @@ import type { ExportScreenProps } from '@/core/navigation/export-routes';
 import { selectOrganisation } from '@/core/session/selectors';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
-import { spacing } from '@/theme/layout';
 import { OfflineEditBanner } from '../OfflineEditBanner';
 import { ArchiveList } from './ArchiveList';
+import { ExportActions } from './ExportActions';
+import { ExportFields } from './ExportFields';
 import { FORMAT_ICONS } from './format-icons';
-import { NewExportPane } from './NewExportPane';
+import { useExportForm } from './use-export-form';
 
 export function ArchiveScreen({ navigation }: ExportScreenProps<'Archive'>): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const organisationName = useAppSelector((state) => selectOrganisation(state)?.name);
+  const form = useExportForm('audit');
   const openAccounting = (): void => navigation.navigate('Accounting');
 
   const listHeader = (
-    <View style={styles.listHeader}>
+    <>
       <ListGroup>
         <ListRow
           icon={FORMAT_ICONS.accounting}
@@ -42,11 +46,22 @@ export function ArchiveScreen({ navigation }: ExportScreenProps<'Archive'>): Rea
         />
       </ListGroup>
       <SectionLabel>{t('exportArchive.archive')}</SectionLabel>
-    </View>
+    </>
+  );
+
+  const newExportPane = (
+    <Screen footer={<ExportActions form={form} onSetUpAccounting={openAccounting} />}>
+      <DetailHeading
+        leading={<IconBadge icon="download-outline" size={56} />}
+        title={t('exportArchive.newExport')}
+        subtitle={t('exportArchive.newExportSubtitle')}
+      />
+      <ExportFields form={form} />
+    </Screen>
   );
 
   return (
-    <Screen
+    <ListDetailScreen
       header={
         <ScreenHeader
           title={t('exportArchive.title')}
@@ -56,7 +71,8 @@ export function ArchiveScreen({ navigation }: ExportScreenProps<'Archive'>): Rea
       }
       banner={<OfflineEditBanner message={t('exportArchive.offline')} />}
       layout="bare"
-      contentStyle={isTablet ? styles.split : styles.aboveFooter}
+
+      detail={newExportPane}
       footer={
         !isTablet && (
           <Button
@@ -67,17 +83,7 @@ export function ArchiveScreen({ navigation }: ExportScreenProps<'Archive'>): Rea
         )
       }
     >
-      {isTablet && <NewExportPane onSetUpAccounting={openAccounting} />}
-      <View style={styles.list}>
-        <ArchiveList header={listHeader} />
-      </View>
-    </Screen>
+      <ArchiveList header={listHeader} />
+    </ListDetailScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  split: { flexDirection: 'row' },
-  aboveFooter: { paddingBottom: spacing.sm },
-  list: { flex: 1 },
-  listHeader: { gap: spacing.md, paddingBottom: spacing.md },
-});

@@ -1,16 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { ChipGroup } from '@/components/ChipGroup';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { RadioRow } from '@/components/RadioRow';
 import { SectionLabel } from '@/components/SectionLabel';
-import { useGetAccountingQuery } from '@/core/exports/queries';
 import { EXPORT_FORMATS } from '@/domain/api/exports';
 import { formatDateRange, RANGE_PRESETS } from '@/domain/date-range';
 import { useLanguage } from '@/hooks/use-language';
-import { ChipGroup } from './ChipGroup';
 import { FORMAT_ICONS } from './format-icons';
 import { RangeDialog } from './RangeDialog';
 import type { ExportForm } from './use-export-form';
@@ -62,36 +59,6 @@ export function ExportFields({ form }: { form: ExportForm }): ReactElement {
           onClose={() => setIsPicking(false)}
         />
       )}
-    </>
-  );
-}
-
-interface ExportActionsProps {
-  form: ExportForm;
-  onSetUpAccounting: () => void;
-}
-
-/** The start button, below whatever prevents the export. */
-export function ExportActions({ form, onSetUpAccounting }: ExportActionsProps): ReactElement {
-  const { t } = useTranslation();
-  const { data: accounting } = useGetAccountingQuery();
-  const needsSettings = form.choice === 'accounting' && accounting?.settings === null;
-
-  return (
-    <>
-      {needsSettings && (
-        <Banner
-          title={t('accounting.emptyTitle')}
-          action={{ label: t('exportArchive.setUpAccounting'), onPress: onSetUpAccounting }}
-        />
-      )}
-      {form.errorText ? <Banner tone="error" title={form.errorText} /> : null}
-      <Button
-        label={t('exportArchive.start')}
-        isBusy={form.isBusy}
-        isDisabled={needsSettings}
-        onPress={form.submit}
-      />
     </>
   );
 }

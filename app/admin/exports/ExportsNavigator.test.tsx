@@ -92,7 +92,8 @@ describe('Tax advisor', () => {
     await userEvent.paste(await screen.findByLabelText('E-mail address'), ' kanzlei@example.org ');
     await pressButton('Send link');
 
-    await pressButton('Share link: kanzlei@example.org');
+    await pressButton(/^kanzlei@example.org/);
+    await pressButton('Share link');
 
     const { message } = await waitUntil(() => backend.mail.getMails()[0]);
     expect(message.text).toContain(`Open the archive: ${share.mock.calls[0][0].message}`);
@@ -102,7 +103,8 @@ describe('Tax advisor', () => {
     await createGrant(device, 'former@example.org');
     await openSection('Tax advisor');
 
-    await pressButton('Revoke: former@example.org');
+    await pressButton(/^former@example.org/);
+    await pressButton('Revoke');
     await pressButton('Revoke access');
 
     expect(await screen.findByText('Revoked')).toBeOnTheScreen();

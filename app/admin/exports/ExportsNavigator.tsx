@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ExportStackParamList } from '@/core/navigation/export-routes';
 import { AccountingScreen } from './accounting/AccountingScreen';
 import { AccountingSettingsScreen } from './accounting/AccountingSettingsScreen';
-import { AccessLogScreen } from './advisor/AccessLogScreen';
+import { GrantScreen } from './advisor/GrantScreen';
 import { GrantsScreen } from './advisor/GrantsScreen';
 import { ArchiveScreen } from './ArchiveScreen';
 import { NewExportScreen } from './NewExportScreen';
@@ -18,7 +18,7 @@ export function ExportsNavigator(): ReactElement {
       <Stack.Screen name="Accounting" component={AccountingScreen} />
       <Stack.Screen name="AccountingSettings" component={AccountingSettingsScreen} />
       <Stack.Screen name="AdvisorGrants" component={GrantsScreen} />
-      <Stack.Screen name="AdvisorAccesses" component={AccessLogScreen} />
+      <Stack.Screen name="AdvisorGrant" component={GrantScreen} />
     </Stack.Navigator>
   );
 }

@@ -4,7 +4,8 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ExportScreenProps } from '@/core/navigation/export-routes';
 import { OfflineEditBanner } from '../OfflineEditBanner';
-import { ExportActions, ExportFields } from './ExportFields';
+import { ExportActions } from './ExportActions';
+import { ExportFields } from './ExportFields';
 import { useExportForm } from './use-export-form';
 
 export function NewExportScreen({

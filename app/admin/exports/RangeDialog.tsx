@@ -29,14 +29,14 @@ export function RangeDialog({ initialRange, onChange, onClose }: RangeDialogProp
       (to, { parent }) => !to || parent.from <= to,
     ),
   });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: yupResolver(schema),
     defaultValues: {
       from: formatIsoDate(initialRange.from, 'numericDate', 'en'),
       to: formatIsoDate(initialRange.to, 'numericDate', 'en'),
     },
   });
-  const submit = handleSubmit((range) => {
+  const submitForm = handleSubmit((range) => {
     onChange(range);
     onClose();
   });
@@ -47,7 +47,7 @@ export function RangeDialog({ initialRange, onChange, onClose }: RangeDialogProp
       title={t('exportArchive.chooseDates')}
       submitLabel={t('common.done')}
       isDirty={formState.isDirty}
-      onSubmit={() => void submit()}
+      onSubmit={() => void submitForm()}
       onCancel={onClose}
     >
       {(['from', 'to'] as const).map((name) => (
@@ -59,6 +59,9 @@ export function RangeDialog({ initialRange, onChange, onClose }: RangeDialogProp
           hint={t('exportArchive.dateHint')}
           keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
           selectTextOnFocus
+          {...(name === 'from'
+            ? { onNext: () => setFocus('to') }
+            : { onSubmitEditing: () => void submitForm() })}
         />
       ))}
     </FormDialog>

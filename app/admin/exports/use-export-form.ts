@@ -14,7 +14,6 @@ export type FormatChoice = ExportFormat | 'audit';
 export type Period = RangePreset | DateRange;
 
 export interface ExportForm {
-  /** In the organisation's time zone, as an ISO date. */
   period: Period;
   setPeriod: (period: Period) => void;
   range: DateRange;
@@ -23,7 +22,7 @@ export interface ExportForm {
   isBusy: boolean;
   /** Why the current selection was refused. */
   errorText: string | undefined;
-  submit: () => void;
+  submitForm: () => void;
 }
 
 export function useExportForm(initialChoice: FormatChoice, onStarted?: () => void): ExportForm {
@@ -46,7 +45,7 @@ export function useExportForm(initialChoice: FormatChoice, onStarted?: () => voi
     onStarted?.();
   }
 
-  function submit(): void {
+  function submitForm(): void {
     setSubmitted({ choice, period });
     void sendRequest(startExports);
   }
@@ -60,6 +59,6 @@ export function useExportForm(initialChoice: FormatChoice, onStarted?: () => voi
     setChoice,
     isBusy,
     errorText: isUnchanged ? errorText : undefined,
-    submit,
+    submitForm,
   };
 }

@@ -24,7 +24,7 @@ export function FiscalStateCard({ status }: { status: FiscalStatus }): ReactElem
   const [checkConnection, { isLoading }] = useCheckFiscalConnectionMutation();
   const { state, lastSignature, pendingCount } = status;
 
-  async function check(): Promise<void> {
+  async function checkNow(): Promise<void> {
     const { data, error } = await checkConnection();
     if (!data) showError(error);
     else if (isUnavailable(data)) showToast(t('fiscal.stillDown'), { tone: 'warning' });
@@ -47,7 +47,7 @@ export function FiscalStateCard({ status }: { status: FiscalStatus }): ReactElem
             icon="refresh"
             label={t('fiscal.check')}
             isBusy={isLoading}
-            onPress={() => void check()}
+            onPress={() => void checkNow()}
             style={styles.check}
           />
         )}

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Columns } from '@/components/Columns';
 import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton, SkeletonList } from '@/components/Skeleton';
 import { useGetFiscalStatusQuery } from '@/core/cash-book/fiscal-queries';
 import { selectRegister } from '@/core/session/selectors';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useAppSelector } from '@/hooks/use-store';
 import { radii } from '@/theme/layout';
 import { FiscalStateCard } from './FiscalStateCard';
@@ -23,6 +25,8 @@ export function FiscalStatusScreen(): ReactElement {
   const query = useGetFiscalStatusQuery(undefined, { pollingInterval: POLL_INTERVAL_MS });
   const { data: status, error } = query;
 
+  const { isRefreshing, refresh } = useRefresh(query.refetch);
+
   function renderContent(): ReactElement {
     // An old status is not shown: it could claim that the TSE is signing.
     if (error) {
@@ -30,24 +34,31 @@ export function FiscalStatusScreen(): ReactElement {
     }
     if (!status) {
       return (
-        <>
-          <Skeleton height={280} radius={radii.card} />
-          <SkeletonList rowCount={3} />
-        </>
+        <Columns
+          left={<Skeleton height={280} radius={radii.card} />}
+          right={<SkeletonList rowCount={4} />}
+        />
       );
     }
     return (
-      <>
-        <FiscalStateCard status={status} />
-        {status.refusedCount > 0 && <RefusedRecords status={status} />}
-        <OutageLog outages={status.outages} />
-        <NotificationData {...status.notification} />
-      </>
+      <Columns
+        left={
+          <>
+            <FiscalStateCard status={status} />
+            {status.refusedCount > 0 && <RefusedRecords status={status} />}
+            <OutageLog outages={status.outages} />
+          </>
+        }
+        right={<NotificationData {...status.notification} />}
+      />
     );
   }
 
   return (
     <Screen
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
+      width="full"
       header={
         <ScreenHeader
           title={t('fiscal.title')}

@@ -5,13 +5,16 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
-import { useResendRefusedRecordsMutation } from '@/core/cash-book/fiscal-queries';
+import {
+  useDocumentRefusalMutation,
+  useResendRefusedRecordsMutation,
+} from '@/core/cash-book/fiscal-queries';
 import { selectHasRight } from '@/core/session/selectors';
 import type { FiscalStatus, RefusedRecord } from '@/domain/api/fiscal';
 import { useFormat } from '@/hooks/use-format';
 import { useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
-import { DocumentRefusalDialog } from './DocumentRefusalDialog';
+import { TextDialog } from '../TextDialog';
 
 export function RefusedRecords({ status }: { status: FiscalStatus }): ReactElement {
   const { t } = useTranslation();
@@ -19,13 +22,14 @@ export function RefusedRecords({ status }: { status: FiscalStatus }): ReactEleme
   const { showToast, showError } = useToast();
   const isManager = useAppSelector((state) => selectHasRight(state, 'manageUsers'));
   const [resendRecords, { isLoading }] = useResendRefusedRecordsMutation();
+  const [documentRefusal] = useDocumentRefusalMutation();
   const [selectedRecord, setSelectedRecord] = useState<RefusedRecord | null>(null);
 
   function getRecordName({ type, receiptNumber }: RefusedRecord): string {
     return [t(`fiscal.recordTypes.${type}`), receiptNumber].filter(Boolean).join(' ');
   }
 
-  async function resend(): Promise<void> {
+  async function resendAll(): Promise<void> {
     const { data, error } = await resendRecords();
     if (!data) showError(error);
     else if (data.refusedCount > 0) showToast(t('fiscal.refused.refusedAgain'), { tone: 'error' });
@@ -44,6 +48,7 @@ export function RefusedRecords({ status }: { status: FiscalStatus }): ReactEleme
             title={getRecordName(record)}
             caption={record.refusal}
             value={record.totalCents === 0 ? undefined : formatMoney(record.totalCents)}
+            hasChevron={isManager}
             onPress={isManager ? () => setSelectedRecord(record) : undefined}
           />
         ))}
@@ -56,13 +61,17 @@ export function RefusedRecords({ status }: { status: FiscalStatus }): ReactEleme
           icon="refresh"
           label={t('fiscal.refused.resend')}
           isBusy={isLoading}
-          onPress={() => void resend()}
+          onPress={() => void resendAll()}
         />
       )}
       {selectedRecord && (
-        <DocumentRefusalDialog
-          recordId={selectedRecord.id}
-          recordName={getRecordName(selectedRecord)}
+        <TextDialog
+          isDestructive
+          title={t('fiscal.refused.documentTitle')}
+          message={t('fiscal.refused.documentMessage', { name: getRecordName(selectedRecord) })}
+          submitLabel={t('fiscal.refused.document')}
+          field={{ label: t('fiscal.refused.reason'), multiline: true }}
+          onSave={(reason) => documentRefusal({ id: selectedRecord.id, reason }).unwrap()}
           onClose={() => setSelectedRecord(null)}
         />
       )}

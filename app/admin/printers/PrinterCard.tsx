@@ -4,23 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
-import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
-import { PRINTER_KINDS, type PrinterConfig } from '@/domain/api/printers';
+import type { PrinterConfig } from '@/domain/api/printers';
 import { spacing } from '@/theme/layout';
-import { describeConnection, KIND_ICONS } from './printer-text';
-import { PrinterHealthPill } from './PrinterHealthPill';
+import { describePrinter, KIND_ICONS } from './printer-text';
+import { PrinterPills } from './PrinterPills';
 
 interface PrinterCardProps {
   printer: PrinterConfig;
-  onPress?: () => void;
+  /** Undefined where no detail pane shows the printer. */
+  isSelected?: boolean;
+  onPress: () => void;
 }
 
-export function PrinterCard({ printer, onPress }: PrinterCardProps): ReactElement {
+export function PrinterCard({ printer, isSelected, onPress }: PrinterCardProps): ReactElement {
   const { t } = useTranslation();
-  const defaultKinds = PRINTER_KINDS.filter((kind) => printer.defaultKinds.includes(kind));
+
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card isSelected={isSelected} onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
         <IconBadge icon={KIND_ICONS[printer.kind]} size={48} />
         <View style={styles.texts}>
@@ -28,20 +29,13 @@ export function PrinterCard({ printer, onPress }: PrinterCardProps): ReactElemen
             {printer.name}
           </Text>
           <Text variant="caption" color="muted">
-            {describeConnection(t, printer.connection)} ·{' '}
-            {t(`printing.paperWidths.columns${printer.columnCount}`)}
+            {describePrinter(t, printer)}
           </Text>
         </View>
-        {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+        {isSelected === undefined && <Icon name="chevron-forward" size={18} color="muted" />}
       </View>
-      <View style={styles.pills}>
-        <PrinterHealthPill printerId={printer.id} />
-        {defaultKinds.map((kind) => (
-          <StatusPill key={kind} tone="primary" label={t(`printing.documentKinds.${kind}`)} />
-        ))}
-        {defaultKinds.length === 0 && <StatusPill label={t('printing.list.spare')} />}
-        {printer.hasDrawer && <StatusPill label={t('printing.list.drawer')} />}
-      </View>
+
+      <PrinterPills printer={printer} />
     </Card>
   );
 }
@@ -50,5 +44,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

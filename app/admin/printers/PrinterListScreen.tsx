@@ -5,9 +5,9 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { ListDetailScreen } from '@/components/ListDetailScreen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SkeletonList } from '@/components/Skeleton';
@@ -20,14 +20,19 @@ import {
 } from '@/core/printing/selectors';
 import { selectHasRight, selectRegister } from '@/core/session/selectors';
 import type { ApiFailure } from '@/domain/api/errors';
+import { useLayout } from '@/hooks/use-layout';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { OfflineEditBanner } from '../OfflineEditBanner';
 import { PrinterCard } from './PrinterCard';
+import { PrinterDetail } from './PrinterDetail';
 
 const REQUIRED_KINDS = ['receipt', 'ticket'] as const;
 
 export function PrinterListScreen({ navigation }: PrinterScreenProps<'PrinterList'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isTablet } = useLayout();
   const isFocused = useIsFocused();
   const registerName = useAppSelector((state) => selectRegister(state)?.name);
   const canSetUp = useAppSelector((state) => selectHasRight(state, 'setupPrinters'));
@@ -35,7 +40,9 @@ export function PrinterListScreen({ navigation }: PrinterScreenProps<'PrinterLis
   const printers = useAppSelector(selectPrinters);
   const pendingCount = useAppSelector((state) => selectPendingJobs(state).length);
   const [failure, setFailure] = useState<ApiFailure | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = useRefresh(() => dispatch(refreshPrinters()).then(setFailure));
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedPrinter = printers.find(({ id }) => id === selectedId) ?? printers[0];
   const missingKinds = REQUIRED_KINDS.filter(
     (kind) => !printers.some(({ defaultKinds }) => defaultKinds.includes(kind)),
   );
@@ -44,10 +51,9 @@ export function PrinterListScreen({ navigation }: PrinterScreenProps<'PrinterLis
     if (isFocused) void dispatch(refreshPrinters()).then(setFailure);
   }, [dispatch, isFocused]);
 
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    setFailure(await dispatch(refreshPrinters()));
-    setIsRefreshing(false);
+  function openPrinter(printerId: string): void {
+    setSelectedId(printerId);
+    if (!isTablet) navigation.navigate('PrinterDetail', { printerId });
   }
 
   function renderPrinters(): ReactElement {
@@ -78,7 +84,8 @@ export function PrinterListScreen({ navigation }: PrinterScreenProps<'PrinterLis
           <PrinterCard
             key={printer.id}
             printer={printer}
-            onPress={() => navigation.navigate('PrinterDetail', { printerId: printer.id })}
+            isSelected={isTablet ? printer === selectedPrinter : undefined}
+            onPress={() => openPrinter(printer.id)}
           />
         ))}
       </>
@@ -86,7 +93,9 @@ export function PrinterListScreen({ navigation }: PrinterScreenProps<'PrinterLis
   }
 
   return (
-    <Screen
+    <ListDetailScreen
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
       header={
         <ScreenHeader
           title={t('printing.title')}
@@ -103,8 +112,10 @@ export function PrinterListScreen({ navigation }: PrinterScreenProps<'PrinterLis
           />
         )
       }
-      onRefresh={refresh}
-      isRefreshing={isRefreshing}
+      banner={hasLoaded && canSetUp && <OfflineEditBanner />}
+      detail={
+        selectedPrinter && <PrinterDetail key={selectedPrinter.id} printer={selectedPrinter} />
+      }
     >
       {(printers.length > 0 || pendingCount > 0) && (
         <ListGroup>
@@ -123,6 +134,6 @@ export function PrinterListScreen({ navigation }: PrinterScreenProps<'PrinterLis
         </ListGroup>
       )}
       {renderPrinters()}
-    </Screen>
+    </ListDetailScreen>
   );
 }

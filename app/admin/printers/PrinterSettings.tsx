@@ -2,18 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SwitchRow } from '@/components/SwitchRow';
-import { removePrinter, savePrinter } from '@/core/printing/printers';
 import type { PrinterConfig } from '@/domain/api/printers';
+import { useRequest } from '@/hooks/use-request';
 import { useToast } from '@/hooks/use-toast';
+import { RequestDialog } from '../RequestDialog';
+import { TextDialog } from '../TextDialog';
 import { DefaultKindSwitches } from './DefaultKindSwitches';
 import { describeConnection } from './printer-text';
-import { RenamePrinterDialog } from './RenamePrinterDialog';
-import { usePrinterChange } from './use-printer-change';
+import { usePrinterChanges } from './use-printer-changes';
 
 interface PrinterSettingsProps {
   printer: PrinterConfig;
@@ -23,18 +23,19 @@ interface PrinterSettingsProps {
 export function PrinterSettings({ printer, onEditConnection }: PrinterSettingsProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const edit = usePrinterChange();
-  const removal = usePrinterChange();
+  const { saveConfig, removeConfig } = usePrinterChanges();
+  const edit = useRequest();
   const [dialog, setDialog] = useState<'rename' | 'remove' | null>(null);
+  const closeDialog = (): void => setDialog(null);
   const { name } = printer;
 
   function saveChanges(changes: Partial<PrinterConfig>): void {
-    void edit.submitChange(savePrinter({ ...printer, ...changes }));
+    void edit.sendRequest(() => saveConfig({ ...printer, ...changes }));
   }
 
   async function confirmRemoval(): Promise<void> {
-    const isRemoved = await removal.submitChange(removePrinter(printer.id));
-    if (isRemoved) showToast(t('printing.toasts.removed', { name }));
+    await removeConfig(printer.id);
+    showToast(t('printing.toasts.removed', { name }));
   }
 
   return (
@@ -77,19 +78,23 @@ export function PrinterSettings({ printer, onEditConnection }: PrinterSettingsPr
         onPress={() => setDialog('remove')}
       />
       {dialog === 'rename' && (
-        <RenamePrinterDialog printer={printer} onClose={() => setDialog(null)} />
+        <TextDialog
+          title={t('printing.wizard.editTitle')}
+          field={{ label: t('printing.wizard.defaults.name') }}
+          initialText={name}
+          onSave={(newName) => saveConfig({ ...printer, name: newName })}
+          onClose={closeDialog}
+        />
       )}
-      <ConfirmDialog
-        isDestructive
-        isVisible={dialog === 'remove'}
-        title={t('printing.detail.removeTitle', { name })}
-        message={t('printing.detail.removeMessage')}
-        confirmLabel={t('common.remove')}
-        isBusy={removal.isBusy}
-        error={removal.errorText}
-        onConfirm={confirmRemoval}
-        onCancel={() => setDialog(null)}
-      />
+      {dialog === 'remove' && (
+        <RequestDialog
+          title={t('printing.detail.removeTitle', { name })}
+          message={t('printing.detail.removeMessage')}
+          confirmLabel={t('common.remove')}
+          onConfirm={confirmRemoval}
+          onClose={closeDialog}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import type { PrintFault } from '@/core/printing/print-job';
-import type { PrinterConnection, PrinterKind } from '@/domain/api/printers';
+import type { PrinterConfig, PrinterConnection, PrinterKind } from '@/domain/api/printers';
 import type { Translator } from '@/locales';
 
 export const KIND_ICONS: Record<PrinterKind, IconName> = {
@@ -14,6 +14,11 @@ export function describeConnection(t: Translator, connection: PrinterConnection)
   return connection.type === 'lan'
     ? `${connection.host}:${connection.port}`
     : t('printing.connections.bluetooth');
+}
+
+/** "192.168.1.50:9100 · 80 mm" */
+export function describePrinter(t: Translator, { connection, columnCount }: PrinterConfig): string {
+  return `${describeConnection(t, connection)} · ${t(`printing.paperWidths.columns${columnCount}`)}`;
 }
 
 /** "2 tickets, 1 receipt" */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormSetFocus } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/components/FormTextField';
@@ -9,9 +9,17 @@ import type { CompanyValues } from './company-form';
 interface AddressFieldsProps {
   control: Control<CompanyValues>;
   name: 'address' | 'venueAddress';
+  setFocus: UseFormSetFocus<CompanyValues>;
+  /** Moves on from the last field. */
+  onNext?: () => void;
 }
 
-export function AddressFields({ control, name }: AddressFieldsProps): ReactElement {
+export function AddressFields({
+  control,
+  name,
+  setFocus,
+  onNext,
+}: AddressFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -20,6 +28,7 @@ export function AddressFields({ control, name }: AddressFieldsProps): ReactEleme
         name={`${name}.street`}
         label={t('accounts.company.street')}
         autoComplete="street-address"
+        onNext={() => setFocus(`${name}.postalCode`)}
         autoCapitalize="words"
       />
       <View style={styles.row}>
@@ -28,6 +37,7 @@ export function AddressFields({ control, name }: AddressFieldsProps): ReactEleme
           name={`${name}.postalCode`}
           label={t('accounts.company.postalCode')}
           autoComplete="postal-code"
+          onNext={() => setFocus(`${name}.city`)}
           keyboardType="number-pad"
           style={styles.postalCode}
         />
@@ -36,6 +46,7 @@ export function AddressFields({ control, name }: AddressFieldsProps): ReactEleme
           name={`${name}.city`}
           label={t('accounts.company.city')}
           textContentType="addressCity"
+          onNext={onNext}
           autoCapitalize="words"
           style={styles.city}
         />

@@ -1,10 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FormExit } from '@/components/FormExit';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
@@ -16,7 +17,6 @@ import { selectOrganisation } from '@/core/session/selectors';
 import { updateCompanyEndpoint } from '@/domain/api/administration';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { FormExit } from '../FormExit';
 import { OfflineEditBanner } from '../OfflineEditBanner';
 import { AddressFields } from './AddressFields';
 import {
@@ -33,7 +33,7 @@ export function CompanyScreen(): ReactElement {
   const organisation = useAppSelector(selectOrganisation);
   const { isBusy, errorText, sendRequest } = useRequest();
   const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit, formState } = useForm<CompanyValues>({
+  const { control, handleSubmit, formState, setFocus } = useForm<CompanyValues>({
     resolver: yupResolver(createCompanySchema(t)),
     defaultValues: organisation ? toCompanyValues(organisation) : undefined,
   });
@@ -68,9 +68,15 @@ export function CompanyScreen(): ReactElement {
         name="name"
         label={t('accounts.company.name')}
         textContentType="organizationName"
+        onNext={() => setFocus('address.street')}
         autoCapitalize="words"
       />
-      <AddressFields control={control} name="address" />
+      <AddressFields
+        control={control}
+        name="address"
+        setFocus={setFocus}
+        onNext={() => setFocus('taxNumber')}
+      />
 
       <SectionLabel>{t('accounts.company.tax')}</SectionLabel>
       <FormTextField
@@ -79,6 +85,7 @@ export function CompanyScreen(): ReactElement {
         label={t('accounts.company.taxNumber')}
         hint={t('accounts.company.taxHint')}
         keyboardType="numbers-and-punctuation"
+        onNext={() => setFocus('vatId')}
         autoCorrect={false}
       />
       <FormTextField
@@ -104,9 +111,10 @@ export function CompanyScreen(): ReactElement {
             control={control}
             name="venueName"
             label={t('accounts.company.venueName')}
+            onNext={() => setFocus('venueAddress.street')}
             autoCapitalize="words"
           />
-          <AddressFields control={control} name="venueAddress" />
+          <AddressFields control={control} name="venueAddress" setFocus={setFocus} />
         </>
       )}
       <FormExit isDirty={formState.isDirty} isSaved={isSaved} />

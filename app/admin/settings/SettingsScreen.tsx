@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyValueRow } from '@/components/KeyValueRow';
 import { ListGroup } from '@/components/ListGroup';
@@ -17,7 +17,7 @@ import {
 } from '@/core/session/selectors';
 import { useAppSelector } from '@/hooks/use-store';
 import { FiscalStatusRow } from '../fiscal/FiscalStatusRow';
-import { RenameRegisterDialog } from '../registers/RegisterDialogs';
+import { RenameRegisterDialog } from '../registers/RenameRegisterDialog';
 import { CardTerminalRow, PrintersRow, SyncStatusRow } from './StatusRows';
 
 export function SettingsScreen({
@@ -70,6 +70,7 @@ export function SettingsScreen({
           value={Constants.expoConfig?.version ?? '–'}
         />
       </ListGroup>
+
       {isRenaming && (
         <RenameRegisterDialog register={register} onClose={() => setIsRenaming(false)} />
       )}

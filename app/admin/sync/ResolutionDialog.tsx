@@ -1,20 +1,15 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { FormDialog } from '@/components/FormDialog';
-import { FormTextField } from '@/components/FormTextField';
 import { useRequest } from '@/hooks/use-request';
-import { createTextSchema } from '../form-schemas';
+import { TextDialog } from '../TextDialog';
 
 /** What can be done about one listed item. Each `resolve` rejects if it fails. */
 export interface Resolutions {
   explanation: string;
-  /** The harmless ways out. The first is the primary action. */
+  /** Need no confirmation. The first is the primary action. */
   actions: { label: string; resolve: () => Promise<unknown> }[];
   /** Cannot be undone, so it asks for a reason. */
   finalAction?: { label: string; warning: string; resolve: (reason: string) => Promise<unknown> };
@@ -32,7 +27,17 @@ export function ResolutionDialog(props: ResolutionDialogProps): ReactElement {
   const [chosenLabel, setChosenLabel] = useState<string | null>(null);
 
   if (finalAction && chosenLabel === finalAction.label) {
-    return <ReasonDialog title={title} action={finalAction} onClose={onClose} />;
+    return (
+      <TextDialog
+        isDestructive
+        title={title}
+        message={finalAction.warning}
+        submitLabel={finalAction.label}
+        field={{ label: t('sync.reason'), hint: t('sync.reasonHint') }}
+        onSave={finalAction.resolve}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Dialog
@@ -50,6 +55,7 @@ export function ResolutionDialog(props: ResolutionDialogProps): ReactElement {
               variant={index === 0 ? 'primary' : 'outline'}
               label={label}
               isBusy={isBusy && chosenLabel === label}
+              isDisabled={isBusy}
               onPress={() => {
                 setChosenLabel(label);
                 void sendRequest(() => resolve().then(onClose));
@@ -68,47 +74,5 @@ export function ResolutionDialog(props: ResolutionDialogProps): ReactElement {
         </>
       }
     />
-  );
-}
-
-interface ReasonDialogProps {
-  title: string;
-  action: NonNullable<Resolutions['finalAction']>;
-  onClose: () => void;
-}
-
-function ReasonDialog({ title, action, onClose }: ReasonDialogProps): ReactElement {
-  const { t } = useTranslation();
-  const { isBusy, errorText, sendRequest } = useRequest();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(object({ reason: createTextSchema(t) })),
-    defaultValues: { reason: '' },
-  });
-  const submitForm = handleSubmit(({ reason }) =>
-    sendRequest(() => action.resolve(reason).then(onClose)),
-  );
-
-  return (
-    <FormDialog
-      isVisible
-      isDestructive
-      title={title}
-      message={action.warning}
-      submitLabel={action.label}
-      isBusy={isBusy}
-      isDirty={formState.isDirty}
-      error={errorText}
-      onSubmit={submitForm}
-      onCancel={onClose}
-    >
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('sync.reason')}
-        hint={t('sync.reasonHint')}
-        autoFocus
-        returnKeyType="done"
-      />
-    </FormDialog>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
@@ -10,6 +10,7 @@ import { healthCheckRequested } from '@/core/connection/slice';
 import { reviewQueries } from '@/core/outbox/review-queries';
 import { outboxFlushRequested } from '@/core/outbox/slice';
 import { selectHasRight, selectRegister } from '@/core/session/selectors';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { OrderReviewSections } from './OrderReviewSections';
 import { OutboxSections } from './OutboxSections';
@@ -25,7 +26,7 @@ export function SyncStatusScreen(): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const isManager = useAppSelector((state) => selectHasRight(state, 'manageUsers'));
   const registerName = useAppSelector((state) => selectRegister(state)?.name);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+
   const pollingInterval = useIsFocused() ? POLL_INTERVAL_MS : 0;
   const shop = reviewQueries.useGetShopSyncStatusQuery(undefined, {
     pollingInterval,
@@ -40,18 +41,16 @@ export function SyncStatusScreen(): ReactElement {
     dispatch(healthCheckRequested());
     dispatch(outboxFlushRequested());
   };
-  const refresh = async (): Promise<void> => {
+  const { isRefreshing, refresh } = useRefresh(() => {
     sendNow();
-    setIsRefreshing(true);
     const activeQueries = [shop, review].filter(({ isUninitialized }) => !isUninitialized);
-    await Promise.all(activeQueries.map((query) => query.refetch()));
-    setIsRefreshing(false);
-  };
+    return Promise.all(activeQueries.map((query) => query.refetch()));
+  });
 
   const renderServerSections = (): ReactElement => {
     const error = shop.error ?? review.error;
     if (error) {
-      return <ErrorState error={error} onRetry={() => void refresh()} isRetrying={isRefreshing} />;
+      return <ErrorState error={error} onRetry={refresh} isRetrying={isRefreshing} />;
     }
     if (!shop.data || (isManager && !review.data)) return <SkeletonList rowCount={3} />;
     return (
@@ -75,7 +74,7 @@ export function SyncStatusScreen(): ReactElement {
         />
       }
       isRefreshing={isRefreshing}
-      onRefresh={() => void refresh()}
+      onRefresh={refresh}
     >
       <SyncSummary onSendNow={sendNow} />
       <OutboxSections />

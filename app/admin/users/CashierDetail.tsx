@@ -1,19 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { DetailHeading } from '@/components/DetailHeading';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Text } from '@/components/Text';
 import { saveMasterData } from '@/core/session/administration';
 import { selectCashier, selectCashiers } from '@/core/session/selectors';
 import { type CashierChanges, updateCashierEndpoint } from '@/domain/api/administration';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
-import { NameDialog } from '../NameDialog';
 import { RequestDialog } from '../RequestDialog';
+import { TextDialog } from '../TextDialog';
 import { ResetPinDialog } from './ResetPinDialog';
 import { RightSwitches } from './RightSwitches';
 
@@ -36,17 +36,11 @@ export function CashierDetail({ cashierId }: { cashierId: string }): ReactElemen
 
   return (
     <>
-      <View style={styles.row}>
-        <Avatar name={name} size={56} isSelected={isActive} />
-        <View style={styles.fill}>
-          <Text role="heading" variant="title">
-            {name}
-          </Text>
-          <Text color="muted">
-            {t(isActive ? 'accounts.users.active' : 'accounts.users.deactivated')}
-          </Text>
-        </View>
-      </View>
+      <DetailHeading
+        leading={<Avatar name={name} size={56} isSelected={isActive} />}
+        title={name}
+        subtitle={t(isActive ? 'accounts.users.active' : 'accounts.users.deactivated')}
+      />
       <View style={styles.row}>
         <Button
           variant="outline"
@@ -93,9 +87,10 @@ export function CashierDetail({ cashierId }: { cashierId: string }): ReactElemen
       )}
 
       {openDialog === 'rename' && (
-        <NameDialog
+        <TextDialog
           title={t('accounts.users.rename')}
-          initialName={name}
+          field={{ label: t('accounts.name'), autoCapitalize: 'words' }}
+          initialText={name}
           onSave={(newName) => saveChanges({ name: newName })}
           onClose={closeDialog}
         />
@@ -117,6 +112,6 @@ export function CashierDetail({ cashierId }: { cashierId: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
 });

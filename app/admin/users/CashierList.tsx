@@ -4,7 +4,6 @@ import { Avatar } from '@/components/Avatar';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
-import { StatusPill } from '@/components/StatusPill';
 import { selectCashiers } from '@/core/session/selectors';
 import type { Cashier } from '@/domain/api/accounts';
 import { RIGHTS } from '@/domain/rights';
@@ -27,13 +26,12 @@ export function CashierList({ selectedId, onSelect }: CashierListProps): ReactEl
       key={id}
       leading={<Avatar name={name} size={40} isSelected={id === selectedId} />}
       title={name}
-      caption={t('accounts.users.rightCount', { count: rights.length, total: RIGHTS.length })}
-      trailing={
-        isActive &&
-        rights.includes('manageUsers') && (
-          <StatusPill tone="neutral" label={t('accounts.users.manager')} />
-        )
-      }
+      caption={[
+        isActive && rights.includes('manageUsers') && t('accounts.users.manager'),
+        t('accounts.users.rightCount', { count: rights.length, total: RIGHTS.length }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       hasChevron={selectedId === undefined}
       isSelected={id === selectedId}
       onPress={() => onSelect(id)}

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '@/components/FormDialog';
@@ -24,7 +24,7 @@ export function NewCashierDialog({ onCreated, onClose }: NewCashierDialogProps):
   const dispatch = useAppDispatch();
   const [id] = useState(() => dispatch(createEntityId()));
   const { isBusy, errorText, sendRequest } = useRequest();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: yupResolver(createCashierSchema(t)),
     defaultValues: EMPTY_CASHIER_VALUES,
   });
@@ -36,6 +36,8 @@ export function NewCashierDialog({ onCreated, onClose }: NewCashierDialogProps):
     onCreated(id);
   }
 
+  const submitForm = handleSubmit((values) => sendRequest(() => createCashier(values)));
+
   return (
     <FormDialog
       isVisible
@@ -45,7 +47,7 @@ export function NewCashierDialog({ onCreated, onClose }: NewCashierDialogProps):
       isBusy={isBusy}
       isDirty={formState.isDirty}
       error={errorText}
-      onSubmit={handleSubmit((values) => sendRequest(() => createCashier(values)))}
+      onSubmit={submitForm}
       onCancel={onClose}
     >
       <FormTextField
@@ -55,8 +57,9 @@ export function NewCashierDialog({ onCreated, onClose }: NewCashierDialogProps):
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}
+        onNext={() => setFocus('pin')}
       />
-      <PinFields control={control} />
+      <PinFields control={control} setFocus={setFocus} onSubmit={submitForm} />
     </FormDialog>
   );
 }

@@ -18,7 +18,7 @@ export function ResetPinDialog({ name, onSave, onClose }: ResetPinDialogProps): 
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { isBusy, errorText, sendRequest } = useRequest();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: yupResolver(createPinSchema(t)),
     defaultValues: EMPTY_PIN_VALUES,
   });
@@ -29,6 +29,8 @@ export function ResetPinDialog({ name, onSave, onClose }: ResetPinDialogProps): 
     onClose();
   }
 
+  const submitForm = handleSubmit(({ pin }) => sendRequest(() => savePin(pin)));
+
   return (
     <FormDialog
       isVisible
@@ -37,10 +39,10 @@ export function ResetPinDialog({ name, onSave, onClose }: ResetPinDialogProps): 
       isBusy={isBusy}
       isDirty={formState.isDirty}
       error={errorText}
-      onSubmit={handleSubmit(({ pin }) => sendRequest(() => savePin(pin)))}
+      onSubmit={submitForm}
       onCancel={onClose}
     >
-      <PinFields control={control} />
+      <PinFields control={control} setFocus={setFocus} onSubmit={submitForm} />
     </FormDialog>
   );
 }

@@ -1,9 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
 import { type Right, RIGHTS } from '@/domain/rights';
 import { useToast } from '@/hooks/use-toast';
+import { spacing } from '@/theme/layout';
 
 interface RightSwitchesProps {
   rights: Right[];
@@ -14,13 +18,15 @@ interface RightSwitchesProps {
 
 export function RightSwitches({ rights, isSelf, onSave }: RightSwitchesProps): ReactElement {
   const { t } = useTranslation();
-  const { showError } = useToast();
+  const { showError, hideToast } = useToast();
   const [pendingRights, setPendingRights] = useState<Right[] | null>(null);
   const shownRights = pendingRights ?? rights;
 
   async function saveRight(right: Right, isGranted: boolean): Promise<void> {
     // Each request carries all rights, so two at once could overwrite each other.
     if (pendingRights) return;
+    // The Retry of an earlier failure would restore the rights of that moment.
+    hideToast();
     const otherRights = rights.filter((otherRight) => otherRight !== right);
     const newRights = isGranted ? [...otherRights, right] : otherRights;
     setPendingRights(newRights);
@@ -35,18 +41,21 @@ export function RightSwitches({ rights, isSelf, onSave }: RightSwitchesProps): R
   return (
     <ListGroup>
       {RIGHTS.map((right) => {
-        const isOwnManagerRight = isSelf && right === 'manageUsers';
-        return (
+        const title = t(`accounts.rights.${right}.title`);
+        return isSelf && right === 'manageUsers' ? (
+          <ListRow
+            key={right}
+            title={title}
+            caption={t('accounts.users.ownManagerRight')}
+            trailing={<Icon name="lock-closed-outline" color="muted" style={styles.lock} />}
+          />
+        ) : (
           <SwitchRow
             key={right}
-            title={t(`accounts.rights.${right}.title`)}
-            caption={t(
-              isOwnManagerRight
-                ? 'accounts.users.ownManagerRight'
-                : `accounts.rights.${right}.caption`,
-            )}
+            title={title}
+            caption={t(`accounts.rights.${right}.caption`)}
             value={shownRights.includes(right)}
-            isDisabled={isOwnManagerRight}
+
             onChange={(isGranted) => void saveRight(right, isGranted)}
           />
         );
@@ -54,3 +63,5 @@ export function RightSwitches({ rights, isSelf, onSave }: RightSwitchesProps): R
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ lock: { marginHorizontal: spacing.md } });

@@ -11,7 +11,8 @@ import { DenominationRow } from './DenominationRow';
 
 interface CashCounterProps {
   count: CashCount;
-  onChange: (changes: Partial<CashCount>) => void;
+  /** `isInvalid` is set while the typed amount cannot be parsed. */
+  onChange: (changes: Partial<CashCount>, isInvalid?: boolean) => void;
 }
 
 export function CashCounter({ count, onChange }: CashCounterProps): ReactElement {
@@ -50,7 +51,9 @@ export function CashCounter({ count, onChange }: CashCounterProps): ReactElement
         <AmountField
           label={t('cashBook.close.countedAmount')}
           initialCents={amountCents}
-          onChangeCents={(nextCents) => onChange({ amountCents: nextCents })}
+          onChangeCents={(nextCents) =>
+            onChange({ amountCents: nextCents ?? 0 }, nextCents === null)
+          }
         />
       ) : (
         <View style={styles.groups}>

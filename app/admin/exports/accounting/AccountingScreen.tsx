@@ -13,6 +13,7 @@ import { SkeletonList } from '@/components/Skeleton';
 import { useGetAccountingQuery } from '@/core/exports/queries';
 import type { ExportScreenProps } from '@/core/navigation/export-routes';
 import type { AccountingSettings } from '@/domain/api/accounting';
+import { useRefresh } from '@/hooks/use-refresh';
 import { OfflineEditBanner } from '../../OfflineEditBanner';
 import { FORMAT_ICONS } from '../format-icons';
 import { usePolledRefetch } from '../use-polled-refetch';
@@ -45,6 +46,7 @@ function SettingsCard({ settings, onEdit }: SettingsCardProps): ReactElement {
 export function AccountingScreen({ navigation }: ExportScreenProps<'Accounting'>): ReactElement {
   const { t } = useTranslation();
   const { data: accounting, error, isLoading, isFetching, refetch } = useGetAccountingQuery();
+  const { isRefreshing, refresh } = useRefresh(refetch);
   usePolledRefetch(
     refetch,
     accounting?.transfers.some(({ state }) => state === 'pending') ?? false,
@@ -68,7 +70,8 @@ export function AccountingScreen({ navigation }: ExportScreenProps<'Accounting'>
           />
         )
       }
-      onRefresh={refetch}
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
     >
       {isLoading && <SkeletonList rowCount={4} />}
       {error && !accounting && (

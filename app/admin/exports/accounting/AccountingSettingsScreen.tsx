@@ -4,6 +4,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FormExit } from '@/components/FormExit';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -20,7 +21,6 @@ import {
 import { saveAccountingSettingsEndpoint } from '@/domain/api/accounting';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch } from '@/hooks/use-store';
-import { FormExit } from '../../FormExit';
 import { OfflineEditBanner } from '../../OfflineEditBanner';
 import { AccountFields } from './AccountFields';
 import { ClientFields } from './ClientFields';
@@ -46,7 +46,7 @@ export function AccountingSettingsScreen({
     defaultValues: toSettingsValues(accounting),
   });
   const { value: chart, onChange: setChart } = useController({ control, name: 'chart' }).field;
-  const endsLink = useWatch({
+  const willEndLink = useWatch({
     control,
     compute: (values: SettingsValues) => isEndingLink(values, accounting),
   });
@@ -71,7 +71,7 @@ export function AccountingSettingsScreen({
       banner={<OfflineEditBanner />}
       footer={
         <>
-          {endsLink && <Banner title={t('accounting.endsLink')} />}
+          {willEndLink && <Banner title={t('accounting.endsLink')} />}
           {errorText ? <Banner tone="error" title={errorText} /> : null}
           <Button label={t('common.save')} isBusy={isBusy} onPress={submitForm} />
         </>

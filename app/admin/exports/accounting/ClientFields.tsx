@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '@/components/ChipGroup';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { RadioRow } from '@/components/RadioRow';
@@ -8,7 +9,6 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { ACCOUNTING_VARIANTS } from '@/domain/accounting';
 import { formatMonthName } from '@/domain/months';
 import { useLanguage } from '@/hooks/use-language';
-import { ChipGroup } from '../ChipGroup';
 import type { SettingsValues } from './settings-form';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);

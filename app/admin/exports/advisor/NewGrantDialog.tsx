@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { ChipGroup } from '@/components/ChipGroup';
 import { FormDialog } from '@/components/FormDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { getServerTime } from '@/core/connection/server-time';
@@ -14,7 +15,6 @@ import { useLanguage } from '@/hooks/use-language';
 import { useRequest } from '@/hooks/use-request';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
-import { ChipGroup } from '../ChipGroup';
 import { useRequestIds } from '../use-request-ids';
 
 const DAY_COUNTS = [7, 30, 90, 365];
@@ -61,6 +61,7 @@ export function NewGrantDialog({ onClose }: { onClose: () => void }): ReactEleme
         name="email"
         label={t('advisor.form.email')}
         autoFocus
+        returnKeyType="done"
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
@@ -11,7 +10,7 @@ import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import type { BluetoothDevice } from '@/services/transport/bluetooth';
 import { spacing } from '@/theme/layout';
-import { describeRemedy, isFixableInSettings } from '../printer-text';
+import { describeRemedy } from '../printer-text';
 import type { BluetoothScan } from './use-bluetooth-scan';
 
 function classifySignal(rssi: number): 'strong' | 'medium' | 'weak' {
@@ -73,28 +72,6 @@ export function BluetoothDevices({ scan, onSelect }: BluetoothDevicesProps): Rea
             {t('printing.wizard.connection.searchingMore')}
           </Text>
         </View>
-      )}
-    </>
-  );
-}
-
-interface BluetoothActionsProps {
-  scan: BluetoothScan;
-  onUseLan: () => void;
-}
-
-export function BluetoothActions({ scan, onUseLan }: BluetoothActionsProps): ReactElement {
-  const { t } = useTranslation();
-  const needsSettings = scan.fault !== null && isFixableInSettings(scan.fault);
-  const canRestart = !scan.isScanning && !needsSettings && scan.fault !== 'bluetooth_unsupported';
-  return (
-    <>
-      <Button variant="outline" label={t('printing.wizard.connection.useLan')} onPress={onUseLan} />
-      {needsSettings && (
-        <Button label={t('printing.openSettings')} onPress={() => void Linking.openSettings()} />
-      )}
-      {canRestart && (
-        <Button label={t('printing.wizard.connection.searchAgain')} onPress={scan.restartScan} />
       )}
     </>
   );

@@ -1,15 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { NetworkAddressFields } from '@/components/NetworkAddressFields';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { WizardStepProps } from '@/core/navigation/printer-routes';
 import { DEFAULT_PRINTER_PORT, type PrinterConnection } from '@/domain/api/printers';
 import { useNetworkAddressForm } from '@/hooks/use-network-address-form';
-import { BluetoothActions, BluetoothDevices } from './BluetoothDevices';
-import { useBluetoothScan } from './use-bluetooth-scan';
+import { BluetoothActions } from './BluetoothActions';
+import { BluetoothDevices } from './BluetoothDevices';
 import { StepLayout } from './StepLayout';
+import { useBluetoothScan } from './use-bluetooth-scan';
 
 export function ConnectionStep({
   navigation,
@@ -33,6 +36,8 @@ export function ConnectionStep({
       : { host: '', port: DEFAULT_PRINTER_PORT },
     (address) => continueWith({ type: 'lan', ...address }, t(`printing.kinds.${printer.kind}`)),
   );
+
+  const { isDirty } = useFormState({ control: addressForm.control });
 
   return (
     <StepLayout
@@ -66,6 +71,7 @@ export function ConnectionStep({
           onSelect={({ id, name }) => continueWith({ type: 'bluetooth', deviceId: id }, name)}
         />
       )}
+      <DiscardGuard isDirty={isDirty && isFocused && type === 'lan'} />
     </StepLayout>
   );
 }

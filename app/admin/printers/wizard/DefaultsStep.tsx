@@ -1,22 +1,28 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import type { WizardStepProps } from '@/core/navigation/printer-routes';
+import { createTextSchema } from '../../form-schemas';
 import { DefaultKindSwitches } from '../DefaultKindSwitches';
-import { useNameForm } from '../use-name-form';
-import { useFinishWizard } from './use-finish-wizard';
 import { StepLayout } from './StepLayout';
+import { useFinishWizard } from './use-finish-wizard';
 
 export function DefaultsStep({ navigation, route }: WizardStepProps<'DefaultsStep'>): ReactElement {
   const { t } = useTranslation();
   const [printer, setPrinter] = useState(route.params.printer);
-  const { control, handleSubmit } = useNameForm(printer.name);
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(object({ name: createTextSchema(t) })),
+    defaultValues: { name: printer.name },
+  });
   const { finishWizard, isBusy, errorText } = useFinishWizard();
   const isLastStep = printer.kind !== 'receipt';
 
-  const submit = handleSubmit(async ({ name }) => {
+  const submitForm = handleSubmit(async ({ name }) => {
     if (isLastStep) await finishWizard({ ...printer, name });
     else navigation.navigate('DrawerStep', { printer: { ...printer, name } });
   });
@@ -31,7 +37,7 @@ export function DefaultsStep({ navigation, route }: WizardStepProps<'DefaultsSte
           <Button
             label={t(isLastStep ? 'printing.wizard.save' : 'common.continue')}
             isBusy={isBusy}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }
@@ -41,7 +47,12 @@ export function DefaultsStep({ navigation, route }: WizardStepProps<'DefaultsSte
         isDisabled={isBusy}
         onChange={(defaultKinds) => setPrinter({ ...printer, defaultKinds })}
       />
-      <FormTextField control={control} name="name" label={t('printing.wizard.defaults.name')} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('printing.wizard.defaults.name')}
+        returnKeyType="done"
+      />
     </StepLayout>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { savePrinter } from '@/core/printing/printers';
 import type { PrinterConfig } from '@/domain/api/printers';
+import { useRequest } from '@/hooks/use-request';
 import { useToast } from '@/hooks/use-toast';
-import { usePrinterChange } from '../use-printer-change';
+import { usePrinterChanges } from '../use-printer-changes';
 
 interface FinishWizard {
   /** Saves `printer` and closes the wizard. After a failure the step stays open. */
@@ -16,13 +16,14 @@ export function useFinishWizard(): FinishWizard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { submitChange, isBusy, errorText } = usePrinterChange();
+  const { saveConfig } = usePrinterChanges();
+  const { sendRequest, isBusy, errorText } = useRequest();
 
-  async function finishWizard(printer: PrinterConfig): Promise<void> {
-    if (!(await submitChange(savePrinter(printer)))) return;
+  async function saveAndClose(printer: PrinterConfig): Promise<void> {
+    await saveConfig(printer);
     showToast(t('printing.toasts.saved', { name: printer.name }));
     navigation.getParent()?.goBack();
   }
 
-  return { finishWizard, isBusy, errorText };
+  return { finishWizard: (printer) => sendRequest(() => saveAndClose(printer)), isBusy, errorText };
 }

@@ -5,32 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormDialog } from '@/components/FormDialog';
 import { FormTextField } from '@/components/FormTextField';
+import type { TextFieldProps } from '@/components/TextField';
 import { useRequest } from '@/hooks/use-request';
 import { createTextSchema } from './form-schemas';
 
-interface NameDialogProps {
+interface TextDialogProps {
   title: string;
   message?: string;
   submitLabel?: string;
-  initialName: string;
-  onSave: (name: string) => Promise<unknown>;
+  isDestructive?: boolean;
+  field: Pick<TextFieldProps, 'label' | 'hint' | 'autoCapitalize' | 'multiline'>;
+  initialText?: string;
+  onSave: (text: string) => Promise<unknown>;
   /** Called after saving and after cancelling. */
   onClose: () => void;
 }
 
-export function NameDialog({
-  initialName,
+/** Asks for one required text, and stays open with the reason if saving fails. */
+export function TextDialog({
+  field,
+  initialText = '',
   onSave,
   onClose,
   ...dialogProps
-}: NameDialogProps): ReactElement {
+}: TextDialogProps): ReactElement {
   const { t } = useTranslation();
   const { isBusy, errorText, sendRequest } = useRequest();
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(object({ name: createTextSchema(t) })),
-    defaultValues: { name: initialName },
+    resolver: yupResolver(object({ text: createTextSchema(t) })),
+    defaultValues: { text: initialText },
   });
-  const submitForm = handleSubmit(({ name }) => sendRequest(() => onSave(name).then(onClose)));
+  const submitForm = handleSubmit(({ text }) => sendRequest(() => onSave(text).then(onClose)));
 
   return (
     <FormDialog
@@ -43,11 +48,10 @@ export function NameDialog({
       onCancel={onClose}
     >
       <FormTextField
+        {...field}
         control={control}
-        name="name"
-        label={t('accounts.name')}
+        name="text"
         autoFocus
-        autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
       />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { SectionLabel } from '@/components/SectionLabel';
 import { spacing } from '@/theme/layout';
+import { Chip } from './Chip';
+import { SectionLabel } from './SectionLabel';
 
 interface ChipGroupProps<Value> {
   label: string;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
-import { DiscardGuard } from '@/components/DiscardGuard';
+import { type ReactElement, useEffect } from 'react';
+import { DiscardGuard } from './DiscardGuard';
 
 /** Closes a form's screen once it is saved, and until then asks before input is discarded. */
 export function FormExit({

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedListScreen } from '@/components/PagedListScreen';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { PagedList } from '@/components/PagedList';
 import { useListAccessesInfiniteQuery } from '@/core/exports/queries';
-import type { ExportScreenProps } from '@/core/navigation/export-routes';
 import type { AdvisorResource } from '@/domain/advisor';
 import type { AdvisorAccess } from '@/domain/api/advisor';
 import { useFormat } from '@/hooks/use-format';
@@ -39,23 +37,20 @@ function AccessRow({ access }: { access: AdvisorAccess }): ReactElement {
   );
 }
 
-export function AccessLogScreen({
-  navigation,
-  route,
-}: ExportScreenProps<'AdvisorAccesses'>): ReactElement {
-  const { grantId, email } = route.params;
+interface AccessLogProps {
+  grantId: string;
+  header: ReactElement;
+}
+
+export function AccessLog({ grantId, header }: AccessLogProps): ReactElement {
   const { t } = useTranslation();
   const query = useListAccessesInfiniteQuery(grantId);
-  const accesses = query.data?.pages.flatMap((page) => page.accesses);
-
   return (
-    <PagedListScreen
-      header={
-        <ScreenHeader title={t('advisor.log.title')} subtitle={email} onBack={navigation.goBack} />
-      }
+    <PagedList
       query={query}
-      items={accesses?.map((access) => ({ id: String(access.id), access }))}
-      renderRow={({ access }) => <AccessRow access={access} />}
+      items={query.currentData?.pages.flatMap(({ accesses }) => accesses)}
+      renderRow={(access) => <AccessRow access={access} />}
+      header={header}
       emptyState={
         <EmptyState
           icon="eye-outline"

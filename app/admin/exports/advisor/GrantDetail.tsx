@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import { Button } from '@/components/Button';
+import { DetailHeading } from '@/components/DetailHeading';
+import { IconBadge } from '@/components/IconBadge';
 import { KeyValueRow } from '@/components/KeyValueRow';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { StatusPill } from '@/components/StatusPill';
+import { SectionLabel } from '@/components/SectionLabel';
 import { sendChange } from '@/core/exports/queries';
 import { type AdvisorGrant, revokeGrantEndpoint } from '@/domain/api/advisor';
 import { useFormat } from '@/hooks/use-format';
@@ -13,50 +14,32 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { RequestDialog } from '../../RequestDialog';
 import { CardActions } from '../CardActions';
+import { AccessLog } from './AccessLog';
 
-interface GrantCardProps {
-  grant: AdvisorGrant;
-  onOpenLog: () => void;
-}
-
-export function GrantCard({ grant, onOpenLog }: GrantCardProps): ReactElement {
+/** A grant's state and actions above its access log, for a `bare` screen. */
+export function GrantDetail({ grant }: { grant: AdvisorGrant }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatDate } = useFormat();
   const { showError } = useToast();
   const [isRevoking, setIsRevoking] = useState(false);
-  const { id, email, state, mailState, url, expiresAt, revokedAt, lastAccessAt } = grant;
+  const { id, email, state, mailState, url, expiresAt, revokedAt } = grant;
   const isActive = state === 'active';
 
-  return (
+  const header = (
     <>
+      <DetailHeading
+        leading={
+          <IconBadge icon="person-outline" tone={isActive ? 'success' : 'neutral'} size={56} />
+        }
+        title={email}
+        subtitle={t(isActive ? `advisor.mailStates.${mailState}` : `advisor.states.${state}`)}
+      />
       <ListGroup>
-        <ListRow
-          title={email}
-          caption={isActive ? t(`advisor.mailStates.${mailState}`) : undefined}
-          trailing={
-            <StatusPill
-              tone={isActive ? 'success' : 'neutral'}
-              label={t(`advisor.states.${state}`)}
-            />
-          }
-        />
         <KeyValueRow
           isInset
           label={t(`advisor.endDates.${state}`)}
           value={formatDate(revokedAt ?? expiresAt)}
-        />
-        <ListRow
-          icon="eye-outline"
-          tone={isActive ? 'primary' : 'neutral'}
-          title={t('advisor.log.title')}
-          caption={
-            lastAccessAt
-              ? t('advisor.lastAccess', { date: formatDate(lastAccessAt, 'dateTime') })
-              : t('advisor.log.emptyTitle')
-          }
-          hasChevron
-          onPress={onOpenLog}
         />
         {url !== null && (
           <CardActions>
@@ -64,7 +47,6 @@ export function GrantCard({ grant, onOpenLog }: GrantCardProps): ReactElement {
               variant="text"
               size="small"
               label={t('advisor.revoke')}
-              accessibilityLabel={`${t('advisor.revoke')}: ${email}`}
               onPress={() => setIsRevoking(true)}
             />
             <Button
@@ -72,12 +54,18 @@ export function GrantCard({ grant, onOpenLog }: GrantCardProps): ReactElement {
               size="small"
               icon="share-outline"
               label={t('advisor.share')}
-              accessibilityLabel={`${t('advisor.share')}: ${email}`}
               onPress={() => void Share.share({ message: url }).catch(showError)}
             />
           </CardActions>
         )}
       </ListGroup>
+      <SectionLabel>{t('advisor.log.title')}</SectionLabel>
+    </>
+  );
+
+  return (
+    <>
+      <AccessLog grantId={id} header={header} />
       {isRevoking && (
         <RequestDialog
           title={t('advisor.revokeTitle')}
