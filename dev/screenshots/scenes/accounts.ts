@@ -10,6 +10,7 @@ import type { Scenes } from '@/dev/screenshots/scene';
 import { MAX_PIN_ATTEMPTS } from '@/domain/pin';
 import { createOrganisation } from '@/server/src/accounts/organisations';
 import { addCashbox } from '@/server/src/fiscal/cashboxes';
+import { playUnavailableStates, pressText } from '../office-steps';
 
 const NEW_LOGIN = { email: 'kasse@kammerspiele.example', password: 'foyer-development' };
 const NEW_ORGANISATION = { name: 'Kammerspiele Leipzig', ...NEW_LOGIN };
@@ -22,6 +23,11 @@ export const scenes: Scenes = {
     await submitLogin(app, t, { ...NEW_LOGIN, password: 'wrong' });
     await app.waitForText(t('errors.wrong_login'));
     await capture('login-refused');
+    await app.stallRequests('/auth/login');
+    await submitLogin(app, t, NEW_LOGIN);
+    await capture('login-busy');
+    await app.page.unrouteAll();
+    await app.page.reload();
     await submitLogin(app, t, NEW_LOGIN);
     await app.waitForText(t('accounts.checklist.title'));
     await capture('checklist-new');
@@ -90,6 +96,7 @@ export const scenes: Scenes = {
 
     await app.press(t('accounts.switchAccount'));
     await app.press(t('accounts.list.add'));
+    await capture('add-account');
     await submitLogin(app, t, NEW_LOGIN);
     await app.press(t('accounts.switchAccount'));
     await app.press(`${t('accounts.signOut.confirm')}: ${NEW_ORGANISATION.name}`);
@@ -97,5 +104,34 @@ export const scenes: Scenes = {
     await app.press(t('accounts.signOut.confirm'));
     await app.waitForText(new RegExp(t('accounts.list.signedOut')));
     await capture('account-list');
+    await app.press(`${t('common.remove')}: ${NEW_ORGANISATION.name}`);
+    await capture('remove-account');
+    await app.press(t('common.cancel'));
+    await pressText(app, NEW_ORGANISATION.name);
+    await capture('login-again');
+  },
+
+  async 'register choice'(context) {
+    const { backend, openApp, capture, t } = context;
+    const { login, cashiers, signInDevice } = backend.organisation;
+    await signInDevice();
+    const app = await openApp({ role: null });
+    await submitLogin(app, t, login);
+    const signInCashier = async (): Promise<void> => {
+      await app.press(cashiers.cashier.name);
+      await submitPin(app, t, cashiers.cashier.pin);
+      await app.waitForText(t('accounts.chooseRegister.title'));
+    };
+    await playUnavailableStates(context, async ({ blockRequests, captureState }) => {
+      await blockRequests(app, '/registers');
+      await signInCashier();
+      await captureState(app, 'choose-register');
+      await app.press(t('common.switchCashier', { name: cashiers.cashier.name }));
+      await app.page.unrouteAll();
+      await app.page.reload();
+    });
+    await signInCashier();
+    await app.waitForText(t('accounts.chooseRegister.managerHint'));
+    await capture('choose-register-cashier');
   },
 };

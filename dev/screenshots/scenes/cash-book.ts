@@ -1,3 +1,4 @@
+import { recordOpeningFloat } from '@/core/cash-book/movements';
 import type { ApiDevice } from '@/dev/backend/api-device';
 import type { AppDriver } from '@/dev/browser/app-driver';
 import type { SeededBackend } from '@/dev/browser/open-app';
@@ -7,6 +8,7 @@ import { buildOrder, buildPaidOrder, findCatalogueItem } from '@/dev/seed/orders
 import { endBindingEndpoint } from '@/domain/api/administration';
 import { type Payment, submitOrderEndpoint } from '@/domain/api/orders';
 import { formatCompactCents } from '@/domain/money';
+import { playUnavailableStates, pressText } from '../office-steps';
 
 const HOUR_MS = 3_600_000;
 const SALES_PER_HOUR = [1, 2, 4, 2, 1, 3, 6, 3];
@@ -63,7 +65,7 @@ async function seedTrading(backend: SeededBackend): Promise<string> {
 
 async function takeOutCash(app: AppDriver, { t }: SceneContext): Promise<void> {
   await app.press(t('cashBook.entryTypes.cash_out'));
-  await app.fill(t('cashBook.movement.amount'), '2000');
+  await app.fill(t('cashBook.movement.amount'), '20');
   await app.fill(t('cashBook.movement.reason'), t('cashBook.movement.placeholders.cash_out'));
   await app.press(/20[.,]00/);
   await app.press(t('common.close'));
@@ -110,8 +112,7 @@ export const scenes: Scenes = {
     await app.press(t('cashBook.close.confirm'));
     await app.waitForText(t('cashBook.report.closedTitle'));
     await capture('day-closed');
-    await app.getControl(t('cashBook.report.entries')).scrollIntoViewIfNeeded();
-    await capture('z-report-details');
+
     await app.press(t('cashBook.report.entries'));
     await app.waitForText(t('cashBook.entryTypes.day_close'));
     await capture('day-entries');
@@ -120,14 +121,20 @@ export const scenes: Scenes = {
     await app.waitForText(t('cashBook.pastDays'));
     await capture('no-open-day');
     await app.press(t('cashBook.pastDays'));
+    await app.waitForText(t('cashBook.days.balanced'));
+    if (isTablet) await app.waitForText(t('cashBook.report.byPayment'));
     await capture('past-days');
   },
 
   async 'cash out and offline'(context) {
     const { backend, capture, t } = context;
     const app = await openDayWithFloat(context);
+    await app.press(t('cashBook.entryTypes.cash_in'));
+    await app.fill(t('cashBook.movement.amount'), '1.250');
+    await capture('cash-in-ambiguous');
+    await app.press(t('common.back'));
     await app.press(t('cashBook.entryTypes.cash_out'));
-    await app.fill(t('cashBook.movement.amount'), '25000');
+    await app.fill(t('cashBook.movement.amount'), '250');
     await app.press(/250[.,]00/);
     await app.waitForText(t('cashBook.movement.reasonRequired'));
     await capture('cash-out-invalid');
@@ -144,7 +151,7 @@ export const scenes: Scenes = {
     await capture('cash-book-offline');
     await app.press(t('cashBook.close.title'));
     await app.press(t('cashBook.close.modes.amount'));
-    await app.fill(t('cashBook.close.countedAmount'), '18000');
+    await app.fill(t('cashBook.close.countedAmount'), '180');
     await capture('day-close-blocked');
   },
 
@@ -177,23 +184,46 @@ export const scenes: Scenes = {
     await capture('fiscal-notification');
   },
 
-  async 'loading and error'({ openApp, capture, t }) {
-    const app = await openApp();
-    await app.stallRequests('/business-days');
-    await app.selectTab('cashBook');
-    await app.press(t('cashBook.closed.action'));
-    await app.press(t('cashBook.float.submitEmpty'));
-    await app.press(t('cashBook.pastDays'));
-    await capture('past-days-loading');
-    await app.press(t('common.back'));
-    await app.failRequests('/business-days');
-    await app.failRequests('/cash-book');
-    await app.page.reload();
+  async unavailable(context) {
+    const { backend, openApp, t } = context;
+    await playUnavailableStates(context, async ({ blockRequests, captureState }) => {
+      const device = await backend.organisation.signInDevice();
+      await sendFloat(device, 20_000);
+      await sendDayClose(device);
+      await device.call(endBindingEndpoint, { params: { id: device.binding.id } });
+      const app = await openApp({ registerId: device.registerId });
+      await app.selectTab('cashBook');
+      await app.waitForText(t('cashBook.pastDays'));
+      await blockRequests(app, '/business-days/');
+      await pressText(app, t('cashBook.days.balanced'));
+      await captureState(app, 'z-report');
+
+      const newApp = await openApp({
+        async beforeLoad(loadingApp) {
+          await loadingApp.page.addInitScript("localStorage.removeItem('persist:cashBook')");
+          await blockRequests(loadingApp, '/cash-book');
+        },
+      });
+      await newApp.selectTab('cashBook');
+      await captureState(newApp, 'cash-book');
+    });
+  },
+
+  async outdated(context) {
+    const { openApp, capture, t } = context;
+    await playUnavailableStates(context, async ({ blockRequests, captureState }) => {
+      const app = await openApp({ prepare: (store) => store.dispatch(recordOpeningFloat(20_000)) });
+      await app.selectTab('cashBook');
+      await blockRequests(app, '/business-days');
+      await app.press(t('cashBook.pastDays'));
+      await captureState(app, 'past-days');
+    });
+    const app = await openApp({
+      prepare: (store) => store.dispatch(recordOpeningFloat(20_000)),
+      beforeLoad: (loadingApp) => loadingApp.failRequests('/cash-book'),
+    });
     await app.selectTab('cashBook');
     await app.waitForText(t('cashBook.outdated'));
     await capture('cash-book-outdated');
-    await app.press(t('cashBook.pastDays'));
-    await app.waitForText(t('common.loadFailed'));
-    await capture('past-days-error');
   },
 };

@@ -15,6 +15,7 @@ import { revokeGrantEndpoint } from '@/domain/api/advisor';
 import type { ExportJob } from '@/domain/api/exports';
 import { type DateRange, getPresetRange } from '@/domain/date-range';
 import { toIsoDate } from '@/domain/dates';
+import { openMoreRows, playUnavailableStates, pressText } from '../office-steps';
 import type { SceneContext, Scenes } from '../scene';
 
 async function seedClosedDay({ backend }: SceneContext): Promise<ApiDevice> {
@@ -39,15 +40,9 @@ function getThisYear(): DateRange {
   return getPresetRange('thisYear', toIsoDate(Date.now(), 'Europe/Berlin'));
 }
 
-/** Presses the last visible element with this text, such as the title of a row. */
-function pressText({ page }: AppDriver, text: string): Promise<void> {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
-}
-
 async function openArchive({ openApp, t }: SceneContext): Promise<AppDriver> {
   const app = await openApp();
-  await app.selectTab('more');
-  await pressText(app, t('exportArchive.title'));
+  await openMoreRows(app, t('exportArchive.title'));
   return app;
 }
 
@@ -101,7 +96,7 @@ export const scenes: Scenes = {
     const downloadName = new RegExp(`^${t('exportArchive.download')}: TSE-TAR, [^·]*$`);
     await app.page.getByRole('button', { name: downloadName }).nth(1).waitFor();
     await capture('archive');
-    await pressText(app, t('exportArchive.formats.dsfinvk.title'));
+    await app.press(/^DSFinV-K.*SHA-256/s);
     await capture('file');
     await app.press(t('common.close'));
     backend.gateway.setNetworkState('refused');
@@ -109,15 +104,19 @@ export const scenes: Scenes = {
     await capture('archive offline');
   },
 
-  async 'archive unavailable'({ openApp, capture, t }) {
-    for (const state of ['loading', 'error'] as const) {
+  unavailable: (context) =>
+    playUnavailableStates(context, async ({ blockRequests, captureState }) => {
+      const { openApp, t } = context;
       const app = await openApp();
-      await (state === 'loading' ? app.stallRequests('/exports') : app.failRequests('/exports'));
-      await app.selectTab('more');
-      await pressText(app, t('exportArchive.title'));
-      await capture(`archive ${state}`);
-    }
-  },
+      await blockRequests(app, '/exports', '/accounting', '/advisor-grants');
+      await openMoreRows(app, t('exportArchive.title'));
+      await captureState(app, 'archive');
+      for (const key of ['accounting', 'advisor'] as const) {
+        await pressText(app, t(`${key}.title`));
+        await captureState(app, key);
+        await app.press(t('common.back'));
+      }
+    }),
 
   async accounting(scene) {
     const { backend, capture, t, language } = scene;
@@ -132,7 +131,7 @@ export const scenes: Scenes = {
     await capture('accounting settings');
     await app.fill(t('accounting.clientNumber'), '55003');
     await app.fill(t('accounting.accounts.revenue7'), '8301');
-    await capture('accounting accounts');
+
     await app.press(t('common.save'));
     await app.waitForText(t('accounting.links.not_linked.title'));
     await capture('accounting not linked');
@@ -167,7 +166,12 @@ export const scenes: Scenes = {
     await app.press(t('advisor.form.submit'));
     await app.waitForText(t('advisor.mailStates.sent'));
     await capture('advisor grants');
-    await pressText(app, t('advisor.log.title'));
+    await app.press(/^kanzlei@/);
+    await app.press(t('advisor.revoke'));
+    await capture('advisor revoke');
+    await app.press(t('common.cancel'));
+    if (!scene.isTablet) await app.press(t('common.back'));
+    await app.press(/^b\.sommer@/);
     await app.waitForText(t('advisor.log.resources.download'));
     await capture('advisor access log');
 
@@ -176,6 +180,9 @@ export const scenes: Scenes = {
     await page.setExtraHTTPHeaders({ 'accept-language': language });
     await page.goto(`${activeGrant.url}`);
     await capture('advisor page archive');
+    await page.goto(`${activeGrant.url}?to=2020-12-31`);
+    await capture('advisor page empty');
+    await page.goBack();
     await page.getByRole('link', { name: t('advisor.page.closings') }).click();
     await capture('advisor page closings');
     await page.getByRole('link', { name: t('cashBook.title') }).click();

@@ -8,20 +8,12 @@ import { RECEIPT_INPUT, TICKET_INPUT } from '@/dev/fakes/documents';
 import { buildReceiptDocument } from '@/domain/documents/receipt';
 import { buildTicketDocument } from '@/domain/documents/ticket';
 import type { Translator } from '@/locales';
+import { openMoreRows, playUnavailableStates, pressText } from '../office-steps';
 import type { Scenes } from '../scene';
-
-function startingWith(text: string): RegExp {
-  return new RegExp(`^${text}`);
-}
-
-async function openPrinters(app: AppDriver, t: Translator): Promise<void> {
-  await app.selectTab('more');
-  await app.press(startingWith(t('printing.title')));
-}
 
 async function openConnectionStep(app: AppDriver, t: Translator): Promise<void> {
   await app.press(t('printing.list.add'));
-  await app.press(startingWith(t('printing.kinds.receipt')));
+  await pressText(app, t('printing.kinds.receipt'));
 }
 
 async function addTicketPrinter(store: NodeStore): Promise<void> {
@@ -55,12 +47,12 @@ export const scenes: Scenes = {
   async wizard({ backend, openApp, capture, t }) {
     const register = await backend.organisation.addRegister({ printer: null });
     const app = await openApp({ registerId: register.id });
-    await openPrinters(app, t);
+    await openMoreRows(app, t('printing.title'));
     await app.waitForText(t('printing.list.emptyTitle'));
     await capture('empty');
     await app.press(t('printing.list.add'));
     await capture('wizard-1-kind');
-    await app.press(startingWith(t('printing.kinds.receipt')));
+    await pressText(app, t('printing.kinds.receipt'));
     await app.press(t('printing.connections.bluetooth'));
     await capture('wizard-2-bluetooth');
     await app.press(t('printing.wizard.connection.useLan'));
@@ -89,7 +81,6 @@ export const scenes: Scenes = {
     backend.gateway.setNetworkState('connected');
     await app.press(t('printing.wizard.save'));
     await app.waitForText(t('printing.health.ready'));
-    await capture('saved');
   },
 
   async bluetooth({ openApp, capture, t }) {
@@ -100,27 +91,26 @@ export const scenes: Scenes = {
     };
     for (const [name, parameters] of Object.entries(states)) {
       const app = await openApp({ parameters });
-      await openPrinters(app, t);
+      await openMoreRows(app, t('printing.title'));
       await openConnectionStep(app, t);
       await app.press(t('printing.connections.bluetooth'));
       await capture(`wizard-2-bluetooth-${name}`);
     }
   },
 
-  async 'first load'({ openApp, capture, t }) {
-    for (const fault of ['stallRequests', 'failRequests'] as const) {
-      const app = await openApp({
+  unavailable: (context) =>
+    playUnavailableStates(context, async ({ blockRequests, captureState }) => {
+      const app = await context.openApp({
         async beforeLoad(loadingApp) {
           await loadingApp.page.addInitScript("localStorage.removeItem('persist:printing')");
-          await loadingApp[fault]('/printers');
+          await blockRequests(loadingApp, '/printers');
         },
       });
-      await openPrinters(app, t);
-      await capture(fault === 'stallRequests' ? 'list-loading' : 'list-error');
-    }
-  },
+      await openMoreRows(app, context.t('printing.title'));
+      await captureState(app, 'list');
+    }),
 
-  async queue({ backend, openApp, capture, t }) {
+  async queue({ backend, openApp, capture, t, isTablet }) {
     let printerName = '';
     const app = await openApp({
       async prepare(store) {
@@ -131,22 +121,20 @@ export const scenes: Scenes = {
         await enqueueFailingSale(store, 'R1-004182');
       },
     });
-    await app.waitForText(startingWith(t('printing.faults.paper_out')));
+    await app.waitForText(new RegExp(`^${t('printing.faults.paper_out')}`));
     await capture('failure-toast');
     await app.getControl(t('common.retry')).waitFor({ state: 'hidden' });
-    await openPrinters(app, t);
+    await openMoreRows(app, t('printing.title'));
     await app.waitForText(t('printing.health.paper_out'));
     await capture('list');
-    await app.press(startingWith(printerName));
+    await app.press(isTablet ? /^TM-P80II/ : new RegExp(`^${printerName}`));
     await capture('detail');
-    await app.press(startingWith(t('printing.detail.name')));
-    await capture('rename');
-    await app.press(t('common.cancel'));
+
     await app.press(t('printing.detail.remove'));
     await capture('remove');
     await app.press(t('common.cancel'));
-    await app.press(t('common.back'));
-    await app.press(startingWith(t('printing.queue.title')));
+    if (!isTablet) await app.press(t('common.back'));
+    await pressText(app, t('printing.queue.title'));
     await capture('queue');
     await app.press(t('printing.queue.discardAll'));
     await capture('queue-discard');

@@ -1,19 +1,13 @@
 import { payCash } from '@/core/checkout/commit-payment';
-import type { AppDriver } from '@/dev/browser/app-driver';
 import { fillCart } from '@/dev/seed/cart';
 import { seedOrdersForReview, seedRejectedSale } from '@/dev/seed/sync-problems';
-import type { Translator } from '@/locales';
+import { openMoreRows, playUnavailableStates } from '../office-steps';
 import type { Scenes } from '../scene';
-
-async function openSyncStatus(app: AppDriver, t: Translator): Promise<void> {
-  await app.selectTab('more');
-  await app.press(new RegExp(`^${t('sync.title')}`));
-}
 
 export const scenes: Scenes = {
   async 'sync status'({ backend, openApp, capture, t }) {
     const syncedApp = await openApp();
-    await openSyncStatus(syncedApp, t);
+    await openMoreRows(syncedApp, t('sync.title'));
     await syncedApp.waitForText(t('sync.review.allClear'));
     await capture('synced');
 
@@ -29,11 +23,6 @@ export const scenes: Scenes = {
     await app.press(t('sync.entries.discard'));
     await capture('discard');
 
-    const failingApp = await openApp({ beforeLoad: (driver) => driver.failRequests('/shop-sync') });
-    await openSyncStatus(failingApp, t);
-    await failingApp.waitForText(t('common.loadFailed'));
-    await capture('error');
-
     const offlineApp = await openApp({
       async prepare(store) {
         for (const quantity of [2, 1, 4]) {
@@ -43,8 +32,16 @@ export const scenes: Scenes = {
         }
       },
     });
-    await openSyncStatus(offlineApp, t);
+    await openMoreRows(offlineApp, t('sync.title'));
     await offlineApp.waitForText(t('sync.summary.offlineHint'));
     await capture('offline');
   },
+
+  unavailable: (context) =>
+    playUnavailableStates(context, async ({ blockRequests, captureState }) => {
+      const app = await context.openApp();
+      await blockRequests(app, '/shop-sync');
+      await openMoreRows(app, context.t('sync.title'));
+      await captureState(app, 'status');
+    }),
 };
