@@ -24,7 +24,7 @@ function syncQuota(changes: Partial<Quota>): Promise<void> {
   return register.store.dispatch(refreshCatalogue());
 }
 
-it('adds two tickets for two taps within 80 ms (F4)', async () => {
+it('adds two tickets for two taps within 80 ms', async () => {
   register.addTickets(1);
   await advanceTime(80);
   register.addTickets(1);

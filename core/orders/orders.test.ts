@@ -155,7 +155,7 @@ it('finds a recent sale offline by its number without zeros', async () => {
   expect(orders).toMatchObject([{ id }]);
 });
 
-it('does not reprint offline a ticket that this device has cancelled (F19)', async () => {
+it('does not reprint offline a ticket that this device has cancelled', async () => {
   const order = await sellTicket();
   await store.dispatch(cancelOrder(order, { id: randomUUID(), reason: 'Ill' }));
   await waitForPrintouts(1);

@@ -36,7 +36,7 @@ describe.each([
     expect(reprint.text).toContain('Reprint');
   });
 
-  it('prints commands in the holder name and the event title as text (F17)', async () => {
+  it('prints commands in the holder name and the event title as text', async () => {
     const ticket = { ...TICKET_INPUT.ticket, holderName: '←p022' };
     const order = { eventTitle: '\x1bp022 <script>', venue: '=1+1' };
 

@@ -105,7 +105,7 @@ describe('outcomes', () => {
     expect(await getOutcome(code, { id })).toBe('valid');
   });
 
-  it('says cancelled for a cancelled box-office ticket (F19)', async () => {
+  it('says cancelled for a cancelled box-office ticket', async () => {
     const { orderId, code } = await sellAtBoxOffice();
     await cancelOrder(orderId);
     expect(await getOutcome(code)).toBe('cancelled');

@@ -51,12 +51,12 @@ describe('by name or e-mail', () => {
   });
 
   it.each([
-    ['(F12) MÜLLER', 'MÜLLER', 'Paul Müller'],
-    ['(F12) mueller', 'mueller', 'Paul Müller'],
-    ['(F12) muller', 'muller', 'Paul Müller'],
-    ['(F12) a decomposed umlaut', 'Mu\u0308ller', 'Paul Müller'],
-    ['(F12) ss for ß', 'strauss', 'Jan Strauß'],
-    ['(F13) words in another order', 'heide anna', 'Anna von der Heide'],
+    ['MÜLLER', 'MÜLLER', 'Paul Müller'],
+    ['mueller', 'mueller', 'Paul Müller'],
+    ['muller', 'muller', 'Paul Müller'],
+    ['a decomposed umlaut', 'Mu\u0308ller', 'Paul Müller'],
+    ['ss for ß', 'strauss', 'Jan Strauß'],
+    ['words in another order', 'heide anna', 'Anna von der Heide'],
     ['stray spaces and a comma', '  Müller ,  Paul ', 'Paul Müller'],
     ['the start of each word', 'p mül', 'Paul Müller'],
     ['a name without its apostrophe', 'obrien siobhan', "Siobhán O'Brien"],
