@@ -3,7 +3,8 @@ import { createReadStream } from 'node:fs';
 import { calculateRetainUntil } from '@/domain/retention';
 import type { Database, DatabaseTransaction } from '../database/schema';
 
-const CHUNK_BYTES = 1024 * 1024;
+/** The driver allocates about ten times a chunk's size to read it. */
+const CHUNK_BYTES = 128 * 1024;
 
 export interface NewArchiveFile {
   id: string;

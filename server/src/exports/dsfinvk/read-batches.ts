@@ -6,21 +6,19 @@ import type { Batch } from './write-batch';
 /** Bounds the memory of a batch, and the time for which it occupies the worker thread. */
 const BATCH_SIZE = 200;
 
-interface ReceiptPage {
-  receiptsJson: string;
-  receiptCount: number;
-  lastBonId: number;
+interface ReceiptRow {
+  bonId: number;
+  json: string;
 }
 
-/** The column names are the properties of `Receipt`. */
-async function readReceiptPage(
+/** The inner column names are the properties of `Receipt`. */
+async function listReceipts(
   database: Database,
   businessDayId: string,
   afterBonId: number,
-): Promise<ReceiptPage> {
-  const { rows } = await sql<ReceiptPage>`
-    select coalesce(json_agg(receipt order by "bonId"), '[]')::text as receipts_json,
-      count(*) as receipt_count, coalesce(max("bonId"), 0) as last_bon_id
+): Promise<ReceiptRow[]> {
+  const { rows } = await sql<ReceiptRow>`
+    select "bonId" as bon_id, to_json(receipt)::text as json
     from (
       select record.type, bon_id as "bonId", bon_nr as "bonNr", receipt_number as "receiptNumber",
         cashier_id as "cashierId", cashier_name as "cashierName", started_at as "startedAt",
@@ -40,8 +38,9 @@ async function readReceiptPage(
       left join fiscal_results on record_id = record.id
       where business_day_id = ${businessDayId} and bon_id > ${afterBonId}
       order by bon_id
-      limit ${sql.lit(BATCH_SIZE)}) receipt`.execute(database);
-  return rows[0] as ReceiptPage;
+      limit ${sql.lit(BATCH_SIZE)}) receipt
+    order by "bonId"`.execute(database);
+  return rows;
 }
 
 /** In the order of `closings` and then of `bonId`. A closing's last batch can be empty. */
@@ -50,10 +49,10 @@ export async function* readBatches(database: Database, closings: Closing[]): Asy
     let afterBonId = 0;
     let isLastOfClosing = false;
     while (!isLastOfClosing) {
-      const page = await readReceiptPage(database, closing.businessDayId, afterBonId);
-      afterBonId = page.lastBonId;
-      isLastOfClosing = page.receiptCount < BATCH_SIZE;
-      yield { closing, receiptsJson: page.receiptsJson, isLastOfClosing };
+      const rows = await listReceipts(database, closing.businessDayId, afterBonId);
+      afterBonId = rows.at(-1)?.bonId ?? afterBonId;
+      isLastOfClosing = rows.length < BATCH_SIZE;
+      yield { closing, jsonReceipts: rows.map(({ json }) => json), isLastOfClosing };
     }
   }
 }

@@ -12,8 +12,8 @@ import { createTimestampFormatter } from './values';
 /** Consecutive receipts of one closing. */
 export interface Batch {
   closing: Closing;
-  /** A `Receipt[]`. As text, it costs the main thread neither parsing nor copying of objects. */
-  receiptsJson: string;
+  /** Each is a `Receipt`. As text, it costs the main thread neither parsing nor object copies. */
+  jsonReceipts: string[];
   isLastOfClosing: boolean;
 }
 
@@ -35,7 +35,8 @@ export function writeBatch(input: BatchInput): ClosingTotals {
   const key = { Z_KASSE_ID: registerId, Z_ERSTELLUNG: formatTimestamp(closedAt), Z_NR: zNumber };
   const scope: ClosingScope = { key, tseDevices, formatTimestamp, addRow };
 
-  for (const receipt of JSON.parse(input.receiptsJson) as Receipt[]) {
+  for (const json of input.jsonReceipts) {
+    const receipt = JSON.parse(json) as Receipt;
     addReceiptRows(scope, receipt);
     addToTotals(totals, receipt);
   }
