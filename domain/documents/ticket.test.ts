@@ -56,3 +56,12 @@ it('truncates a long title on a plastic card', async () => {
 
   expect(lines[1]).toBe('Annual pass for all museums of …');
 });
+
+it('keeps row and seat on a plastic card with a long zone name', async () => {
+  const seatLabel = 'Dress circle, left box with restricted view · Row 2 · Seat 14';
+  const ticket = { ...TICKET_INPUT.ticket, seatLabel };
+
+  const { text } = await printOnPaper(buildCardDocument({ ...TICKET_INPUT, ticket }), 32);
+
+  expect(text).toContain('Row 2 · Seat 14 · Dress circle');
+});

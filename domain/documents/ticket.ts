@@ -61,6 +61,12 @@ export function buildTicketDocument(input: TicketInput): PrintDocument {
   ];
 }
 
+/** Row and seat come before the zone, so that truncating the line never removes them. */
+function listSeatParts(seatLabel: string | null): string[] {
+  const parts = seatLabel?.split(' · ') ?? [];
+  return [...parts.slice(-2), ...parts.slice(0, -2)];
+}
+
 /** Fits the 54 mm height of a plastic card, so no line wraps. */
 export function buildCardDocument(input: TicketInput): PrintDocument {
   const { organisation, order, ticket } = input;
@@ -76,7 +82,7 @@ export function buildCardDocument(input: TicketInput): PrintDocument {
     buildLine([organisation.name]),
     buildLine([order.eventTitle], { size: 'large', isBold: true }),
     buildLine([formatSlot(input)]),
-    buildLine([ticket.seatLabel, ticket.priceCategoryName]),
+    buildLine([...listSeatParts(ticket.seatLabel), ticket.priceCategoryName]),
     { type: 'space' },
     { type: 'qr', data: ticket.code, isCompact: true },
     { type: 'space' },
