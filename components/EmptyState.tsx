@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '@/hooks/use-layout';
 import type { Tone } from '@/theme/colors';
 import { maxWidths, spacing } from '@/theme/layout';
 import { Button, type ButtonProps } from './Button';
@@ -27,9 +28,10 @@ export function EmptyState({
   style,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isNarrow } = useLayout();
   return (
-    <View style={[styles.state, style]}>
-      <IconBadge icon={icon} tone={tone} shape="circle" size={88} />
+    <View style={[styles.state, isNarrow && styles.narrowState, style]}>
+      <IconBadge icon={icon} tone={tone} shape="circle" size={isNarrow ? 56 : 88} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -40,7 +42,13 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      {action && <Button variant="tonal" {...action} style={styles.action} />}
+      {action && (
+        <Button
+          variant="tonal"
+          {...action}
+          style={[styles.action, !isNarrow && styles.spacedAction]}
+        />
+      )}
       {children}
     </View>
   );
@@ -57,6 +65,8 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  narrowState: { gap: spacing.md, paddingVertical: 0 },
   texts: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.sm },
-  action: { alignSelf: 'stretch', marginTop: spacing.lg },
+  action: { alignSelf: 'stretch' },
+  spacedAction: { marginTop: spacing.lg },
 });

@@ -39,7 +39,7 @@ export function ToastCard({
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconBadge icon={TONE_ICONS[tone]} tone={tone} size={36} />
+        {!(isNarrow && action) && <IconBadge icon={TONE_ICONS[tone]} tone={tone} size={36} />}
         <View accessible role="alert" aria-live="assertive" style={styles.texts}>
           <Text variant="bodyStrong">{message}</Text>
           {Boolean(caption) && (
@@ -48,12 +48,10 @@ export function ToastCard({
             </Text>
           )}
         </View>
-        {!isNarrow && actionButton}
-        {!action && (
+        {actionButton ?? (
           <IconButton icon="close" label={t('common.close')} color="muted" onPress={onHide} />
         )}
       </View>
-      {isNarrow && actionButton}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DateBadge } from '@/components/DateBadge';
@@ -19,6 +19,7 @@ import type { EntranceEvent } from '@/domain/api/check-in';
 import { calculateDayOffset } from '@/domain/dates';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
@@ -31,18 +32,13 @@ export function EntranceEventsScreen({
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const isFocused = useIsFocused();
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
   const { data, error, isFetching, refetch } = checkInQueries.useListEntranceEventsQuery(
     undefined,
     { pollingInterval: isFocused ? POLL_INTERVAL_MS : 0 },
   );
 
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const refresh = useRefresh(refetch);
 
   function renderContent(): ReactElement {
     if (!isOnline) {
@@ -68,8 +64,7 @@ export function EntranceEventsScreen({
   return (
     <Screen
       header={<ScreenHeader title={t('checkIn.title')} subtitle={t('checkIn.subtitle')} />}
-      onRefresh={() => void refresh()}
-      isRefreshing={isRefreshing}
+      {...refresh}
     >
       {renderContent()}
     </Screen>

@@ -31,8 +31,8 @@ export function ScannedTicketCard({ ticket, startText }: ScannedTicketCardProps)
         <Text variant={isNarrow ? 'subheading' : 'heading'}>{holderName}</Text>
       )}
       {seatLabel !== null && <Text variant="subheading">{seatLabel[language]}</Text>}
-      <Text color="muted" numberOfLines={3}>
-        {[eventTitle?.[language], startText].filter(Boolean).join(' · ')}
+      <Text color="muted" numberOfLines={2}>
+        {[startText, eventTitle?.[language]].filter(Boolean).join(' · ')}
       </Text>
       <Text variant="caption" color="muted">
         {t('checkIn.order', { orderNumber })}

@@ -6,6 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { FittedAmount } from '@/components/FittedAmount';
 import type { IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
@@ -65,14 +66,9 @@ export function CardStatus({
         {isPulsing && <Rings color={tones[tone].solid} ringWidth={ringWidth} />}
         <IconBadge icon={icon} tone={tone} shape="circle" size={isNarrow ? 48 : 88} />
       </View>
-      <Text
-        variant={isNarrow ? 'amount' : 'amountLarge'}
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <FittedAmount variant={isNarrow ? 'amount' : 'amountLarge'} fittingLength={10} align="center">
         {formatMoney(amountCents)}
-      </Text>
+      </FittedAmount>
       <Text role="alert" aria-live="polite" variant="heading" align="center">
         {headline}
       </Text>

@@ -1,4 +1,5 @@
 import {
+  adaptCamera,
   positionCamera,
   getCameraLimits,
   getFittedCamera,
@@ -30,6 +31,28 @@ describe('positionCamera', () => {
 
   it('stops at the largest scale', () => {
     expect(positionCamera(limits, { x: 0, y: 0 }, { x: 0, y: 0 }, 100).scale).toBe(3.2);
+  });
+});
+
+describe('adaptCamera', () => {
+  const zoomedCamera = { scale: 1, x: -500, y: -300 };
+  const resizeTo = (width: number, height: number) =>
+    getCameraLimits({ left: -100, top: 0, right: 1900, bottom: 1000 }, 10, { width, height });
+
+  it('keeps a fitted plan fitted', () => {
+    expect(adaptCamera(getFittedCamera(limits), limits, resizeTo(800, 400)).scale).toBe(0.4);
+  });
+
+  it('keeps the centre of a zoomed plan when the width changes', () => {
+    expect(adaptCamera(zoomedCamera, limits, resizeTo(600, 200))).toEqual({
+      scale: 1,
+      x: -400,
+      y: -400,
+    });
+  });
+
+  it('does not move a zoomed plan when only the height changes', () => {
+    expect(adaptCamera(zoomedCamera, limits, resizeTo(400, 200))).toEqual(zoomedCamera);
   });
 });
 

@@ -100,6 +100,23 @@ export function getFittedCamera(limits: CameraLimits): Camera {
   return positionCamera(limits, { x: 0, y: 0 }, { x: 0, y: 0 }, limits.minScale);
 }
 
+/**
+ * The camera after a change of the viewport. A fitted plan stays fitted. A zoomed one keeps its
+ * centre when the device rotates, and does not move when only the height changes, as with the cart.
+ */
+export function adaptCamera(camera: Camera, oldLimits: CameraLimits, limits: CameraLimits): Camera {
+  if (camera.scale <= oldLimits.minScale) return getFittedCamera(limits);
+  const isRotated = limits.viewport.width !== oldLimits.viewport.width;
+  const getAnchor = ({ viewport }: CameraLimits): Point =>
+    isRotated ? { x: viewport.width / 2, y: viewport.height / 2 } : { x: 0, y: 0 };
+  return positionCamera(
+    limits,
+    toPlanPoint(camera, getAnchor(oldLimits)),
+    getAnchor(limits),
+    camera.scale,
+  );
+}
+
 function getRegion(camera: Camera, { width, height }: Size, overscan: number): Bounds {
   'worklet';
   const start = toPlanPoint(camera, { x: -overscan * width, y: -overscan * height });

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmailReceiptButton } from '@/components/card/EmailReceiptButton';
 import { ErrorState } from '@/components/ErrorState';
 import { PullToRefresh } from '@/components/PullToRefresh';
@@ -38,7 +38,9 @@ export function OrderPane({ orderId }: { orderId: string }): ReactElement {
 
   if (!order) {
     return (
-      <View style={[styles.fill, styles.sections, { padding: gutter }]}>
+      <ScrollView
+        contentContainerStyle={[styles.placeholder, styles.sections, { padding: gutter }]}
+      >
         {error ? (
           <ErrorState error={error} onRetry={refresh} isRetrying={isRefreshing} />
         ) : (
@@ -48,7 +50,7 @@ export function OrderPane({ orderId }: { orderId: string }): ReactElement {
             <SkeletonList rowCount={3} />
           </>
         )}
-      </View>
+      </ScrollView>
     );
   }
 
@@ -121,6 +123,7 @@ export function OrderPane({ orderId }: { orderId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  placeholder: { flexGrow: 1 },
   sections: { gap: spacing.md },
   header: { paddingBottom: spacing.md },
 });

@@ -25,8 +25,7 @@ const STATE_APPEARANCES = {
 export function OrderRow({ order, timeText, isSelected, onPress }: OrderRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { isNarrow, isTablet, isWide } = useLayout();
-  const isNarrowList = isTablet ? !isWide : isNarrow;
+  const { isNarrowPane } = useLayout();
   const { source, number, buyerName, eventTitle, state, ticketCount } = order;
   const numberText = source === 'online' ? t('orders.onlineNumber', { number }) : number;
   const contentText = buyerName ? eventTitle : t('orders.ticketCount', { count: ticketCount });
@@ -35,7 +34,7 @@ export function OrderRow({ order, timeText, isSelected, onPress }: OrderRowProps
       icon={SOURCE_ICONS[source]}
       {...STATE_APPEARANCES[state]}
       // The caption names the source and the state too, and needs the width.
-      {...(isNarrowList && { icon: undefined })}
+      {...(isNarrowPane && { icon: undefined })}
       captionLineCount={2}
       title={buyerName ?? eventTitle}
       caption={`${numberText} · ${state === 'paid' ? contentText : t(`orders.states.${state}`)}`}

@@ -17,6 +17,7 @@ import { selectOpenOrder, selectSale } from '@/core/checkout/selectors';
 import type { SaleStackParamList } from '@/core/navigation/sale-routes';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { OrderPanel } from '../cart/OrderPanel';
 import { EmailPrompt } from './EmailPrompt';
 import { usePrintHold } from './use-print-hold';
 
@@ -32,9 +33,9 @@ export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): React
   const isPromptEnabled = useAppSelector(
     (state) => selectCardSettings(state)?.emailPromptAfterCard ?? false,
   );
-  const ticketCount = useAppSelector((state) => selectOpenOrder(state)?.order.tickets.length);
-  const soldEventId = useAppSelector(
-    (state) => selectSale(state, approvedPayment?.subjectId ?? null)?.order.eventId,
+  const openOrder = useAppSelector((state) => selectOpenOrder(state)?.order);
+  const soldOrder = useAppSelector(
+    (state) => selectSale(state, approvedPayment?.subjectId ?? null)?.order,
   );
 
   usePrintHold(isPromptEnabled);
@@ -51,7 +52,7 @@ export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): React
   usePreventRemove(isWaiting, () => dispatch(abortRequested()));
 
   function leave(): void {
-    if (soldEventId) navigation.popTo('Sale', { eventId: soldEventId });
+    if (soldOrder) navigation.popTo('Sale', { eventId: soldOrder.eventId });
     else navigation.goBack();
   }
 
@@ -70,7 +71,7 @@ export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): React
   useEffect(() => navigation.addListener('beforeRemove', () => dismissApproval()), [navigation]);
 
   if (approvedPayment && isPromptEnabled)
-    return <EmailPrompt payment={approvedPayment} onDone={leave} />;
+    return <EmailPrompt payment={approvedPayment} order={soldOrder} onDone={leave} />;
   if (!active) return null;
   return (
     <Screen
@@ -78,10 +79,11 @@ export function CardPaymentScreen({ navigation }: CardPaymentScreenProps): React
       header={
         <ScreenHeader
           title={t(`card.title.${active.transaction.purpose}`)}
-          subtitle={ticketCount ? t('sale.ticketCount', { count: ticketCount }) : undefined}
+          subtitle={openOrder && t('sale.ticketCount', { count: openOrder.tickets.length })}
           canSwitchCashier={!isWaiting}
         />
       }
+      sidePanel={openOrder && <OrderPanel order={openOrder} />}
       footer={
         <>
           <ActiveTransactionActions active={active} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,15 +13,16 @@ import { Text } from '@/components/Text';
 import type { CardResult } from '@/core/card/slice';
 import { useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
+import { OrderPanel, type PanelOrder } from '../cart/OrderPanel';
+
+interface EmailPromptProps {
+  payment: CardResult;
+  order: PanelOrder | undefined;
+  onDone: () => void;
+}
 
 /** The sale is recorded by now. Either answer prints its tickets and receipts. */
-export function EmailPrompt({
-  payment,
-  onDone,
-}: {
-  payment: CardResult;
-  onDone: () => void;
-}): ReactElement {
+export function EmailPrompt({ payment, order, onDone }: EmailPromptProps): ReactElement {
   const { t } = useTranslation();
   const isPrintHeld = useAppSelector((state) =>
     state.printing.heldGroupIds.includes(payment.subjectId),
@@ -30,20 +32,23 @@ export function EmailPrompt({
     <Screen
       width="narrow"
       header={<ScreenHeader title={t('card.title.payment')} />}
+      sidePanel={order && <OrderPanel order={order} />}
       footer={
-        <>
+        <View style={styles.actions}>
           <Button
             variant={form.isDirty ? 'primary' : 'outline'}
             label={t('card.email.send')}
             isBusy={form.isBusy}
             onPress={form.submit}
+            style={styles.action}
           />
           <Button
             variant={form.isDirty ? 'outline' : 'primary'}
             label={t('card.email.skip')}
             onPress={onDone}
+            style={styles.action}
           />
-        </>
+        </View>
       }
     >
       <CardStatus
@@ -53,7 +58,7 @@ export function EmailPrompt({
         headline={t('card.approved.payment')}
         caption={isPrintHeld ? t('card.email.printsNext') : undefined}
       />
-      <Card style={{ gap: spacing.md }}>
+      <Card style={styles.form}>
         <Text role="heading" variant="subheading">
           {t('card.email.prompt')}
         </Text>
@@ -63,3 +68,10 @@ export function EmailPrompt({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // One row, so that the field stays in view above the keyboard.
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+  form: { gap: spacing.md },
+});

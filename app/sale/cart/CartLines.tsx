@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Divider } from '@/components/Divider';
@@ -14,6 +14,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { radii, spacing } from '@/theme/layout';
 import { HoldCountdown } from '../seat-plan/HoldCountdown';
+import { QuantityDialog } from './QuantityDialog';
 import { QuantityStepper } from './QuantityStepper';
 import { useCartEdit } from './use-cart-edit';
 import { useSlotLabel } from './use-slot-label';
@@ -40,10 +41,10 @@ export function CartLines({ style }: CartLinesProps): ReactElement {
   );
 }
 
-function LineTexts({ title, caption }: { title: string; caption: string }): ReactElement {
+function LineTexts({ title, caption }: { title?: string; caption: string }): ReactElement {
   return (
     <>
-      <Text variant="bodyStrong">{title}</Text>
+      {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
       <Text variant="caption" color="muted" numberOfLines={2}>
         {caption}
       </Text>
@@ -68,33 +69,34 @@ function UnseatedLine({ line }: { line: CartLine }): ReactElement {
   const { formatMoney } = useFormat();
   const getSlotLabel = useSlotLabel();
   const { isNarrow, isTablet, isWide } = useLayout();
+  const [isTyping, setIsTyping] = useState(false);
+  const isStacked = (isTablet && !isWide) || categoryName.length > MAX_INLINE_NAME_LENGTH;
   const caption = `${getSlotLabel(slotStartsAt)} · ${formatMoney(priceCents)}`;
 
-  if ((isTablet && !isWide) || categoryName.length > MAX_INLINE_NAME_LENGTH) {
-    return (
-      <View style={styles.stackedLine}>
+  return (
+    <View style={styles.line}>
+      {isStacked && (
         <View style={styles.row}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.stackedText}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.stackedTitle}>
             {categoryName}
           </Text>
           <LineTotal line={line} />
         </View>
-        <View style={styles.row}>
-          <Text variant="caption" color="muted" style={styles.stackedText}>
-            {caption}
-          </Text>
-          <QuantityStepper line={line} />
+      )}
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <LineTexts title={isStacked ? undefined : categoryName} caption={caption} />
         </View>
+        <QuantityStepper line={line} onType={() => setIsTyping(true)} />
+        {!isStacked && !isNarrow && <LineTotal line={line} />}
       </View>
-    );
-  }
-  return (
-    <View style={[styles.row, styles.line]}>
-      <View style={styles.texts}>
-        <LineTexts title={categoryName} caption={caption} />
-      </View>
-      <QuantityStepper line={line} />
-      {!isNarrow && <LineTotal line={line} />}
+      {isTyping && (
+        <QuantityDialog
+          offer={line.offer}
+          initialQuantity={line.quantity}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
     </View>
   );
 }
@@ -106,7 +108,7 @@ function SeatLine({ line, seat }: { line: CartLine; seat: CartSeat }): ReactElem
   const dispatch = useAppDispatch();
   const { categoryName, slotStartsAt } = line.offer;
   return (
-    <View style={[styles.row, styles.line]}>
+    <View style={[styles.line, styles.row]}>
       <Touchable
         aria-label={t('sale.cart.changePrice', { name: `${seat.label}, ${categoryName}` })}
         onPress={() => dispatch(seatPriceChoiceOpened(line.id))}
@@ -127,9 +129,8 @@ function SeatLine({ line, seat }: { line: CartLine; seat: CartSeat }): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  line: { paddingVertical: 10 },
-  stackedLine: { gap: spacing.xs, paddingVertical: 10 },
-  stackedText: { flex: 1, minWidth: 0 },
+  line: { gap: spacing.xs, paddingVertical: 10 },
+  stackedTitle: { flex: 1, minWidth: 0 },
   texts: { flex: 1, justifyContent: 'center', borderRadius: radii.small },
   footer: { paddingBottom: spacing.xs },
   total: { minWidth: 60 },

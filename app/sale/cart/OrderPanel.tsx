@@ -12,12 +12,13 @@ import { PanelTotal } from './PanelTotal';
 import { SidePanel } from './SidePanel';
 import { useSlotLabel } from './use-slot-label';
 
-interface OrderPanelProps {
-  order: { eventTitle: string; tickets: readonly LineTicket[] };
+export interface PanelOrder {
+  eventTitle: string;
+  tickets: readonly LineTicket[];
 }
 
 /** Takes the cart's position on a tablet during and after the payment. It cannot be edited. */
-export function OrderPanel({ order }: OrderPanelProps): ReactElement {
+export function OrderPanel({ order }: { order: PanelOrder }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const getSlotLabel = useSlotLabel();
@@ -39,7 +40,7 @@ export function OrderPanel({ order }: OrderPanelProps): ReactElement {
         ItemSeparatorComponent={Divider}
         renderItem={({ item: line }) => (
           <ListRow
-            title={`${line.quantity} × ${line.priceCategoryName}`}
+            title={`${line.quantity}\u00a0×\u00a0${line.priceCategoryName}`}
             caption={`${getSlotLabel(line.slotStartsAt)} · ${formatMoney(line.priceCents)}`}
             value={formatMoney(line.grossCents)}
             style={styles.line}

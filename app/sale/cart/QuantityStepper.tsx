@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -8,14 +8,22 @@ import { changeQuantity } from '@/core/cart/edit-cart';
 import type { CartLine } from '@/domain/cart';
 import { useTheme } from '@/hooks/use-theme';
 import { radii } from '@/theme/layout';
-import { QuantityDialog } from './QuantityDialog';
 import { useCartEdit } from './use-cart-edit';
 
-export function QuantityStepper({ line: { offer, quantity } }: { line: CartLine }): ReactElement {
+interface QuantityStepperProps {
+  line: CartLine;
+  /** Called by a tap on the number. */
+  onType: () => void;
+}
+
+export function QuantityStepper({
+  line: { offer, quantity },
+  onType,
+}: QuantityStepperProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const editCart = useCartEdit();
-  const [isTyping, setIsTyping] = useState(false);
+
   const name = offer.categoryName;
 
   return (
@@ -28,7 +36,7 @@ export function QuantityStepper({ line: { offer, quantity } }: { line: CartLine 
       />
       <Touchable
         aria-label={t('sale.tiles.quantity', { name, quantity })}
-        onPress={() => setIsTyping(true)}
+        onPress={onType}
         style={styles.quantity}
       >
         <Text variant="subheading" isTabular maxFontSizeMultiplier={1.3}>
@@ -41,13 +49,6 @@ export function QuantityStepper({ line: { offer, quantity } }: { line: CartLine 
         label={t('sale.tiles.addOne', { name })}
         onPress={() => editCart(changeQuantity(offer, 1))}
       />
-      {isTyping && (
-        <QuantityDialog
-          offer={offer}
-          initialQuantity={quantity}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { getPanelWidth } from './panel-width';
+import { WIDE_MIN_WIDTH } from '@/theme/layout';
 
 /** The column at the right of a tablet, which holds the cart and then the order. */
 export function SidePanel({ children }: { children: ReactNode }): ReactElement {
@@ -17,7 +17,7 @@ export function SidePanel({ children }: { children: ReactNode }): ReactElement {
       style={[
         styles.panel,
         {
-          width: getPanelWidth(width),
+          width: width >= WIDE_MIN_WIDTH ? 372 : 340,
           paddingHorizontal: gutter,
           paddingBottom: Math.max(insets.bottom, gutter),
           backgroundColor: colors.card,

@@ -18,7 +18,7 @@ import {
 import { selectOrganisation, selectRegister, selectTimeZone } from '@/core/session/selectors';
 import { useLayout } from '@/hooks/use-layout';
 import { useServerTime } from '@/hooks/use-server-time';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useCartEdit } from '../cart/use-cart-edit';
 import { SaleBanners } from '../SaleBanners';
 import { useCatalogueRefresh } from '../use-catalogue-refresh';
@@ -29,7 +29,7 @@ import { listEventDays } from './list-event-days';
 
 export function EventSelectScreen(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useSaleNavigation();
   const registerName = useAppSelector((state) => selectRegister(state)?.name);
   const organisationName = useAppSelector((state) => selectOrganisation(state)?.name);
@@ -37,12 +37,12 @@ export function EventSelectScreen(): ReactElement {
 
   // A cart that survived a restart or a change of cashier reopens its event.
   useEffect(() => {
-    const eventId = dispatch((_dispatch, getState) => selectCartEventId(getState()));
+    const eventId = selectCartEventId(store.getState());
     if (eventId) navigation.navigate('Sale', { eventId });
-  }, [dispatch, navigation]);
+  }, [store, navigation]);
 
   const openEvent = (eventId: string): void => {
-    const cartEventId = dispatch((_dispatch, getState) => selectCartEventId(getState()));
+    const cartEventId = selectCartEventId(store.getState());
     if (cartEventId === null || cartEventId === eventId) navigation.navigate('Sale', { eventId });
     else setBlockedEventId(eventId);
   };

@@ -47,11 +47,14 @@ export function PaymentButtons({ hasQuickTender }: { hasQuickTender: boolean }):
   );
 }
 
+/** From this total, four chips do not fit in a row. */
+const LONG_AMOUNT_CENTS = 100_000;
+
 function QuickTenderRow({ totalCents, payment }: ButtonRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatCompactMoney } = useFormat();
-  const { isNarrow, isTablet, isWide } = useLayout();
-  const chipCount = isNarrow || (isTablet && !isWide) ? 3 : 4;
+  const { isNarrowPane } = useLayout();
+  const chipCount = isNarrowPane || totalCents >= LONG_AMOUNT_CENTS ? 3 : 4;
   const isLocked = useAppSelector(selectIsPaymentLocked);
   const amountsCents = [totalCents, ...suggestTendersCents(totalCents)].slice(0, chipCount);
 

@@ -2,32 +2,43 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { FittedAmount } from '@/components/FittedAmount';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/use-format';
-import { useLayout } from '@/hooks/use-layout';
+import { type Layout, useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { spacing } from '@/theme/layout';
+import type { TextVariant } from '@/theme/typography';
 
 interface TenderDisplayProps {
   tenderedCents: number;
   changeCents: number;
 }
 
-/** The longest amount that fits half of a phone's width at the full size. */
-const MAX_LARGE_LENGTH = 7;
+function getAmountSize({ isNarrow, isTablet, isPortrait }: Layout): {
+  variant: TextVariant;
+  fittingLength: number;
+} {
+  if (isTablet)
+    return isPortrait
+      ? { variant: 'amountLarge', fittingLength: 9 }
+      : { variant: 'amount', fittingLength: 9 };
+  return isNarrow
+    ? { variant: 'amountSmall', fittingLength: 8 }
+    : { variant: 'amount', fittingLength: 7 };
+}
 
 export function TenderDisplay({ tenderedCents, changeCents }: TenderDisplayProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatMoney } = useFormat();
-  const { isNarrow, isTablet, isPortrait } = useLayout();
+  const layout = useLayout();
+  const { isNarrow, isTablet, isPortrait } = layout;
   // A tablet in portrait has the height to show each amount in full width.
   const isStacked = isTablet && isPortrait;
   const tendered = formatMoney(tenderedCents);
   const change = formatMoney(changeCents);
-  const isLong = Math.max(tendered.length, change.length) > MAX_LARGE_LENGTH;
-  const halfWidthVariant = isNarrow || isLong ? 'amountSmall' : 'amount';
-  const variant = isStacked ? 'amountLarge' : halfWidthVariant;
+  const amountSize = getAmountSize(layout);
   const shortfallTone = tenderedCents === 0 ? 'neutral' : 'error';
   const tone = changeCents >= 0 ? 'success' : shortfallTone;
 
@@ -44,9 +55,7 @@ export function TenderDisplay({ tenderedCents, changeCents }: TenderDisplayProps
         <Text variant="label" color="muted">
           {t('sale.cash.tendered')}
         </Text>
-        <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
-          {tendered}
-        </Text>
+        <FittedAmount {...amountSize}>{tendered}</FittedAmount>
       </View>
       <View
         accessible
@@ -57,9 +66,9 @@ export function TenderDisplay({ tenderedCents, changeCents }: TenderDisplayProps
         <Text variant="label" color={tone}>
           {t('sale.cash.change')}
         </Text>
-        <Text variant={variant} color={tone} numberOfLines={1} adjustsFontSizeToFit>
+        <FittedAmount {...amountSize} color={tone}>
           {change}
-        </Text>
+        </FittedAmount>
       </View>
     </Card>
   );

@@ -77,7 +77,7 @@ export function PersonaliseScreen({
       (values) => setIsSaved(editCart(setHolders(toLineHolders(tickets, values)))),
       ({ holders }) => {
         const index = sections.findIndex((_, sectionIndex) => holders?.[sectionIndex]);
-        if (index >= 0) list.current?.scrollToIndex({ index });
+        if (index >= 0) list.current?.scrollToIndex({ index, animated: false });
       },
     )();
 

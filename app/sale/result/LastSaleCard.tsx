@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { FittedAmount } from '@/components/FittedAmount';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
@@ -22,15 +23,12 @@ interface LastSaleCardProps {
   variant: 'large' | 'compact';
 }
 
-/** The longest amount that fits beside its label at the full size. */
-const MAX_LARGE_LENGTH = 7;
-
 export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement {
   const { order, number } = sale;
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatMoney, formatTime } = useFormat();
-  const { isNarrow } = useLayout();
+  const { isNarrowPane } = useLayout();
   const navigation = useSaleNavigation();
   const needsAttention = useAppSelector((state) => selectNeedsAttention(state, order.id));
   const paymentLabel = usePaymentLabel(order.payment);
@@ -59,20 +57,20 @@ export function LastSaleCard({ sale, variant }: LastSaleCardProps): ReactElement
           <Text variant="label" color="success">
             {amountLabel}
           </Text>
-          <Text
-            variant={isNarrow || amount.length > MAX_LARGE_LENGTH ? 'amount' : 'amountLarge'}
+          <FittedAmount
+            variant="amountLarge"
+            fittingLength={isNarrowPane ? 5 : 6.5}
             color="success"
             align="right"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+
             style={styles.amountText}
           >
             {amount}
-          </Text>
+          </FittedAmount>
         </View>
       )}
       <ListRow
-        icon={isNarrow ? undefined : icon}
+        icon={isNarrowPane ? undefined : icon}
         tone={needsAttention ? 'warning' : 'success'}
         title={title}
         caption={caption.filter(Boolean).join(' · ')}

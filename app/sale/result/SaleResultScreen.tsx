@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmailReceiptButton } from '@/components/card/EmailReceiptButton';
 import { EmptyState } from '@/components/EmptyState';
+import { FittedAmount } from '@/components/FittedAmount';
 import { IconBadge } from '@/components/IconBadge';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -78,9 +79,9 @@ function SaleAmount({ sale }: { sale: Sale }): ReactElement {
       <Text variant="label" color="muted">
         {t(changeCents === null ? 'sale.result.paid' : 'sale.result.change')}
       </Text>
-      <Text variant="amountLarge" numberOfLines={1} adjustsFontSizeToFit>
+      <FittedAmount variant="amountLarge" fittingLength={isNarrow ? 8 : 10}>
         {changeCents === null ? total : formatMoney(changeCents)}
-      </Text>
+      </FittedAmount>
       <Text color="muted" align="center">
         {payment.method === 'cash'
           ? t('sale.result.tenderedAndTotal', {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -94,11 +94,13 @@ function PlanContent({ timeSlotId }: Pick<SlotProps, 'timeSlotId'>): ReactElemen
   }
   if (!failure) return <SeatPlanSkeleton />;
   return (
-    <ErrorState
-      title={t('seats.plan.loadFailed')}
-      error={failure}
-      onRetry={() => dispatch(seatPlanOpened(timeSlotId))}
-    />
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.error}>
+      <ErrorState
+        title={t('seats.plan.loadFailed')}
+        error={failure}
+        onRetry={() => dispatch(seatPlanOpened(timeSlotId))}
+      />
+    </ScrollView>
   );
 }
 
@@ -137,4 +139,4 @@ export function SeatPlanScreen({
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1, gap: spacing.sm } });
+const styles = StyleSheet.create({ content: { flex: 1, gap: spacing.sm }, error: { flexGrow: 1 } });

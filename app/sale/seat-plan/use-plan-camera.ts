@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   type SharedValue,
   useAnimatedReaction,
@@ -7,6 +7,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
+  adaptCamera,
   positionCamera,
   type Camera,
   type CameraLimits,
@@ -40,7 +41,7 @@ export function usePlanCamera(limits: CameraLimits): PlanCamera {
   const y = useSharedValue(drawnCamera.y);
   const scale = useSharedValue(drawnCamera.scale);
   const requestedCamera = useSharedValue(drawnCamera);
-  const fittedScale = useSharedValue(limits.minScale);
+  const previousLimits = useRef(limits);
 
   const getCamera = (): Camera => {
     'worklet';
@@ -94,13 +95,11 @@ export function usePlanCamera(limits: CameraLimits): PlanCamera {
     },
   );
 
-  // After a change of the viewport, a fitted plan stays fitted and a zoomed one keeps its corner.
-  const adaptToLimits = useEffectEvent((minScale: number) => {
-    const wasFitted = scale.get() <= fittedScale.get();
-    fittedScale.set(minScale);
-    zoomAt({ x: 0, y: 0 }, wasFitted ? minScale : scale.get());
+  const adaptToLimits = useEffectEvent((newLimits: CameraLimits) => {
+    animateCamera(adaptCamera(getCamera(), previousLimits.current, newLimits));
+    previousLimits.current = newLimits;
   });
-  useEffect(() => adaptToLimits(limits.minScale), [limits]);
+  useEffect(() => adaptToLimits(limits), [limits]);
 
   return { x, y, scale, drawnCamera, getCamera, setCamera, animateCamera, zoomAt, redraw };
 }

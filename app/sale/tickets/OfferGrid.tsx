@@ -9,7 +9,6 @@ import type { TimeSlot } from '@/domain/api/catalogue';
 import { useLanguage } from '@/hooks/use-language';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { WIDE_WINDOW_WIDTH } from '../cart/panel-width';
 import { splitIntoRows } from '../split-into-rows';
 import { useSaleNavigation } from '../use-sale-navigation';
 import { OfferTile } from './OfferTile';
@@ -19,14 +18,14 @@ interface OfferGridProps {
   nowMs: number;
 }
 
-/** Below this window width, the rail and the cart panel leave room for one column only. */
+/** Below this window width at the normal text size, the rail and the cart panel leave room for one column only. */
 const TWO_COLUMN_TABLET_WIDTH = 810;
 
 function useColumnCount(): number {
-  const { isNarrow, isTablet } = useLayout();
-  const { width } = useWindowDimensions();
-  if (isNarrow || (isTablet && width < TWO_COLUMN_TABLET_WIDTH)) return 1;
-  return width >= WIDE_WINDOW_WIDTH ? 3 : 2;
+  const { isNarrow, isTablet, isWide } = useLayout();
+  const { width, fontScale } = useWindowDimensions();
+  if (isNarrow || (isTablet && width / fontScale < TWO_COLUMN_TABLET_WIDTH)) return 1;
+  return isWide ? 3 : 2;
 }
 
 export function OfferGrid({ timeSlot, nowMs }: OfferGridProps): ReactElement {

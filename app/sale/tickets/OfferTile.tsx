@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { FittedAmount } from '@/components/FittedAmount';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { changeQuantity } from '@/core/cart/edit-cart';
@@ -27,7 +28,7 @@ interface OfferTileProps {
 export function OfferTile({ offer, onChooseSeat }: OfferTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { isTablet, isNarrow } = useLayout();
+  const { isTablet, isNarrow, isWide } = useLayout();
   const editCart = useCartEdit();
   const offerId = getOfferId(offer);
   const quantity = useAppSelector((state) => selectCartLine(state, offerId)?.quantity ?? 0);
@@ -88,14 +89,14 @@ export function OfferTile({ offer, onChooseSeat }: OfferTileProps): ReactElement
           </View>
         </View>
         {!isNarrow && (
-          <Text
+          <FittedAmount
             variant="price"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            fittingLength={isInCart && !isWide ? 6.5 : 11}
+
             style={isInCart && styles.besideControls}
           >
             {price}
-          </Text>
+          </FittedAmount>
         )}
       </Card>
       {isInCart && (

@@ -1,16 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { PullToRefresh } from '@/components/PullToRefresh';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
-import { selectIsCartEmpty } from '@/core/cart/selectors';
 import { selectEvent } from '@/core/catalogue/selectors';
 import { openEventChanged } from '@/core/catalogue/slice';
-import { selectLastSale } from '@/core/checkout/selectors';
 import type { SaleStackParamList } from '@/core/navigation/sale-routes';
 import { selectRegister } from '@/core/session/selectors';
 import { useFormat } from '@/hooks/use-format';
@@ -20,8 +18,7 @@ import { useServerTime } from '@/hooks/use-server-time';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 import { CartLayout } from '../cart/CartLayout';
-import { LastSaleCard } from '../result/LastSaleCard';
-import { ReprintButton } from '../result/ReprintButton';
+import { LastSaleBar } from '../result/LastSaleBar';
 import { useAttentionRedirect } from '../result/use-attention-redirect';
 import { SaleBanners } from '../SaleBanners';
 import { useCatalogueRefresh } from '../use-catalogue-refresh';
@@ -77,7 +74,7 @@ export function SaleScreen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { padding: gutter }]}
-          refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+          refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
         >
           {timeSlot ? (
             <>
@@ -96,33 +93,12 @@ export function SaleScreen({
             />
           )}
         </ScrollView>
-        {isTablet && <TabletLastSale />}
+        {isTablet && <LastSaleBar />}
       </CartLayout>
     </Screen>
   );
 }
 
-function TabletLastSale(): ReactElement | null {
-  const { gutter } = useLayout();
-  const insets = useSafeAreaInsets();
-  const lastSale = useAppSelector(selectLastSale);
-  const isCartEmpty = useAppSelector(selectIsCartEmpty);
-  // The empty cart panel shows the last sale itself, in large.
-  if (!lastSale || isCartEmpty) return null;
-  return (
-    <View
-      style={[
-        styles.lastSale,
-        { paddingHorizontal: gutter, paddingBottom: Math.max(insets.bottom, gutter) },
-      ]}
-    >
-      <LastSaleCard sale={lastSale} variant="compact" />
-      <ReprintButton sale={lastSale} variant="text" />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
-  lastSale: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
 });

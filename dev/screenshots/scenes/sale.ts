@@ -161,6 +161,25 @@ export const scenes: Scenes = {
     await capture('event-withdrawn');
   },
 
+  async 'order limit'({ backend: { shop, organisation }, openApp, capture, t }) {
+    const date_from = new Date(Date.now() + 3_600_000).toISOString();
+    shop.addEvent({ slug: 'tour', name: { en: 'Backstage' }, date_from });
+    shop.addItem('tour', {
+      name: { en: 'Club' },
+      default_price: '9.00',
+      vatRatePercent: 7,
+      min_per_order: 10,
+    });
+    shop.addQuota('tour', { size: 40 });
+    await organisation.syncCatalogue();
+    const app = await openApp({ prepare: openDay });
+    await app.press(/^Backstage/);
+    await app.press(/Club/);
+    await app.press(t('sale.payment.cash'));
+    await app.waitForText(t('catalogue.orderLimits.below_minimum.title'));
+    await capture('order-limit');
+  },
+
   async 'without events'({ backend, openApp, capture, t }) {
     const dropCatalogue = (store: NodeStore): void => {
       store.stop();
