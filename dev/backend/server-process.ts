@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 50;
 const SOURCE_ARGUMENTS = ['--require', 'tsx/cjs', 'server/src/main.ts'];
 const BUILD_ARGUMENTS = [
   '--enable-source-maps',
-  '--max-old-space-size=1536',
+  '--max-old-space-size=1024',
   'server/dist/main.js',
 ];
 

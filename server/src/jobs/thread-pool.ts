@@ -6,8 +6,8 @@ import type writeDsfinvkBatch from '../threads/write-dsfinvk-batch';
 
 /** An idle thread ends after this time, which frees its memory. */
 const IDLE_TIMEOUT_MS = 10 * 60_000;
-/** Half of V8's default, because a call allocates only a few megabytes. */
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 24 };
+/** A quarter of V8's default, because a call allocates only a few megabytes. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
 
 /** The default exports of the modules in `threads/`, by file name. Each is bundled separately. */
 interface ThreadFunctions {
