@@ -30,7 +30,12 @@ const optionsSchema = z.object({
   scheme: createListSchema(['light', 'dark']),
   language: createListSchema(LANGUAGES),
   scale: z.coerce.number().min(1).max(3).default(1),
-  jobs: z.coerce.number().int().min(1).default(availableParallelism()),
+  // More than one per core, because a scene spends part of its time waiting.
+  jobs: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(Math.ceil(1.5 * availableParallelism())),
   sheet: z.boolean().default(false),
   'preview-url': z.url().optional(),
 });

@@ -57,7 +57,8 @@ export const common: typeof englishCommon = {
     not_found: 'Dieser Eintrag existiert nicht mehr. Aktualisieren Sie die Ansicht.',
     request_too_large: 'Das ist zu viel auf einmal. Teilen Sie es in kleinere Schritte auf.',
     rate_limited: 'Zu viele Versuche. Warten Sie kurz und versuchen Sie es erneut.',
-    internal_error: 'Etwas ist schiefgelaufen. Bitte versuchen Sie es erneut.',
+    internal_error:
+      'Die Anfrage ist fehlgeschlagen. Versuchen Sie es erneut, oder fragen Sie die Kassenleitung.',
     unavailable: 'Der Server ist gerade nicht verfügbar. Versuchen Sie es gleich noch einmal.',
   },
 };

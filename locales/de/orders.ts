@@ -110,7 +110,7 @@ export const orders: typeof source = {
     done_other: '{{count}} Tickets storniert',
     payOut: {
       cash: 'Bar auszahlen',
-      card_terminal: 'Am Kartenterminal zu erstatten',
+      card_terminal: 'Erstattung auf die Karte',
       card_external: 'Am externen Terminal erstatten',
     },
     doneHint: 'Stornierte Tickets gelten nicht mehr. Bitte nehmen Sie sie zurück.',

@@ -53,7 +53,8 @@ export const common = {
     not_found: 'This no longer exists. Refresh and try again.',
     request_too_large: 'This is too much at once. Split it into smaller parts.',
     rate_limited: 'Too many attempts. Wait a moment and try again.',
-    internal_error: 'Something went wrong. Please try again.',
+    internal_error:
+      'The request failed unexpectedly. Try again, and tell a manager if it keeps failing.',
     unavailable: 'The server is not available right now. Try again in a moment.',
   },
 };

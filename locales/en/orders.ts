@@ -106,7 +106,7 @@ export const orders = {
     done_other: '{{count}} tickets cancelled',
     payOut: {
       cash: 'Hand back in cash',
-      card_terminal: 'To refund on the card terminal',
+      card_terminal: 'Refund to the card',
       card_external: 'Refund on the external terminal',
     },
     doneHint: 'Take back what was printed. It no longer admits anyone.',

@@ -35,11 +35,11 @@ export function PaymentSection({ order }: { order: OrderDetail }): ReactElement 
       <SectionLabel>{t('orders.detail.payment')}</SectionLabel>
       <ListGroup variant="plain">
         <KeyValueRow label={describePayment(order, t)} value={formatMoney(order.totalCents)} />
-        {vatTotals.map(({ vatRatePercent: rate, vatCents }) => (
+        {vatTotals.map(({ vatRatePercent: rate, vatCents, grossCents }) => (
           <KeyValueRow
             key={rate}
-            label={t('orders.detail.vat', { rate })}
-            value={formatMoney(vatCents)}
+            label={rate === 0 ? t('sale.cart.vatExempt') : t('orders.detail.vat', { rate })}
+            value={formatMoney(rate === 0 ? grossCents : vatCents)}
           />
         ))}
         {sale && <KeyValueRow label={t('orders.detail.register')} value={sale.registerName} />}

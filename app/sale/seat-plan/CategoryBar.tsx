@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
@@ -32,11 +32,13 @@ export function CategoryBar({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney, formatCompactMoney } = useFormat();
+  const scrollView = useRef<ScrollView>(null);
   const formatPrice = useLayout().isTablet ? formatMoney : formatCompactMoney;
   return (
     <View style={styles.bar}>
       <View style={styles.filter}>
         <ScrollView
+          ref={scrollView}
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.chips}
@@ -47,13 +49,21 @@ export function CategoryBar({
             onPress={() => onFilterChange(null)}
           />
           {options.map(({ priceCategoryId, name, priceCents, color }) => (
-            <Chip
+            <View
               key={priceCategoryId}
-              label={`${name} ${formatPrice(priceCents)}`}
-              dotColor={color}
-              isSelected={priceCategoryId === filterId}
-              onPress={() => onFilterChange(priceCategoryId)}
-            />
+              // A category that was chosen on its tile may be beyond the edge.
+              onLayout={({ nativeEvent: { layout } }) => {
+                if (priceCategoryId === filterId)
+                  scrollView.current?.scrollTo({ x: layout.x - FADE_WIDTH });
+              }}
+            >
+              <Chip
+                label={`${name} ${formatPrice(priceCents)}`}
+                dotColor={color}
+                isSelected={priceCategoryId === filterId}
+                onPress={() => onFilterChange(priceCategoryId)}
+              />
+            </View>
           ))}
         </ScrollView>
         <LinearGradient

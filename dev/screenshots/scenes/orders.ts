@@ -155,6 +155,30 @@ export const scenes: Scenes = {
     await capture('detail-loading');
   },
 
+  async 'lost reply and printer fault'(context) {
+    const { backend, capture, t } = context;
+    const app = await openOrders(context, true);
+    await app.press(/R\d+-\d+/);
+    await app.page.route('**/cancel', async (route) => {
+      await route.fetch();
+      await route.abort();
+    });
+    await app.press(t('orders.cancel.action'));
+    await app.press(t('orders.cancel.reasons.mistake'));
+    await app.press(/25[.,]00.*stornieren|refund €25\.00/);
+    await app.waitForText(t('errors.network_error'));
+    await capture('cancel-failed');
+    await app.press(t('orders.cancel.keep'));
+    await app.press(t('orders.payOut.action'));
+    await capture('pay-out');
+    await app.press(t('orders.payOut.later'));
+
+    await backend.printer.setFault('paper_out');
+    await app.press(t('orders.print.reprintReceipt'));
+    await app.waitForText(t('printing.faults.paper_out'));
+    await capture('print-failed');
+  },
+
   async 'without the server'(context) {
     const { backend, capture, t, isTablet } = context;
     const app = await openOrders(context, true);

@@ -13,6 +13,7 @@ const NAMES = {
     opera: /^The Magic Flute/,
     concert: /^Jazz Night/,
     freeTile: /Under 6/,
+    balconyTile: /^Balcony · Adult/,
     adult: 'Adult',
     reduced: 'Reduced',
   },
@@ -21,6 +22,7 @@ const NAMES = {
     opera: /^Die Zauberflöte/,
     concert: /^Jazznacht/,
     freeTile: /Unter 6/,
+    balconyTile: /^Rang · Erwachsene/,
     adult: 'Erwachsene',
     reduced: 'Ermäßigt',
   },
@@ -114,6 +116,10 @@ export const scenes: Scenes = {
     await app.press(labels.opera);
     await app.waitForText(t('sale.tiles.seatPlan'));
     await capture('seated-event');
+    await app.press(labels.balconyTile);
+    await app.getControl(t('seats.plan.zoomIn')).waitFor();
+    await capture('seat-category');
+    await app.press(t('common.back'));
     await app.press(t('common.back'));
 
     await app.press(labels.museum);
@@ -148,6 +154,10 @@ export const scenes: Scenes = {
     await app.press(labels.museum);
     await app.press(labels.freeTile);
     await capture('free-tickets');
+    await app.press(labels.day);
+    await app.press(t('common.tomorrow'));
+    await app.waitForText(new RegExp(t('sale.slots.move', { time: '.+' })));
+    await capture('other-slot');
     await app.press(t('common.back'));
     await app.press(labels.concert);
     await app.waitForText(t('sale.events.otherCartTitle'));
