@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { applyOpacity, type Theme } from '@/theme/colors';
 import { fontFamilies } from '@/theme/typography';
 
@@ -10,7 +10,8 @@ const fonts = configureFonts({
 export function createPaperTheme({ scheme, colors, tones }: Theme): MD3Theme {
   const { primary, onPrimary, card, text, muted, border } = colors;
   return {
-    ...(scheme === 'dark' ? MD3DarkTheme : MD3LightTheme),
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts,
     colors: {
       primary,
