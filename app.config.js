@@ -1,7 +1,25 @@
-const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
 
 // AsyncStorage's default of 6 MB would fill during a long offline evening.
 const ANDROID_STORAGE_LIMIT_MB = 500;
+
+// Google Play treats the hardware behind a permission as required, and would hide the app from
+// tablets without it.
+const OPTIONAL_ANDROID_FEATURES = [
+  'android.hardware.bluetooth',
+  'android.hardware.camera',
+  'android.hardware.camera.autofocus',
+  'android.hardware.location',
+];
+
+function withOptionalAndroidFeatures(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    manifestConfig.modResults.manifest['uses-feature'] = OPTIONAL_ANDROID_FEATURES.map((name) => ({
+      $: { 'android:name': name, 'android:required': 'false' },
+    }));
+    return manifestConfig;
+  });
+}
 
 function withAndroidStorageLimit(config) {
   return withGradleProperties(config, (gradleConfig) => {
@@ -21,8 +39,6 @@ module.exports = ({ config }) => {
   if (process.env.EAS_BUILD && !isHttpAllowed && !serverUrl?.startsWith('https://')) {
     throw new Error(`FOYER_SERVER_URL must start with https://, but is "${serverUrl ?? ''}"`);
   }
-  return withAndroidStorageLimit({
-    ...config,
-    extra: { ...config.extra, serverUrl, isHttpAllowed },
-  });
+  const extra = { ...config.extra, serverUrl, isHttpAllowed };
+  return withOptionalAndroidFeatures(withAndroidStorageLimit({ ...config, extra }));
 };
