@@ -4,14 +4,11 @@ import { payCash } from '@/core/checkout/commit-payment';
 import { selectWaitingCount } from '@/core/outbox/selectors';
 import { waitForState } from '@/core/wait-for-state';
 import { fillCart } from '@/dev/seed/cart';
+import { pressButton } from '@/tests/support/press-button';
 import { renderSignedInApp, startAppTestBackend } from '@/tests/support/render-app';
 import type { TestBackend } from '@/tests/support/test-backend';
 
 let backend: TestBackend;
-
-async function press(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** A float of €110 and a cash sale of €25, so that €135 are expected. Then it counts €130. */
 async function countDrawer(networkStateAtSale: 'connected' | 'refused'): Promise<string> {
@@ -25,7 +22,7 @@ async function countDrawer(networkStateAtSale: 'connected' | 'refused'): Promise
     },
   });
   await userEvent.press(await screen.findByText('Cash book'));
-  await press('Day close');
+  await pressButton('Day close');
   await userEvent.paste(await screen.findByLabelText('Number of €100'), '1');
   await userEvent.paste(screen.getByLabelText('Number of €10'), '3');
   return registerId;
@@ -35,7 +32,7 @@ async function confirmDayClose(): Promise<void> {
   await userEvent.press(
     await screen.findByRole('button', { name: 'Close the day', disabled: false }),
   );
-  await press('Close and print');
+  await pressButton('Close and print');
   await screen.findByText('Day closed');
 }
 

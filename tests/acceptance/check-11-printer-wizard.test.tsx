@@ -1,32 +1,29 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '@/tests/support/press-button';
 import { renderSignedInApp, startAppTestBackend } from '@/tests/support/render-app';
 import type { TestBackend } from '@/tests/support/test-backend';
 
 let backend: TestBackend;
-
-async function press(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Resolves to the id of a register without printers, whose wizard shows the connection step. */
 async function openWizard(): Promise<string> {
   const register = await backend.organisation.addRegister({ printer: null });
   await renderSignedInApp(backend, { registerId: register.id });
   await userEvent.press(await screen.findByText('More'));
-  await press(/^Printers/);
-  await press('Add printer');
-  await press(/^Receipt printer/);
+  await pressButton(/^Printers/);
+  await pressButton('Add printer');
+  await pressButton(/^Receipt printer/);
   return register.id;
 }
 
 async function printTestPageAndSave(): Promise<void> {
-  await press('Continue');
-  await press('Print test page');
+  await pressButton('Continue');
+  await pressButton('Print test page');
   await screen.findByText('The test page has printed');
-  await press('Continue');
+  await pressButton('Continue');
   await screen.findByText('Make it the default?');
-  await press('Continue');
-  await press('Save printer');
+  await pressButton('Continue');
+  await pressButton('Save printer');
   await screen.findByText('Ready');
 }
 

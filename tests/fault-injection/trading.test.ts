@@ -19,7 +19,7 @@ import type { Register } from './register';
 import { listStoredRecords, type StoredRecord } from './stored-records';
 import { printSummary } from './summary';
 import { createTally } from './tally';
-import { trade } from './trading';
+import { runTrading } from './trading';
 import { openVenue, REGISTER_COUNT, type Venue } from './venue';
 
 const SALE_COUNT = Number(process.env.FAULT_SALES ?? 200);
@@ -43,7 +43,7 @@ beforeAll(
     server = createCrashableServer(backend.settings);
     context = await openContext(readConfig(backend.settings));
     venue = await openVenue({ backend, server, tally: createTally() }, random);
-    await trade(venue, random, { saleCount: SALE_COUNT, timeoutMs: TRADING_TIMEOUT_MS });
+    await runTrading(venue, random, { saleCount: SALE_COUNT, timeoutMs: TRADING_TIMEOUT_MS });
     await waitForPendingWork(venue, context.database, { random, timeoutMs: RECOVERY_TIMEOUT_MS });
     if (process.env.FAULT_SALES) await printSummary(venue, context.database);
   },

@@ -21,7 +21,7 @@ const PROGRESS_INTERVAL_MS = 100;
 const FAULT_NAMES = [...NETWORK_FAULTS, ...FAULTS.map(({ name }) => name)];
 
 /** Resolves to false if `signal` was aborted. */
-function pause(durationMs: number, signal: AbortSignal): Promise<boolean> {
+function sleepUnlessAborted(durationMs: number, signal: AbortSignal): Promise<boolean> {
   return sleep(durationMs, true, { signal }).catch(() => false);
 }
 
@@ -37,7 +37,7 @@ async function runCashier(
   random: Random,
   signal: AbortSignal,
 ): Promise<void> {
-  for (let pauseMs = 0; await pause(pauseMs, signal);) {
+  for (let pauseMs = 0; await sleepUnlessAborted(pauseMs, signal);) {
     if (register.app.isKilled()) await register.restartApp();
     const { store, run } = register.app;
     await run(performRandomAction({ venue, register, store, random }).catch(rethrowUnexpected));
@@ -48,7 +48,7 @@ async function runCashier(
 
 async function runOnlineBuyers(venue: Venue, random: Random, signal: AbortSignal): Promise<void> {
   const { backend, seatedSlot, tally } = venue;
-  while (await pause(ONLINE_SALE_INTERVAL_MS, signal)) {
+  while (await sleepUnlessAborted(ONLINE_SALE_INTERVAL_MS, signal)) {
     const seats = backend.shop
       .listSeats(seatedSlot)
       .filter(({ orderposition, cartposition }) => !orderposition && !cartposition);
@@ -67,7 +67,7 @@ async function repeatFault(
 ): Promise<void> {
   const { registers, tally } = venue;
   let dueSaleCount = random.getInteger(0, MAX_FIRST_SALE_INTERVAL);
-  while (await pause(PROGRESS_INTERVAL_MS, signal)) {
+  while (await sleepUnlessAborted(PROGRESS_INTERVAL_MS, signal)) {
     if (countConfirmedSales(registers) < dueSaleCount) continue;
     await inject(venue, random, () => tally.add(name));
     const maxInterval = tally.getCount(name) === 0 ? MAX_FIRST_SALE_INTERVAL : maxSaleInterval;
@@ -83,7 +83,7 @@ function isComplete({ registers, tally }: Venue, saleCount: number): boolean {
 }
 
 /** Trades until `saleCount` sales are confirmed and every fault has occurred, then ends the faults. */
-export async function trade(
+export async function runTrading(
   venue: Venue,
   random: Random,
   { saleCount, timeoutMs }: { saleCount: number; timeoutMs: number },
@@ -95,7 +95,10 @@ export async function trade(
   const deadlineMs = Date.now() + timeoutMs;
 
   async function waitUntilComplete(): Promise<void> {
-    while (!isComplete(venue, saleCount) && (await pause(PROGRESS_INTERVAL_MS, signal))) {
+    while (
+      !isComplete(venue, saleCount) &&
+      (await sleepUnlessAborted(PROGRESS_INTERVAL_MS, signal))
+    ) {
       if (Date.now() > deadlineMs) throw new Error(`Trading exceeded timeoutMs ${timeoutMs}`);
     }
     stopController.abort();

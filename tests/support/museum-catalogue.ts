@@ -3,7 +3,7 @@ import type { Availability, PriceCategory, Quota, TimeSlot } from '@/domain/api/
 
 const SLOT_DURATION_MS = 15 * 60_000;
 
-export function buildPriceCategory(name: string, priceCents: number): PriceCategory {
+function buildPriceCategory(name: string, priceCents: number): PriceCategory {
   return {
     id: name.toLowerCase(),
     name: { en: name, de: name },

@@ -98,7 +98,7 @@ async function signIn({ dispatch, dependencies: { secureStorage } }: NodeStore):
 }
 
 /** A signed-in register with the museum catalogue. Its API accepts and signs every order. */
-export async function startScriptedRegister(
+async function startScriptedRegister(
   overrides: Partial<NodeDependencies> = {},
 ): Promise<ScriptedRegister> {
   const api = createAcceptingApi();

@@ -8,27 +8,24 @@ import {
   type DevPrinterOptions,
 } from '@/dev/fakes/printer-dependencies';
 import { connectNodeTcp } from '@/dev/transport/node-tcp';
+import { pressButton } from '@/tests/support/press-button';
 import { renderSignedInApp, startAppTestBackend } from '@/tests/support/render-app';
 import type { TestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
 
 let backend: TestBackend;
 
-async function press(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openPrinters(): Promise<void> {
   await userEvent.press(await screen.findByText('More'));
-  await press(/^Printers/);
+  await pressButton(/^Printers/);
 }
 
 async function openBluetoothStep(options: DevPrinterOptions): Promise<void> {
   const overrides = createDevPrinterDependencies(connectNodeTcp, options);
   await renderSignedInApp(backend, { overrides });
   await openPrinters();
-  await press('Add printer');
-  await press(/^Ticket printer/);
+  await pressButton('Add printer');
+  await pressButton(/^Ticket printer/);
   await userEvent.press(screen.getByRole('radio', { name: 'Bluetooth' }));
 }
 
@@ -54,10 +51,10 @@ describe('the Bluetooth step', () => {
   it('saves a printer that the scan has found', async () => {
     await openBluetoothStep({ bluetoothPrinterAddress: backend.printer });
 
-    await press(/^TM-P80II/);
-    await press('Print test page');
-    await press('Continue');
-    await press('Save printer');
+    await pressButton(/^TM-P80II/);
+    await pressButton('Print test page');
+    await pressButton('Continue');
+    await pressButton('Save printer');
 
     expect(await screen.findByText('TM-P80II is ready')).toBeOnTheScreen();
   });
@@ -66,8 +63,8 @@ describe('the Bluetooth step', () => {
     await openBluetoothStep({ bluetoothFault: 'bluetooth_permission_denied' });
     await screen.findByText('Bluetooth access is off');
 
-    await press('Open Settings');
-    await press('Use LAN instead');
+    await pressButton('Open Settings');
+    await pressButton('Use LAN instead');
 
     expect(Linking.openSettings).toHaveBeenCalled();
     expect(screen.getByLabelText('IP address')).toBeOnTheScreen();
@@ -79,7 +76,7 @@ describe('a job that failed before a restart', () => {
     await renderSignedInApp(backend, { prepare: failTicket });
     await screen.findByText('Not printed: 1 ticket');
 
-    await press('Retry');
+    await pressButton('Retry');
 
     await waitFor(() =>
       expect(backend.printer.getPrintouts()).toMatchObject([{ text: 'Admit one' }]),
@@ -89,9 +86,9 @@ describe('a job that failed before a restart', () => {
   it('can be discarded by a cashier who cannot set up printers', async () => {
     await renderSignedInApp(backend, { role: 'cashier', prepare: failTicket });
     await openPrinters();
-    await press(/^Print queue/);
+    await pressButton(/^Print queue/);
 
-    await press('Discard R1-000007');
+    await pressButton('Discard R1-000007');
     await userEvent.press(await screen.findByLabelText('Discard'));
 
     expect(await screen.findByText('Everything is printed')).toBeOnTheScreen();
