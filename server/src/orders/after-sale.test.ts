@@ -2,11 +2,13 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiDevice } from '@/dev/backend/api-device';
 import { buildOrder } from '@/dev/seed/orders';
+import { seedOrganisation } from '@/dev/seed/organisation';
 import { cancelOrderEndpoint } from '@/domain/api/order-cancellation';
 import {
   collectTicketsEndpoint,
   eraseBuyerDataEndpoint,
   exportBuyerDataEndpoint,
+  findErasedOrdersEndpoint,
   type OrderDetail,
 } from '@/domain/api/order-search';
 import { reprintOrderEndpoint } from '@/domain/api/orders';
@@ -209,5 +211,29 @@ describe('buyer data', () => {
       buyerEmail: null,
     });
     expect(await findOrders(device, 'sommer')).toEqual([]);
+  });
+});
+
+describe('the search for erased orders', () => {
+  let erasedIds: string[];
+
+  beforeAll(async () => {
+    erasedIds = [(await sellTo('Ida Roth')).id, (await sellOnline(backend, device, event)).id];
+    for (const id of erasedIds) await device.call(eraseBuyerDataEndpoint, { params: { id } });
+  });
+
+  it('returns only the erased box-office and online orders', async () => {
+    const otherIds = [(await sellTo('Jan Roth')).id, (await sellOnline(backend, device, event)).id];
+    const body = { orderIds: [...erasedIds, ...otherIds] };
+
+    expect(await device.call(findErasedOrdersEndpoint, { body })).toEqual({ orderIds: erasedIds });
+  });
+
+  it('returns nothing to another organisation', async () => {
+    const login = { email: 'studio@example.org', password: 'correct password' };
+    const otherDevice = await (await seedOrganisation(backend, { login })).signInDevice();
+    const body = { orderIds: erasedIds };
+
+    expect(await otherDevice.call(findErasedOrdersEndpoint, { body })).toEqual({ orderIds: [] });
   });
 });
