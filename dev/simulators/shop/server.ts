@@ -69,6 +69,10 @@ export function createServer(routes: readonly ShopRoute[], faults: FaultState): 
     body === '' ? done(null, undefined) : parseJson(request, String(body), done),
   );
 
+  app.setNotFoundHandler((_request, response) =>
+    response.status(404).type('text/html').send('<h1>Not found</h1>'),
+  );
+
   for (const route of routes) {
     app.route({
       method: route.method,

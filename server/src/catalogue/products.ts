@@ -88,7 +88,7 @@ async function readNameRequiredItemIds(
       )
       .flatMap((questionnaire) => questionnaire.items);
   } catch (error) {
-    if (!isShopError(error, 'not_found')) throw error;
+    if (!isShopError(error) || !(error.isRouteMissing || error.kind === 'not_found')) throw error;
     const isRequired = await client.readIsAttendeeNameRequired(eventSlug);
     return items.filter((item) => isRequired && item.personalized).map((item) => item.id);
   }

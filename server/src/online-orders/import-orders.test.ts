@@ -140,6 +140,17 @@ describe('online orders', () => {
     expect(await listTickets(code)).toMatchObject([{ isCancelled: true }]);
   });
 
+  it("keeps the tickets valid when the shop's reverse proxy answers 404", async () => {
+    const { code } = backend.shop.sellOnline(addSingleEvent(backend.shop));
+    await importFeed();
+    const { id } = await findOrder(code);
+    backend.shop.refuseNextRequest(new RegExp(`orders/${code}/`), 404, undefined);
+
+    await refreshOnlineOrder(backend.context, backend.organisation.id, id).catch(() => null);
+
+    expect(await listTickets(code)).toMatchObject([{ isCancelled: false }]);
+  });
+
   it('does not import a test order', async () => {
     const { code } = backend.shop.sellOnline(addSingleEvent(backend.shop));
     backend.shop.updateOrder(code, { testmode: true });

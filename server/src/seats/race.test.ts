@@ -38,7 +38,7 @@ function shuffleSeatIndexes(seed: number): number[] {
     .flat();
 }
 
-/** Without `usesHold` the order alone has to win the seat, as after a lapsed hold. */
+/** Without `usesHold` the order alone has to win the seat, as after an expired hold. */
 async function sellOnRegister(
   device: ApiDevice,
   seatIndex: number,

@@ -20,7 +20,7 @@ export interface ShopCatalogueClient {
   listItems(eventSlug: string): Promise<schemas.ShopItem[]>;
   listItemCategories(eventSlug: string): Promise<schemas.ShopItemCategory[]>;
   listTaxRules(eventSlug: string): Promise<schemas.ShopTaxRule[]>;
-  /** Throws `not_found` before pretix 2027.1, where `readIsAttendeeNameRequired` applies. */
+  /** Answers 404 before pretix 2027.1, where `readIsAttendeeNameRequired` applies. */
   listQuestionnaires(eventSlug: string): Promise<schemas.ShopQuestionnaire[]>;
   readIsAttendeeNameRequired(eventSlug: string): Promise<boolean>;
   /** Lists all of the event's quotas if `subeventIds` is empty. */

@@ -63,6 +63,14 @@ describe('transport', () => {
     await expect(client.listEvents()).rejects.toMatchObject({ kind: 'unreachable' });
   });
 
+  it('throws unreachable for a 404 without JSON, so that a paid order is resent', async () => {
+    const { eventSlug, item } = addSingleEvent(shop);
+    shop.refuseNextRequest(/orders/, 404, undefined);
+    await expect(client.createOrder(eventSlug, buildOrder(item.id, [null]))).rejects.toMatchObject({
+      kind: 'unreachable',
+    });
+  });
+
   it('throws unreachable after timeoutMs', async () => {
     shop.setDelay(1000);
     await expect(createClient({ timeoutMs: 50 }).listEvents()).rejects.toMatchObject({

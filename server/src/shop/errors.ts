@@ -19,6 +19,7 @@ interface ShopErrorDetails {
   positionIndexes?: number[];
   retryAfterMs?: number;
   isReplyInvalid?: boolean;
+  isRouteMissing?: boolean;
 }
 
 export class ShopError extends Error {
@@ -29,6 +30,8 @@ export class ShopError extends Error {
   readonly retryAfterMs: number;
   /** The shop answered with success, but not in the expected format. */
   readonly isReplyInvalid: boolean;
+  /** A 404 without JSON: from a reverse proxy whose shop is down, or a version without the route. */
+  readonly isRouteMissing: boolean;
 
   constructor(kind: ShopErrorKind, message: string, details: ShopErrorDetails = {}) {
     super(message);
@@ -37,6 +40,7 @@ export class ShopError extends Error {
     this.positionIndexes = details.positionIndexes ?? [];
     this.retryAfterMs = details.retryAfterMs ?? 0;
     this.isReplyInvalid = details.isReplyInvalid ?? false;
+    this.isRouteMissing = details.isRouteMissing ?? false;
   }
 
   /** Whether the request says nothing about its content and should be repeated later. */

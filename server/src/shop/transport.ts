@@ -80,6 +80,9 @@ function parseReply<Body>(shopRequest: ShopRequest<Body>, reply: Reply): Body {
   }
   if (status === 400) throw createRefusalError(`${method} ${path}`, reply.body);
   if (status === 401 || status === 403) throw new ShopError('unauthorized', message);
+  if (status === 404 && reply.body === null) {
+    throw new ShopError('unreachable', `${message} without JSON`, { isRouteMissing: true });
+  }
   if (status === 404) throw new ShopError('not_found', message);
   if (status === 409)
     throw new ShopError('busy', message, { retryAfterMs: getRetryAfterMs(reply) });
