@@ -5,7 +5,8 @@ import { buildReversalReceipt, buildSaleReceipt } from '@/core/orders/documents'
 import type { ApiDevice } from '@/dev/backend/api-device';
 import type { Backend } from '@/dev/backend/backend';
 import { createDevPrinterDependencies } from '@/dev/fakes/printer-dependencies';
-import { cancelOrder, closeDay, payAndSign } from '@/dev/seed/trading';
+import { sendDayClose } from '@/dev/seed/cash-book';
+import { cancelOrder, payAndSign } from '@/dev/seed/trading';
 import { connectNodeTcp } from '@/dev/transport/node-tcp';
 import { getSessionEndpoint } from '@/domain/api/accounts';
 import { getCashBalanceEndpoint } from '@/domain/api/cash-book';
@@ -84,7 +85,7 @@ export async function openSampleRegister(
     },
     async closeDay(differenceCents) {
       const { balanceCents } = await device.call(getCashBalanceEndpoint, {});
-      const report = await closeDay(device, balanceCents + differenceCents);
+      const report = await sendDayClose(device, balanceCents + differenceCents);
       const { register } = await device.call(getSessionEndpoint, {});
       const printedAt = new Date().toISOString();
       await print(

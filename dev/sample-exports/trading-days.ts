@@ -1,8 +1,8 @@
 /** Two business days on two registers, with every kind of record that an export can hold. */
 import type { Backend } from '@/dev/backend/backend';
+import { sendCashMovement, sendFloat } from '@/dev/seed/cash-book';
 import type { SeededOrganisation } from '@/dev/seed/organisation';
 import { buildOrder, buildTicket, findCatalogueItem } from '@/dev/seed/orders';
-import { recordFloat, recordMovement } from '@/dev/seed/trading';
 import type { Availability } from '@/domain/api/catalogue';
 import type { Order, Payment } from '@/domain/api/orders';
 import { type SampleRegister, openSampleRegister } from './sample-register';
@@ -46,8 +46,8 @@ async function runFirstDay(
   const museum = findCatalogueItem(catalogue);
   // The float dates the business day, which then runs past midnight.
   const openedAt = new Date(Date.now() - DAY_MS);
-  await recordFloat(first.device, 10_000, openedAt);
-  await recordFloat(second.device, 5000, openedAt);
+  await sendFloat(first.device, 10_000, openedAt.toISOString());
+  await sendFloat(second.device, 5000, openedAt.toISOString());
 
   const cashOrder = await first.sell(buildOrder(museum, 2), {
     method: 'cash',
@@ -60,7 +60,7 @@ async function runFirstDay(
   );
   await first.sell(buildMixedOrder(catalogue), TERMINAL_PAYMENT);
   await first.abort(buildOrder(museum, 1));
-  await recordMovement(first.device, {
+  await sendCashMovement(first.device, {
     direction: 'cash_out',
     category: 'other',
     amountCents: 1500,
@@ -86,17 +86,17 @@ async function runSecondDay(
   [first, second]: [SampleRegister, SampleRegister],
   previousOrder: Order,
 ): Promise<void> {
-  await recordFloat(first.device, 10_000);
-  await recordFloat(second.device, 8000);
+  await sendFloat(first.device, 10_000);
+  await sendFloat(second.device, 8000);
   await second.cancel(previousOrder);
   await second.sell(buildOrder(findCatalogueItem(catalogue, { eventTitle: 'Reading' }), 1));
-  await recordMovement(second.device, {
+  await sendCashMovement(second.device, {
     direction: 'cash_in',
     category: 'transit',
     amountCents: 5000,
     reason: 'Coins from the safe',
   });
-  await recordMovement(first.device, {
+  await sendCashMovement(first.device, {
     direction: 'cash_out',
     category: 'private',
     amountCents: 2000,

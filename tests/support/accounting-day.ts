@@ -1,6 +1,7 @@
 import { ACCOUNTING_SETTINGS } from '@/dev/seed/accounting';
+import { sendCashMovement, sendDayClose, sendFloat } from '@/dev/seed/cash-book';
 import { buildOrder, buildTicket, findCatalogueItem } from '@/dev/seed/orders';
-import { cancelOrder, closeDay, payAndSign, recordFloat, recordMovement } from '@/dev/seed/trading';
+import { cancelOrder, payAndSign } from '@/dev/seed/trading';
 import { getAccountingEndpoint, saveAccountingSettingsEndpoint } from '@/domain/api/accounting';
 import { startTestBackend } from './test-backend';
 
@@ -35,20 +36,20 @@ export function setUpAccountingDay() {
       registerId: day.backend.organisation.register.id,
     });
     const item = findCatalogueItem(await day.backend.organisation.syncCatalogue());
-    await recordFloat(day.device, 10_000);
+    await sendFloat(day.device, 10_000);
     await cancelOrder(day.device, await payAndSign(day.device, buildOrder(item, 2)));
     const cardOrder = buildOrder(item, 1);
     cardOrder.tickets.push(buildTicket(item, { priceCents: 3000, vatRatePercent: 19 }));
     await payAndSign(day.device, cardOrder, { method: 'card_external', cardType: 'credit' });
     await payAndSign(day.device, buildOrder(item, 4));
     const reason = '=1+1 <Blumen> &amp; "Grüße" für Şahin';
-    await recordMovement(day.device, {
+    await sendCashMovement(day.device, {
       direction: 'cash_out',
       category: 'other',
       amountCents: 1500,
       reason,
     });
-    await closeDay(day.device, 13_000);
+    await sendDayClose(day.device, 13_000);
   });
 
   beforeEach(async () => {

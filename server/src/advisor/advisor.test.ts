@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { createGrant, expireGrant } from '@/dev/seed/advisor';
+import { sendCashMovement, sendDayClose, sendFloat } from '@/dev/seed/cash-book';
 import { buildOrder, buildTicket, findCatalogueItem } from '@/dev/seed/orders';
 import { seedOrganisation } from '@/dev/seed/organisation';
-import { closeDay, payAndSign, recordFloat, recordMovement, runExport } from '@/dev/seed/trading';
+import { payAndSign, runExport } from '@/dev/seed/trading';
 import { listAuditEntriesEndpoint } from '@/domain/api/administration';
 import {
   listAccessesEndpoint,
@@ -42,7 +43,7 @@ async function listAccesses({ id }) {
 /** A day with 55 cash book entries, of which the last is the removal at day close. */
 async function seedClosedDay() {
   const item = findCatalogueItem(await backend.organisation.syncCatalogue());
-  await recordFloat(device, 10_000);
+  await sendFloat(device, 10_000);
   const holder = { holderName: 'Zora Buyerson', holderEmail: 'zora@buyer.example' };
   const order = { ...buildOrder(item, 2), tickets: [buildTicket(item, holder)] };
   await payAndSign(device, order);
@@ -51,11 +52,11 @@ async function seedClosedDay() {
   await payAndSign(device, buildOrder(item, 2));
   const reason = '<script>alert(1)</script>';
   const movement = { direction: 'cash_in', category: 'other', amountCents: 100, reason };
-  for (let index = 0; index < 50; index++) await recordMovement(device, movement);
+  for (let index = 0; index < 50; index++) await sendCashMovement(device, movement);
   await waitUntil(
     async () => (await device.call(listDayCloseBlockersEndpoint, {})).blockers.length === 0,
   );
-  return (await closeDay(device, 17_500)).day;
+  return (await sendDayClose(device, 17_500)).day;
 }
 
 beforeAll(async () => {

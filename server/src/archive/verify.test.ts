@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { sql } from 'kysely';
 import { createTemporaryDatabase, dropDatabase } from '@/dev/backend/databases';
+import { sendDayClose, sendFloat } from '@/dev/seed/cash-book';
 import { buildOrder, findCatalogueItem } from '@/dev/seed/orders';
-import { closeDay, payAndSign, recordFloat } from '@/dev/seed/trading';
+import { payAndSign } from '@/dev/seed/trading';
 import { runAdmin } from '@/tests/support/run-admin';
 import { startTestBackend } from '@/tests/support/test-backend';
 import { waitUntil } from '@/tests/support/wait-until';
@@ -37,12 +38,12 @@ beforeAll(async () => {
   const device = await backend.organisation.signInDevice({
     registerId: backend.organisation.register.id,
   });
-  await recordFloat(device, 1000);
+  await sendFloat(device, 1000);
   await payAndSign(
     device,
     buildOrder(findCatalogueItem(await backend.organisation.syncCatalogue())),
   );
-  await closeDay(device, 3500);
+  await sendDayClose(device, 3500);
   await waitUntil(
     async () => (await backend.context.pool.query('select from archive_files')).rowCount === 2,
   );

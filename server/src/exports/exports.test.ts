@@ -1,13 +1,11 @@
 import { createHash } from 'node:crypto';
 import { readCsvRows, readZip, verifyExportedSignatures } from '@/dev/sample-exports/read-exports';
+import { sendCashMovement, sendDayClose, sendFloat } from '@/dev/seed/cash-book';
 import { buildOrder, buildTicket, findCatalogueItem } from '@/dev/seed/orders';
 import {
   cancelOrder,
-  closeDay,
   downloadExport,
   payAndSign,
-  recordFloat,
-  recordMovement,
   runExport,
   waitForExport,
 } from '@/dev/seed/trading';
@@ -30,7 +28,7 @@ function readColumns(tableName, ...columnNames) {
 /** Float, cash sale, mixed card sale, reversal, cash out, and a count that is €5.00 short. */
 async function tradeOneDay() {
   const item = findCatalogueItem(await backend.organisation.syncCatalogue());
-  await recordFloat(device, 10_000);
+  await sendFloat(device, 10_000);
   const cashOrder = await payAndSign(device, buildOrder(item, [{ holderName: 'Anna Müller' }, {}]));
   const cardOrder = buildOrder(item, 1);
   cardOrder.tickets.push(buildTicket(item, { priceCents: 3000, vatRatePercent: 19 }));
@@ -38,13 +36,13 @@ async function tradeOneDay() {
   await cancelOrder(device, cashOrder);
   await payAndSign(device, buildOrder(item, 4));
   const reason = '=1+1;"Blumen"\nfür die Bühne';
-  await recordMovement(device, {
+  await sendCashMovement(device, {
     direction: 'cash_out',
     category: 'other',
     amountCents: 1500,
     reason,
   });
-  await closeDay(device, 13_000);
+  await sendDayClose(device, 13_000);
 }
 
 beforeAll(async () => {
@@ -116,6 +114,32 @@ describe('DSFinV-K', () => {
     const results = verifyExportedSignatures(files).map(({ isValid }) => isValid);
 
     expect(results).toEqual(Array(8).fill(true));
+  });
+});
+
+describe('DSFinV-K whose worker thread fails after it has written rows', () => {
+  let failedJob;
+
+  beforeAll(async () => {
+    const { logger, threadPool } = backend.context;
+    const { run } = threadPool;
+    jest.spyOn(logger, 'error').mockImplementation();
+    jest.spyOn(threadPool, 'run').mockImplementationOnce(async (name, input) => {
+      await run(name, input);
+      throw new Error('worker exited with code: 1');
+    });
+    failedJob = await runExport(device, 'dsfinvk');
+  });
+  afterAll(() => jest.restoreAllMocks());
+
+  it('offers no file', () => {
+    expect(failedJob).toMatchObject({ state: 'failed', failure: 'internal_error', fileUrl: null });
+  });
+
+  it('holds each row once after Retry', async () => {
+    await device.call(retryExportEndpoint, { params: { id: failedJob.id } });
+
+    expect(readZip(await downloadExport(await waitForExport(device, failedJob.id)))).toEqual(files);
   });
 });
 

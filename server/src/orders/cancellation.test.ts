@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiDevice } from '@/dev/backend/api-device';
+import { sendDayClose } from '@/dev/seed/cash-book';
 import { buildOrder } from '@/dev/seed/orders';
-import { closeDay } from '@/dev/seed/trading';
 import {
   cancelOrderEndpoint,
   type Cancellation,
@@ -136,7 +136,7 @@ it('books the refund on the cancelling register', async () => {
 it('books the refund for a closed day on the next business day', async () => {
   const order = await sellAndSync(buildOrder(event, 2));
   await device.call(signOrderEndpoint, { params: { id: order.id } });
-  await closeDay(device, 2500);
+  await sendDayClose(device, 2500);
 
   const reversal = await cancel(device, order);
 
