@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RequestDialog } from '@/app/admin/RequestDialog';
@@ -12,6 +12,7 @@ import { selectAccountEntryCount } from '@/core/outbox/selectors';
 import { selectActiveAccountId } from '@/core/session/selectors';
 import { removeAccount } from '@/core/session/sign-out';
 import type { Account } from '@/core/session/slice';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { spacing } from '@/theme/layout';
 
@@ -23,6 +24,7 @@ interface AccountRowProps {
 export function AccountRow({ account, onPress }: AccountRowProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isNarrow } = useLayout();
   const { id, email, isSignedIn, session } = account;
   const { name } = session.organisation;
   const isActive = useAppSelector((state) => selectActiveAccountId(state) === id);
@@ -37,7 +39,7 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactElement 
   return (
     <View style={styles.row}>
       <ListRow
-        leading={<Avatar name={name} size={48} isSelected={isActive && isSignedIn} />}
+        leading={!isNarrow && <Avatar name={name} size={48} isSelected={isActive && isSignedIn} />}
         title={name}
         caption={[email, stateText, unsyncedText].filter(Boolean).join('\n')}
         onPress={onPress}

@@ -7,13 +7,14 @@ import { spacing } from '@/theme/layout';
 // Below this height, the PIN keypad needs the space of the brand mark.
 const BRAND_MARK_MIN_HEIGHT = 740;
 
-export function AuthHeading({
-  title,
-  subtitle,
-}: {
+interface AuthHeadingProps {
   title: string;
   subtitle: string;
-}): ReactElement {
+  /** Shortens a long subtitle where the screen must not scroll. */
+  isCompact?: boolean;
+}
+
+export function AuthHeading({ title, subtitle, isCompact }: AuthHeadingProps): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <View style={styles.heading}>
@@ -25,7 +26,12 @@ export function AuthHeading({
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Text color="muted" align="center">
+      <Text
+        color="muted"
+        align="center"
+        numberOfLines={isCompact ? 1 : undefined}
+        ellipsizeMode="middle"
+      >
         {subtitle}
       </Text>
     </View>

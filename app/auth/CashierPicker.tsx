@@ -1,10 +1,10 @@
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Cashier } from '@/domain/api/accounts';
-import { radii, spacing } from '@/theme/layout';
+import { spacing } from '@/theme/layout';
 
 interface CashierPickerProps {
   cashiers: Cashier[];
@@ -78,5 +78,5 @@ export function CashierPicker({
 const styles = StyleSheet.create({
   picker: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   items: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  item: { width: ITEM_WIDTH, alignItems: 'center', gap: spacing.xs, borderRadius: radii.card },
+  item: { width: ITEM_WIDTH, alignItems: 'center', gap: spacing.xs, borderRadius: spacing.xs },
 });

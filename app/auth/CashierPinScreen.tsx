@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -36,6 +36,7 @@ export function CashierPinScreen(): ReactElement {
   return (
     <Screen width="narrow" contentStyle={isTablet && styles.tabletContent}>
       <AuthHeading
+        isCompact
         title={t('accounts.pin.title')}
         subtitle={location.filter(Boolean).join(' · ')}
       />

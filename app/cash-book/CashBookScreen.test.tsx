@@ -86,6 +86,6 @@ describe('Cash Book', () => {
 
     await openCashBook({ registerId: device.registerId });
 
-    expect(await screen.findByText('11 July 00:30 · Mara')).toBeOnTheScreen();
+    expect(await screen.findByText('11 Jul 00:30 · Mara')).toBeOnTheScreen();
   });
 });

@@ -35,7 +35,7 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, businessDate }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatSignedMoney } = useFormat();
+  const { formatDate, formatTime, formatMoney, formatSignedMoney } = useFormat();
   const { isNarrow } = useLayout();
   // The entry, not a flag: the list can reuse this row for another entry.
   const [openedEntry, setOpenedEntry] = useState<ListedEntry | null>(null);
@@ -46,7 +46,9 @@ export function EntryRow({ entry, businessDate }: EntryRowProps): ReactElement {
   const isOrder = type === 'sale' || type === 'refund';
   const isOnBusinessDate = toIsoDate(occurredAt, timeZone) === businessDate;
   const captionParts = [
-    formatDate(occurredAt, isOnBusinessDate ? 'time' : 'dayMonthTime'),
+    isOnBusinessDate
+      ? formatTime(occurredAt)
+      : `${formatDate(occurredAt, 'dayMonth')} ${formatTime(occurredAt)}`,
     entry.cashierName.split(' ')[0],
     syncState && t(`cashBook.${syncState}`),
   ];

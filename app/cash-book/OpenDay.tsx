@@ -36,7 +36,7 @@ export function OpenDay({ navigation, openedAt }: OpenDayProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isTablet } = useLayout();
-  const { formatRelativeDay } = useFormat();
+  const { formatDate } = useFormat();
   const now = useServerTime();
   const timeZone = useAppSelector(selectTimeZone);
   const entries = useAppSelector(selectCashBookEntries);
@@ -45,6 +45,11 @@ export function OpenDay({ navigation, openedAt }: OpenDayProps): ReactElement {
     (state) => selectIsFloatMissing(state) && selectCanRecordFloat(state),
   );
   const businessDate = day?.businessDate ?? toIsoDate(openedAt, timeZone);
+
+  const isOpenedToday = toIsoDate(openedAt, timeZone) === toIsoDate(now, timeZone);
+  const periodLabel = isOpenedToday
+    ? t('common.today')
+    : t('cashBook.since', { date: formatDate(openedAt, 'dayMonth') });
 
   const header = (
     <>
@@ -61,7 +66,7 @@ export function OpenDay({ navigation, openedAt }: OpenDayProps): ReactElement {
         />
       )}
       <View style={styles.links}>
-        <SectionLabel style={styles.label}>{formatRelativeDay(openedAt, now)}</SectionLabel>
+        <SectionLabel style={styles.label}>{periodLabel}</SectionLabel>
         {day && !isTablet && (
           <Button
             variant="text"
@@ -117,5 +122,5 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
     marginRight: -spacing.sm,
   },
-  label: { flexGrow: 1, marginTop: 0 },
+  label: { flex: 1, minWidth: 56, marginTop: 0 },
 });

@@ -67,6 +67,8 @@ export const administration: typeof source = {
     ownManagerRight: 'Kann Ihnen nur eine andere Kassenleitung entziehen',
     activate: 'Wieder aktivieren',
     deactivate: 'Kassenkraft deaktivieren',
+    deactivatedMessage:
+      'Diese Kassenkraft kann sich nicht anmelden. Die Rechte bleiben erhalten, bisherige Verkäufe behalten den Namen.',
     deactivateTitle: '{{name}} deaktivieren?',
     deactivateMessage:
       'Die Anmeldung ist dann nicht mehr möglich. Bisherige Verkäufe behalten den Namen.',

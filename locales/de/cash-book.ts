@@ -7,6 +7,7 @@ export const cashBook: typeof source = {
   balance: 'Bargeld in der Kasse',
   summary: { float: 'Wechselgeld', sales: 'Barumsatz', movements: 'Ein / aus' },
   takings: 'Umsatz',
+  since: 'Seit {{date}}',
   pastDays: 'Frühere Tage',
   allEntries: 'Alle Buchungen',
   waiting: 'Wartet',

@@ -66,6 +66,8 @@ export const administration = {
     ownManagerRight: 'Only another manager can take this from you',
     activate: 'Activate again',
     deactivate: 'Deactivate cashier',
+    deactivatedMessage:
+      'This cashier cannot sign in. Their rights are kept, and past sales keep their name.',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateMessage: 'They will no longer be able to sign in. Past sales keep their name.',
     deactivateConfirm: 'Deactivate',

@@ -5,6 +5,7 @@ export const cashBook = {
   balance: 'Cash in drawer',
   summary: { float: 'Float', sales: 'Cash sales', movements: 'In / out' },
   takings: 'Takings',
+  since: 'Since {{date}}',
   pastDays: 'Past days',
   allEntries: 'All entries',
   waiting: 'Waiting',

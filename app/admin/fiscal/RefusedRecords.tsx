@@ -12,6 +12,7 @@ import {
 import { selectHasRight } from '@/core/session/selectors';
 import type { FiscalStatus, RefusedRecord } from '@/domain/api/fiscal';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { TextDialog } from '../TextDialog';
@@ -20,6 +21,7 @@ export function RefusedRecords({ status }: { status: FiscalStatus }): ReactEleme
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { showToast, showError } = useToast();
+  const { isNarrow } = useLayout();
   const isManager = useAppSelector((state) => selectHasRight(state, 'manageUsers'));
   const [resendRecords, { isLoading }] = useResendRefusedRecordsMutation();
   const [documentRefusal] = useDocumentRefusalMutation();
@@ -43,7 +45,7 @@ export function RefusedRecords({ status }: { status: FiscalStatus }): ReactEleme
         {status.refusedRecords.map((record) => (
           <ListRow
             key={record.id}
-            icon="close-circle-outline"
+            icon={isNarrow ? undefined : 'close-circle-outline'}
             tone="error"
             title={getRecordName(record)}
             caption={record.refusal}

@@ -15,6 +15,7 @@ import {
   selectPendingGroups,
   selectPendingJobs,
 } from '@/core/printing/selectors';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useToast } from '@/hooks/use-toast';
 import { spacing } from '@/theme/layout';
@@ -25,6 +26,7 @@ export function PrintQueueScreen({ navigation }: PrinterScreenProps<'PrintQueue'
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showError } = useToast();
+  const { isNarrow } = useLayout();
   const jobs = useAppSelector(selectPendingJobs);
   const groups = useAppSelector(selectPendingGroups);
   const hasFailedJobs = useAppSelector(selectFailedJobCount) > 0;
@@ -50,18 +52,19 @@ export function PrintQueueScreen({ navigation }: PrinterScreenProps<'PrintQueue'
       }
       footer={
         groups.length > 1 && (
-          <View style={styles.actions}>
+          <View style={[styles.actions, !isNarrow && styles.row]}>
             <Button
               variant="danger"
+              size={isNarrow ? 'small' : 'regular'}
               label={t('printing.queue.discardAll')}
               onPress={() => setDiscard({ filter: {}, documents: describeJobs(t, jobs) })}
-              style={styles.action}
+              style={!isNarrow && styles.action}
             />
             <Button
               label={t('printing.queue.retryAll')}
               isDisabled={!hasFailedJobs}
               onPress={() => void dispatch(retryPrintJobs())}
-              style={styles.action}
+              style={!isNarrow && styles.action}
             />
           </View>
         )
@@ -105,6 +108,7 @@ export function PrintQueueScreen({ navigation }: PrinterScreenProps<'PrintQueue'
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   action: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { ResolutionDialog, type Resolutions } from './ResolutionDialog';
 
 export interface ItemDescription extends Pick<
@@ -35,6 +36,7 @@ export function ItemSection<Item extends { id: string }>({
 }: ItemSectionProps<Item>): ReactElement | null {
   const { t } = useTranslation();
   const { formatCount } = useFormat();
+  const { isNarrow } = useLayout();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   if (items.length === 0) return null;
@@ -50,6 +52,7 @@ export function ItemSection<Item extends { id: string }>({
           <ListRow
             key={id}
             {...rowProps}
+            icon={isNarrow ? undefined : rowProps.icon}
             hasChevron={resolutions !== undefined}
             onPress={resolutions && (() => setOpenItemId(id))}
           />

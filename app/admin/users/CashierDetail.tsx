@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DetailHeading } from '@/components/DetailHeading';
 import { SectionLabel } from '@/components/SectionLabel';
+import { Text } from '@/components/Text';
 import { saveMasterData } from '@/core/session/administration';
 import { selectCashier, selectCashiers } from '@/core/session/selectors';
 import { type CashierChanges, updateCashierEndpoint } from '@/domain/api/administration';
@@ -69,6 +70,7 @@ export function CashierDetail({ cashierId }: { cashierId: string }): ReactElemen
         </>
       ) : (
         <>
+          <Text color="muted">{t('accounts.users.deactivatedMessage')}</Text>
           {activation.errorText ? <Banner tone="error" title={activation.errorText} /> : null}
           <Button
             variant="tonal"

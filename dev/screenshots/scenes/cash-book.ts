@@ -187,16 +187,18 @@ export const scenes: Scenes = {
   async unavailable(context) {
     const { backend, openApp, t } = context;
     await playUnavailableStates(context, async ({ blockRequests, captureState }) => {
-      const device = await backend.organisation.signInDevice();
-      await sendFloat(device, 20_000);
-      await sendDayClose(device);
-      await device.call(endBindingEndpoint, { params: { id: device.binding.id } });
-      const app = await openApp({ registerId: device.registerId });
-      await app.selectTab('cashBook');
-      await app.waitForText(t('cashBook.pastDays'));
-      await blockRequests(app, '/business-days/');
-      await pressText(app, t('cashBook.days.balanced'));
-      await captureState(app, 'z-report');
+      for (const name of ['report', 'entries']) {
+        const device = await backend.organisation.signInDevice();
+        await sendFloat(device, 20_000);
+        const { day } = await sendDayClose(device);
+        await device.call(endBindingEndpoint, { params: { id: device.binding.id } });
+        const app = await openApp({ registerId: device.registerId });
+        await blockRequests(app, `/business-days/${day.id}/${name}`);
+        await app.selectTab('cashBook');
+        await pressText(app, t('cashBook.days.balanced'));
+        if (name === 'entries') await app.press(t('cashBook.report.entries'));
+        await captureState(app, `day-${name}`);
+      }
 
       const newApp = await openApp({
         async beforeLoad(loadingApp) {
@@ -225,5 +227,11 @@ export const scenes: Scenes = {
     await app.selectTab('cashBook');
     await app.waitForText(t('cashBook.outdated'));
     await capture('cash-book-outdated');
+    await app.failRequests('/day-closes');
+    await app.press(t('cashBook.close.title'));
+    await app.press(t('cashBook.close.submit'));
+    await app.press(t('cashBook.close.confirm'));
+    await app.waitForText(t('errors.internal_error'));
+    await capture('day-close-failed');
   },
 };

@@ -79,7 +79,6 @@ export const scenes: Scenes = {
     await app.press(t('common.done'));
     await app.waitForText(/^(1 Feb 2025 – 28 Feb|01\.02\.2025 – 28\.02)/);
     await app.press(t('exportArchive.presets.thisMonth'));
-    await capture('new export');
 
     await runExport(await seedClosedDay(scene), 'tse_tar', getThisYear());
     backend.fiscal.setFaults({ isUnreachable: true });
@@ -164,7 +163,7 @@ export const scenes: Scenes = {
     await device.call(revokeGrantEndpoint, { params: { id: grant.id } });
     await fetch(`${grant.url}`);
     await app.press(t('advisor.form.submit'));
-    await app.waitForText(t('advisor.mailStates.sent'));
+    await app.waitForText(new RegExp(t('advisor.mailStates.sent')));
     await capture('advisor grants');
     await app.press(/^kanzlei@/);
     await app.press(t('advisor.revoke'));

@@ -5,6 +5,7 @@ import { selectFailedJobCount, selectPrinters } from '@/core/printing/selectors'
 import type { NodeStore } from '@/dev/backend/node-store';
 import type { AppDriver } from '@/dev/browser/app-driver';
 import { RECEIPT_INPUT, TICKET_INPUT } from '@/dev/fakes/documents';
+import { matchStart } from '@/dev/screenshots/match-start';
 import { buildReceiptDocument } from '@/domain/documents/receipt';
 import { buildTicketDocument } from '@/domain/documents/ticket';
 import type { Translator } from '@/locales';
@@ -86,7 +87,7 @@ export const scenes: Scenes = {
   async bluetooth({ openApp, capture, t }) {
     const states: Record<string, Record<string, string>> = {
       denied: { bluetoothFault: 'bluetooth_permission_denied' },
-      off: { bluetoothFault: 'bluetooth_off' },
+
       searching: { bluetoothPort: '' },
     };
     for (const [name, parameters] of Object.entries(states)) {
@@ -121,13 +122,13 @@ export const scenes: Scenes = {
         await enqueueFailingSale(store, 'R1-004182');
       },
     });
-    await app.waitForText(new RegExp(`^${t('printing.faults.paper_out')}`));
+    await app.waitForText(matchStart(t('printing.faults.paper_out')));
     await capture('failure-toast');
     await app.getControl(t('common.retry')).waitFor({ state: 'hidden' });
     await openMoreRows(app, t('printing.title'));
     await app.waitForText(t('printing.health.paper_out'));
     await capture('list');
-    await app.press(isTablet ? /^TM-P80II/ : new RegExp(`^${printerName}`));
+    await app.press(isTablet ? /^TM-P80II/ : matchStart(printerName));
     await capture('detail');
 
     await app.press(t('printing.detail.remove'));

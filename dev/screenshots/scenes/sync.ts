@@ -1,4 +1,5 @@
 import { payCash } from '@/core/checkout/commit-payment';
+import { matchStart } from '@/dev/screenshots/match-start';
 import { fillCart } from '@/dev/seed/cart';
 import { seedOrdersForReview, seedRejectedSale } from '@/dev/seed/sync-problems';
 import { openMoreRows, playUnavailableStates } from '../office-steps';
@@ -18,7 +19,7 @@ export const scenes: Scenes = {
     await app.press(t('sale.banners.view'));
     await app.waitForText(t('sync.flags.price_changed'));
     await capture('problems');
-    await app.press(new RegExp(`^${t('sync.kinds.orderPayment')} R.*Jonas`));
+    await app.press(matchStart(`${t('sync.kinds.orderPayment')} R.*Jonas`));
     await capture('rejected-entry');
     await app.press(t('sync.entries.discard'));
     await capture('discard');
@@ -33,7 +34,7 @@ export const scenes: Scenes = {
       },
     });
     await openMoreRows(offlineApp, t('sync.title'));
-    await offlineApp.waitForText(t('sync.summary.offlineHint'));
+    await offlineApp.waitForText(t('sync.summary.waiting', { count: 3, formattedCount: '3' }));
     await capture('offline');
   },
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
@@ -8,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
+import { useLayout } from '@/hooks/use-layout';
 import type { BluetoothDevice } from '@/services/transport/bluetooth';
 import { spacing } from '@/theme/layout';
 import { describeRemedy } from '../printer-text';
@@ -20,7 +22,18 @@ function classifySignal(rssi: number): 'strong' | 'medium' | 'weak' {
 
 function ScanState({ scan: { fault, isScanning } }: { scan: BluetoothScan }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const stateKey = isScanning ? 'searching' : 'noDevices';
+  // On a small screen the large icon would push the remedy behind the buttons.
+  if (fault && isNarrow)
+    return (
+      <Banner
+        icon="bluetooth"
+        title={t(`printing.faults.${fault}`)}
+        message={describeRemedy(t, fault)}
+      />
+    );
+
   return (
     <Card>
       <EmptyState
