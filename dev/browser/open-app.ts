@@ -43,7 +43,7 @@ const LOAD_TIMEOUT_MS = 120_000;
 async function createStorageEntries(
   { backend, language = 'en' }: AppEnvironment,
   { role = 'manager', registerId, prepare }: OpenAppOptions,
-): Promise<{ name: string; value: string }[]> {
+): Promise<[string, string][]> {
   const dependencies = createNodeDependencies(createHttpApi(backend.gateway.apiUrl), { language });
   const store = await startNodeStore(dependencies);
   try {
@@ -61,9 +61,7 @@ async function createStorageEntries(
   } finally {
     store.stop();
   }
-  return [...dependencies.storage.values, ...dependencies.secureStorage.values].map(
-    ([name, value]) => ({ name, value }),
-  );
+  return [...dependencies.storage.values, ...dependencies.secureStorage.values];
 }
 
 /**
@@ -84,6 +82,15 @@ async function emulateSafeAreas(page: Page): Promise<void> {
   }, rules.join('\n'));
 }
 
+/** Writes `entries` in the page itself, before the app reads them. A reload keeps the app's state. */
+async function seedStorage(page: Page, entries: [string, string][]): Promise<void> {
+  await page.addInitScript((initialEntries) => {
+    if (location.protocol === 'about:' || sessionStorage.getItem('is-seeded')) return;
+    for (const [key, value] of initialEntries) localStorage.setItem(key, value);
+    sessionStorage.setItem('is-seeded', 'true');
+  }, entries);
+}
+
 /** Opens the preview in a new browser context and resolves when its first screen has rendered. */
 export async function openApp(
   environment: AppEnvironment,
@@ -91,16 +98,16 @@ export async function openApp(
 ): Promise<AppDriver> {
   const { browser, backend, previewUrl, device = 'phone', language = 'en', scale } = environment;
   const { width, height } = DEVICES[device];
-  const localStorage = await createStorageEntries(environment, options);
+  const storageEntries = await createStorageEntries(environment, options);
   const context = await browser.newContext({
     viewport: { width, height },
     deviceScaleFactor: scale,
     reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: new URL(previewUrl).origin, localStorage }] },
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
   const page = await context.newPage();
+  await seedStorage(page, storageEntries);
   await emulateSafeAreas(page);
 
   const app = createAppDriver(page, getTranslator(language));

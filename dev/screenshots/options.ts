@@ -9,6 +9,10 @@ const USAGE = `Usage: npm run screenshots -- DIRECTORY [--area NAME,NAME] [--sce
   [--device phone,small,tablet,portrait] [--scheme light,dark] [--language en,de]
   [--scale NUMBER] [--jobs COUNT] [--sheet] [--preview-url URL]`;
 
+// More than one per core, because a scene spends part of its time waiting. Each has its own
+// connection pool, and PostgreSQL allows 100 connections by default.
+const DEFAULT_JOB_COUNT = Math.min(Math.ceil(1.5 * availableParallelism()), 6);
+
 /** A comma-separated subset of `values`; all of them by default. */
 function createListSchema<const Value extends string>(
   values: readonly Value[],
@@ -30,12 +34,7 @@ const optionsSchema = z.object({
   scheme: createListSchema(['light', 'dark']),
   language: createListSchema(LANGUAGES),
   scale: z.coerce.number().min(1).max(3).default(1),
-  // More than one per core, because a scene spends part of its time waiting.
-  jobs: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .default(Math.ceil(1.5 * availableParallelism())),
+  jobs: z.coerce.number().int().min(1).default(DEFAULT_JOB_COUNT),
   sheet: z.boolean().default(false),
   'preview-url': z.url().optional(),
 });
