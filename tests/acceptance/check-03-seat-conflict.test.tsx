@@ -42,7 +42,7 @@ describe('check 3: seat conflict', () => {
     pressSeat(1);
     pressSeat(2);
     await waitFor(() => expect(backend.shop.listHolds(OPERA)).toHaveLength(2));
-    backend.shop.lapseHolds();
+    backend.shop.expireHolds();
     backend.shop.sellOnline({ ...OPERA, seatGuids: ['stalls-A-2'] });
 
     fireEvent.press(screen.getByRole('button', { name: 'Cash' }));

@@ -9,7 +9,7 @@ beforeAll(async () => {
   backend = await startAppTestBackend();
 });
 
-beforeEach(() => backend.shop.lapseHolds());
+beforeEach(() => backend.shop.expireHolds());
 afterAll(() => backend.stop());
 
 function pressButton(name: string | RegExp): void {

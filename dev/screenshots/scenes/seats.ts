@@ -54,7 +54,7 @@ export const scenes: Scenes = {
     const heldSeatGuids = backend.shop
       .listHolds({ eventSlug: EVENT_SLUGS.opera })
       .flatMap(({ seat }) => seat?.seat_guid ?? []);
-    backend.shop.lapseHolds();
+    backend.shop.expireHolds();
     backend.shop.sellOnline({ eventSlug: EVENT_SLUGS.opera, seatGuids: heldSeatGuids.slice(-1) });
     await app.press(t('sale.payment.cash'));
     await app.waitForText(t('seats.notice.takenTitle'));

@@ -39,7 +39,7 @@ export interface SaleControls {
   /** Puts tickets into an online buyer's cart for 30 minutes. */
   holdOnline(selection: OnlineSelection): CartPositionRecord[];
   /** Ends every cart position now, the box office's too. */
-  lapseHolds(): void;
+  expireHolds(): void;
   setSeatBlocked(slot: SlotReference, seatGuid: string, isBlocked: boolean): void;
   cancelOrder(code: string): void;
   expireOrder(code: string): void;
@@ -112,7 +112,7 @@ export function createSaleControls(state: ShopState): SaleControls {
       listProducts(state, selection).map((product) =>
         createCartPosition(state, getEvent(state, selection.eventSlug), product),
       ),
-    lapseHolds() {
+    expireHolds() {
       for (const event of state.events.values()) {
         for (const hold of event.cartPositions.values()) hold.expires = new Date().toISOString();
       }

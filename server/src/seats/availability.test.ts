@@ -55,7 +55,7 @@ describe('GET /time-slots/:id/seats', () => {
     backend.shop.holdOnline({ ...event, seatGuids: ['Stalls-A2'] });
     backend.shop.setSeatBlocked(event, 'Stalls-A3', true);
     await pollWithSync();
-    backend.shop.lapseHolds();
+    backend.shop.expireHolds();
     backend.shop.setSeatBlocked(event, 'Stalls-A3', false);
 
     expect((await pollWithSync()).availability?.states).toBe('ffff');
