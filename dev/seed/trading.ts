@@ -3,11 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ApiDevice } from '@/dev/backend/api-device';
 import { getSessionEndpoint } from '@/domain/api/accounts';
-import {
-  type CashMovement,
-  recordCashMovementEndpoint,
-  recordFloatEndpoint,
-} from '@/domain/api/cash-book';
+import { type CashMovement, recordFloatEndpoint } from '@/domain/api/cash-book';
 import { closeDayEndpoint, type DayReport } from '@/domain/api/day-close';
 import {
   createExportEndpoint,
@@ -41,15 +37,6 @@ export async function recordFloat(
 ): Promise<void> {
   await device.call(recordFloatEndpoint, {
     body: { ...createRecordFields(device, occurredAt), amountCents },
-  });
-}
-
-export async function recordMovement(
-  device: ApiDevice,
-  movement: Pick<CashMovement, 'direction' | 'category' | 'amountCents' | 'reason'>,
-): Promise<void> {
-  await device.call(recordCashMovementEndpoint, {
-    body: { ...createRecordFields(device), ...movement },
   });
 }
 

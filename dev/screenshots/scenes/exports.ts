@@ -1,15 +1,9 @@
 import type { ApiDevice } from '@/dev/backend/api-device';
 import type { AppDriver } from '@/dev/browser/app-driver';
 import { createGrant, expireGrant } from '@/dev/seed/advisor';
+import { sendCashMovement, sendDayClose, sendFloat } from '@/dev/seed/cash-book';
 import { buildOrder, findCatalogueItem } from '@/dev/seed/orders';
-import {
-  cancelOrder,
-  closeDay,
-  payAndSign,
-  recordFloat,
-  recordMovement,
-  runExport,
-} from '@/dev/seed/trading';
+import { cancelOrder, payAndSign, runExport } from '@/dev/seed/trading';
 import { startDatevLinkEndpoint } from '@/domain/api/accounting';
 import { revokeGrantEndpoint } from '@/domain/api/advisor';
 import type { ExportJob } from '@/domain/api/exports';
@@ -22,8 +16,8 @@ async function seedClosedDay({ backend }: SceneContext): Promise<ApiDevice> {
   const { organisation } = backend;
   const device = await organisation.signInDevice({ registerId: organisation.register.id });
   const item = findCatalogueItem(await organisation.syncCatalogue());
-  await recordFloat(device, 20_000);
-  await recordMovement(device, {
+  await sendFloat(device, 20_000);
+  await sendCashMovement(device, {
     direction: 'cash_out',
     category: 'other',
     amountCents: 5000,
@@ -32,7 +26,7 @@ async function seedClosedDay({ backend }: SceneContext): Promise<ApiDevice> {
   await cancelOrder(device, await payAndSign(device, buildOrder(item, 1)));
   await payAndSign(device, buildOrder(item, 4));
   await payAndSign(device, buildOrder(item, 6), { method: 'card_external', cardType: 'debit' });
-  await closeDay(device, 19_950);
+  await sendDayClose(device, 19_950);
   return device;
 }
 
