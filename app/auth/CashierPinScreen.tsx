@@ -10,7 +10,7 @@ import { selectActiveAccount, selectCashiers } from '@/core/session/selectors';
 import { isValidPin } from '@/domain/pin';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
-import { spacing } from '@/theme/layout';
+import { maxWidths, spacing } from '@/theme/layout';
 import { AuthHeading } from './AuthHeading';
 import { CashierPicker } from './CashierPicker';
 import { PinDots } from './PinDots';
@@ -34,7 +34,7 @@ export function CashierPinScreen(): ReactElement {
   );
 
   return (
-    <Screen width="narrow" contentStyle={isTablet && styles.tabletContent}>
+    <Screen width="full" contentStyle={isTablet && styles.tabletContent}>
       <AuthHeading
         isCompact
         title={t('accounts.pin.title')}
@@ -67,9 +67,9 @@ export function CashierPinScreen(): ReactElement {
         onDelete={entry.deleteDigit}
         onClear={entry.clearPin}
         isDisabled={entry.isLocked}
-        style={styles.keypad}
+        style={[styles.column, styles.keypad]}
       />
-      <View style={styles.actions}>
+      <View style={[styles.column, styles.actions]}>
         <Button
           label={t('accounts.signIn')}
           isBusy={entry.isBusy}
@@ -84,6 +84,7 @@ export function CashierPinScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   tabletContent: { justifyContent: 'center' },
+  column: { width: '100%', maxWidth: maxWidths.narrow, alignSelf: 'center' },
   status: { justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   phoneStatus: { flexGrow: 1 },
   message: { minHeight: 18 },

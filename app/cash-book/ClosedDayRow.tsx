@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import type { ClosedDay } from '@/domain/api/day-close';
 import { useFormat } from '@/hooks/use-format';
-import { useLayout } from '@/hooks/use-layout';
+import { useIsListNarrow } from '@/hooks/use-is-list-narrow';
 
 interface ClosedDayRowProps {
   day: ClosedDay;
@@ -13,7 +13,7 @@ interface ClosedDayRowProps {
 
 export function ClosedDayRow({ day, isSelected, onPress }: ClosedDayRowProps): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow } = useLayout();
+  const isNarrow = useIsListNarrow();
   const { formatBusinessDate, formatTime, formatMoney, formatSignedMoney } = useFormat();
   const { zNumber, differenceCents } = day;
   const isBalanced = differenceCents === 0;

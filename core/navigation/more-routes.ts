@@ -1,4 +1,3 @@
-
 export type MoreStackParamList = {
   More: undefined;
   Settings: undefined;

@@ -11,8 +11,8 @@ import { requestDownloadUrl } from '@/core/exports/browser-urls';
 import { sendChange } from '@/core/exports/queries';
 import { type ExportJob, retryExportEndpoint } from '@/domain/api/exports';
 import { useFormat } from '@/hooks/use-format';
+import { useIsListNarrow } from '@/hooks/use-is-list-narrow';
 import { useLanguage } from '@/hooks/use-language';
-import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
@@ -74,7 +74,7 @@ interface JobRowProps {
 export function JobRow({ job, onOpen }: JobRowProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const { isNarrow } = useLayout();
+  const isNarrow = useIsListNarrow();
   const { formatBusinessDate } = useFormat();
   const { title, scope } = describeJob(t, useLanguage(), job);
   const { isOpening, openLink } = useBrowserLink(() => requestDownloadUrl(job.id));

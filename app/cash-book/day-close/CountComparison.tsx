@@ -39,7 +39,7 @@ export function CountComparison({
   ];
   return (
     <Card style={styles.card}>
-      <View style={[styles.half, isNarrow && styles.widerHalf]}>
+      <View style={[styles.half, styles.amounts]}>
         {amounts.map(([label, amount]) => (
           <View accessible key={label} style={styles.amount}>
             <Text variant="caption" color="muted">
@@ -54,7 +54,7 @@ export function CountComparison({
       <View
         accessible
         aria-live="polite"
-        style={[styles.half, { backgroundColor: tones[tone].tint }]}
+        style={[styles.half, styles.difference, { backgroundColor: tones[tone].tint }]}
       >
         <Text variant="label" color={tone}>
           {t('cashBook.close.difference')}
@@ -75,8 +75,9 @@ export function CountComparison({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
-  half: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: 14 },
-  widerHalf: { flex: 1.35 },
+  half: { justifyContent: 'center', gap: spacing.xs, padding: 14 },
+  amounts: { flex: 1 },
+  difference: { minWidth: '44%', maxWidth: '62%' },
   amount: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -227,7 +227,12 @@ export const scenes: Scenes = {
     await app.selectTab('cashBook');
     await app.waitForText(t('cashBook.outdated'));
     await capture('cash-book-outdated');
+  },
+
+  async 'failed day close'({ openApp, capture, t }) {
+    const app = await openApp({ prepare: (store) => store.dispatch(recordOpeningFloat(20_000)) });
     await app.failRequests('/day-closes');
+    await app.selectTab('cashBook');
     await app.press(t('cashBook.close.title'));
     await app.press(t('cashBook.close.submit'));
     await app.press(t('cashBook.close.confirm'));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import type { AdvisorGrant } from '@/domain/api/advisor';
 import { useFormat } from '@/hooks/use-format';
-import { useLayout } from '@/hooks/use-layout';
+import { useIsListNarrow } from '@/hooks/use-is-list-narrow';
 
 interface GrantRowProps {
   grant: AdvisorGrant;
@@ -14,7 +14,7 @@ interface GrantRowProps {
 
 export function GrantRow({ grant, isSelected, onPress }: GrantRowProps): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow } = useLayout();
+  const isNarrow = useIsListNarrow();
   const { formatDate } = useFormat();
   const { email, state, mailState, expiresAt, revokedAt, lastAccessAt } = grant;
   const isActive = state === 'active';
