@@ -2,9 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ApiDevice } from '@/dev/backend/api-device';
-import { getSessionEndpoint } from '@/domain/api/accounts';
-import { type CashMovement, recordFloatEndpoint } from '@/domain/api/cash-book';
-import { closeDayEndpoint, type DayReport } from '@/domain/api/day-close';
 import {
   createExportEndpoint,
   type ExportFormat,
@@ -22,23 +19,6 @@ import {
 import { buildPaidOrder } from './orders';
 
 const POLL_INTERVAL_MS = 50;
-
-function createRecordFields(
-  device: ApiDevice,
-  occurredAt = new Date(),
-): Pick<CashMovement, 'id' | 'origin' | 'occurredAt'> {
-  return { id: randomUUID(), origin: device.createOrigin(), occurredAt: occurredAt.toISOString() };
-}
-
-export async function recordFloat(
-  device: ApiDevice,
-  amountCents: number,
-  occurredAt?: Date,
-): Promise<void> {
-  await device.call(recordFloatEndpoint, {
-    body: { ...createRecordFields(device, occurredAt), amountCents },
-  });
-}
 
 export async function payAndSign(
   device: ApiDevice,
@@ -58,12 +38,6 @@ export function cancelOrder(
 ): Promise<Reversal> {
   const body = { id: randomUUID(), reason: 'Kunde verhindert', ticketIds };
   return device.call(cancelOrderEndpoint, { params: { id }, body });
-}
-
-export async function closeDay(device: ApiDevice, countedCents: number): Promise<DayReport> {
-  const { binding } = await device.call(getSessionEndpoint, {});
-  const body = { id: randomUUID(), lastRecordNumber: binding?.lastRecordNumber ?? 0, countedCents };
-  return device.call(closeDayEndpoint, { body });
 }
 
 /** Resolves to the job once it is done or has failed. */

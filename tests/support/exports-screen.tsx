@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { ApiDevice } from '@/dev/backend/api-device';
+import { sendDayClose, sendFloat } from '@/dev/seed/cash-book';
 import { buildOrder, findCatalogueItem } from '@/dev/seed/orders';
-import { closeDay, payAndSign, recordFloat } from '@/dev/seed/trading';
+import { payAndSign } from '@/dev/seed/trading';
 import { renderSignedInApp } from './render-app';
 import type { TestBackend } from './test-backend';
 
@@ -13,9 +14,9 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 export async function seedClosedDay({ organisation }: TestBackend): Promise<ApiDevice> {
   const device = await organisation.signInDevice();
   const item = findCatalogueItem(await organisation.syncCatalogue());
-  await recordFloat(device, 1000);
+  await sendFloat(device, 1000);
   await payAndSign(device, buildOrder(item, 2));
-  await closeDay(device, 3500);
+  await sendDayClose(device, 3500);
   return device;
 }
 
