@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -22,12 +22,18 @@ export function RightSwitches({ rights, isSelf, onSave }: RightSwitchesProps): R
   const [pendingRights, setPendingRights] = useState<Right[] | null>(null);
   const shownRights = pendingRights ?? rights;
 
+  // A toast's Retry runs the closure of an earlier render, and another device can change `rights`.
+  const latestRights = useRef(rights);
+  useEffect(() => {
+    latestRights.current = rights;
+  }, [rights]);
+
   async function saveRight(right: Right, isGranted: boolean): Promise<void> {
     // Each request carries all rights, so two at once could overwrite each other.
     if (pendingRights) return;
-    // The Retry of an earlier failure would restore the rights of that moment.
+    // The Retry of an earlier failure would overwrite this change.
     hideToast();
-    const otherRights = rights.filter((otherRight) => otherRight !== right);
+    const otherRights = latestRights.current.filter((otherRight) => otherRight !== right);
     const newRights = isGranted ? [...otherRights, right] : otherRights;
     setPendingRights(newRights);
     try {
@@ -55,7 +61,6 @@ export function RightSwitches({ rights, isSelf, onSave }: RightSwitchesProps): R
             title={title}
             caption={t(`accounts.rights.${right}.caption`)}
             value={shownRights.includes(right)}
-
             onChange={(isGranted) => void saveRight(right, isGranted)}
           />
         );
