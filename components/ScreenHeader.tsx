@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
 import { radii, spacing } from '@/theme/layout';
 import { Avatar } from './Avatar';
+import { IconBadge } from './IconBadge';
 import { IconButton } from './IconButton';
 import { StatusPill } from './StatusPill';
 import { Text } from './Text';
@@ -78,13 +79,20 @@ export function ScreenHeader({
   );
 }
 
-/** On a narrow screen the title needs the space, so only the offline state shows. */
+/** On a narrow screen the title needs the space, so only the offline state shows, as an icon. */
 function ConnectionPill(): ReactElement | null {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const isOnline = useAppSelector(selectIsOnline);
-  if (!isOnline) return <StatusPill hasDot tone="warning" label={t('common.offline')} />;
-  return isNarrow ? null : <StatusPill hasDot tone="success" label={t('common.online')} />;
+  if (isOnline) {
+    return isNarrow ? null : <StatusPill hasDot tone="success" label={t('common.online')} />;
+  }
+  if (!isNarrow) return <StatusPill hasDot tone="warning" label={t('common.offline')} />;
+  return (
+    <View accessible role="img" aria-label={t('common.offline')}>
+      <IconBadge icon="cloud-offline" tone="warning" size={32} />
+    </View>
+  );
 }
 
 function CashierButton({ isEnabled }: { isEnabled: boolean }): ReactElement | null {

@@ -14,6 +14,8 @@ export interface AppDriver {
   fill(label: TextMatch, text: string): Promise<void>;
   selectTab(tab: keyof typeof common.tabs): Promise<void>;
   waitForText(text: TextMatch): Promise<void>;
+  /** Waits for the header's offline pill, which is an icon on a narrow screen. */
+  waitUntilOffline(): Promise<void>;
   /** Types `code` on the Entry screen as a hand scanner does. */
   scanCode(code: string): Promise<void>;
   /** Leaves API requests whose path starts with `path` unanswered, for a loading state. */
@@ -40,6 +42,13 @@ export function createAppDriver(page: Page, t: Translator): AppDriver {
     selectTab: (tab) => page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click(),
     waitForText: (text) =>
       page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor(),
+    waitUntilOffline: () =>
+      page
+        .getByText(t('common.offline'), { exact: true })
+        .or(page.getByRole('img', { name: t('common.offline') }))
+        .filter({ visible: true })
+        .first()
+        .waitFor(),
     async scanCode(code) {
       await page.getByTestId('keyboard-scanner').waitFor({ state: 'attached' });
       await page.keyboard.type(`${code}\n`);

@@ -90,7 +90,7 @@ export const scenes: Scenes = {
     await app.press(OPERA);
     await app.waitForText(t('checkIn.ofTickets', { count: 0, total: '0' }));
     backend.gateway.setNetworkState('refused');
-    await app.waitForText(t('common.offline'));
+    await app.waitUntilOffline();
     await capture('offline');
     await app.scanCode('abcdefghjkmnpqrs');
     await app.waitForText(t('checkIn.failed'));
@@ -98,6 +98,21 @@ export const scenes: Scenes = {
     await app.press(t('checkIn.next'));
     await app.press(t('common.back'));
     await capture('events-offline');
+  },
+
+  async 'camera failure'({ openApp, capture, t }) {
+    const app = await openApp({
+      role: 'usher',
+      async beforeLoad({ page }) {
+        await page.context().grantPermissions(['camera']);
+        await page.addInitScript(
+          `MediaDevices.prototype.getUserMedia = () => Promise.reject('Simulated camera failure')`,
+        );
+      },
+    });
+    await app.press(OPERA);
+    await app.waitForText(t('checkIn.scanner.failedTitle'));
+    await capture('camera-failed');
   },
 
   async 'slow server'({ openApp, capture, t }) {

@@ -1,12 +1,12 @@
 import type { Scenes } from '@/dev/screenshots/scene';
 
 export const scenes: Scenes = {
-  async 'start without a connection'({ backend, openApp, capture, t }) {
+  async 'start without a connection'({ backend, openApp, capture }) {
     const app = await openApp();
 
     backend.gateway.setNetworkState('refused');
     await app.page.reload();
-    await app.waitForText(t('common.offline'));
+    await app.waitUntilOffline();
     await capture('offline');
   },
 
