@@ -140,7 +140,6 @@ export const cashBook: typeof source = {
     confirmMessage:
       'Die Zählung wird gebucht und signiert, der Z-Bericht wird gedruckt. Das lässt sich nicht rückgängig machen.',
     confirm: 'Abschließen und drucken',
-    terminalFailed: 'Der Kassenschnitt am Kartenterminal ist fehlgeschlagen.',
     skipTerminal: 'Ohne Kassenschnitt abschließen',
     blockedTitle: 'Der Abschluss ist noch nicht möglich',
     blockedHint: 'Noch nicht möglich, siehe oben.',

@@ -101,6 +101,7 @@ export const printing: typeof source = {
   detail: {
     settings: 'Drucker',
     name: 'Name',
+    renameTitle: 'Drucker umbenennen',
     connection: 'Verbindung und Papier',
     defaults: 'Standard an dieser Kasse für',
     replaces: 'Bisher auf {{name}}',

@@ -137,7 +137,6 @@ export const cashBook = {
     confirmMessage:
       'The count is recorded and signed, and the Z report prints. This cannot be undone.',
     confirm: 'Close and print',
-    terminalFailed: 'The card terminal’s end-of-day failed.',
     skipTerminal: 'Close without the card terminal',
     blockedTitle: 'The day cannot be closed yet',
     blockedHint: 'Not possible yet. See the top of the page.',

@@ -94,6 +94,7 @@ export const printing = {
   detail: {
     settings: 'Printer',
     name: 'Name',
+    renameTitle: 'Rename printer',
     connection: 'Connection and paper',
     defaults: 'Default on this register for',
     replaces: 'Now on {{name}}',

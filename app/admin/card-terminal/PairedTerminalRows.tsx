@@ -33,9 +33,12 @@ export function PairedTerminalRows({ terminal, onEdit }: PairedTerminalRowsProps
       ? dispatch(testTerminal(terminal))
       : dispatch(runTerminalEndOfDay()));
     setRunningAction(undefined);
-    if (result?.isSuccessful === false)
-      showToast(t(`card.reasons.${result.reason}`), { tone: 'error' });
-    else showToast(t(`card.settings.${action}Done`), { tone: 'success' });
+    if (result?.isSuccessful === false) {
+      const caption = t(`card.reasons.${result.reason}`);
+      showToast(t(`card.settings.${action}Failed`), { tone: 'error', caption });
+    } else {
+      showToast(t(`card.settings.${action}Done`), { tone: 'success' });
+    }
   }
 
   return (

@@ -79,7 +79,7 @@ export function PrinterSettings({ printer, onEditConnection }: PrinterSettingsPr
       />
       {dialog === 'rename' && (
         <TextDialog
-          title={t('printing.wizard.editTitle')}
+          title={t('printing.detail.renameTitle')}
           field={{ label: t('printing.wizard.defaults.name') }}
           initialText={name}
           onSave={(newName) => saveConfig({ ...printer, name: newName })}

@@ -40,9 +40,6 @@ export function DayCloseDialog({
   }, [isDayOpen, isBusy, navigation]);
 
   function describeFailure(error: unknown): string {
-    if (error instanceof TerminalEndOfDayError) {
-      return `${t('cashBook.close.terminalFailed')} ${t(`card.reasons.${error.reason}`)}`;
-    }
     const causes = readBlockers(error).map(
       (blocker) => `${t(`cashBook.close.blockers.${blocker.kind}`, blocker)}.`,
     );
@@ -61,28 +58,41 @@ export function DayCloseDialog({
     }
   }
 
-  return (
-    <ConfirmDialog
-      isVisible={isVisible && isDayOpen}
-      title={t('cashBook.close.confirmTitle')}
-      message={t('cashBook.close.confirmMessage')}
-      confirmLabel={t('cashBook.close.confirm')}
-      isBusy={isBusy}
-      error={failure ? describeFailure(failure) : undefined}
-      onConfirm={() => void submitDayClose(false)}
-      onCancel={() => {
-        setAttempt({ isBusy: false });
-        onCancel();
-      }}
-    >
-      <CountComparison {...amounts} />
-      {failure instanceof TerminalEndOfDayError && (
+  const sharedProps = {
+    isVisible: isVisible && isDayOpen,
+    onConfirm: () => void submitDayClose(false),
+    onCancel() {
+      setAttempt({ isBusy: false });
+      onCancel();
+    },
+  };
+
+  if (failure instanceof TerminalEndOfDayError) {
+    return (
+      <ConfirmDialog
+        {...sharedProps}
+        title={t('card.settings.endOfDayFailed')}
+        message={t(`card.reasons.${failure.reason}`)}
+        confirmLabel={t('common.retry')}
+      >
         <Button
           variant="outline"
           label={t('cashBook.close.skipTerminal')}
           onPress={() => void submitDayClose(true)}
         />
-      )}
+      </ConfirmDialog>
+    );
+  }
+  return (
+    <ConfirmDialog
+      {...sharedProps}
+      title={t('cashBook.close.confirmTitle')}
+      message={t('cashBook.close.confirmMessage')}
+      confirmLabel={t('cashBook.close.confirm')}
+      isBusy={isBusy}
+      error={failure ? describeFailure(failure) : undefined}
+    >
+      <CountComparison {...amounts} />
     </ConfirmDialog>
   );
 }
