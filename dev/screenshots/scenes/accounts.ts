@@ -1,4 +1,6 @@
+import { payCash } from '@/core/checkout/commit-payment';
 import { lockRegister } from '@/core/session/cashier-sign-in';
+import { signOut } from '@/core/session/sign-out';
 import {
   fillCompanyData,
   fillNewPin,
@@ -7,6 +9,7 @@ import {
   submitPin,
 } from '@/dev/browser/account-steps';
 import type { Scenes } from '@/dev/screenshots/scene';
+import { fillCart } from '@/dev/seed/cart';
 import { MAX_PIN_ATTEMPTS } from '@/domain/pin';
 import { createOrganisation } from '@/server/src/accounts/organisations';
 import { addCashbox } from '@/server/src/fiscal/cashboxes';
@@ -55,6 +58,20 @@ export const scenes: Scenes = {
     await app.press(t('accounts.registers.create'));
     await app.waitForText(t('accounts.checklist.skipPrinters'));
     await capture('checklist-printers');
+
+    await app.press(t('accounts.checklist.printers.action'));
+    await pressText(app, t('printing.kinds.receipt'));
+    await app.fill(t('printing.address.host'), `${backend.printer.host}:${backend.printer.port}`);
+    await app.press(t('common.continue'));
+    await app.press(t('printing.wizard.test.print'));
+    await app.waitForText(t('printing.wizard.test.printed'));
+    await app.press(t('common.continue'));
+    await app.waitForText(t('printing.wizard.defaults.heading'));
+    await app.press(t('common.continue'));
+    await app.press(t('printing.wizard.save'));
+    await app.waitForText(t('accounts.checklist.doneTitle'));
+    await app.getControl(t('common.close')).waitFor({ state: 'hidden' });
+    await capture('checklist-done');
   },
 
   async pin({ backend, openApp, capture, t }) {
@@ -78,6 +95,19 @@ export const scenes: Scenes = {
     await submitPin(app, t, cashiers.cashier.pin);
     await app.waitForText(t('errors.offline_sign_in_unavailable'));
     await capture('pin-offline');
+  },
+
+  async 'signed out'({ backend, openApp, capture, t }) {
+    const app = await openApp({
+      async prepare(store) {
+        await fillCart(store, 2);
+        backend.gateway.setNetworkState('refused');
+        await store.dispatch(payCash(2500));
+        await store.dispatch(signOut(backend.organisation.id));
+      },
+    });
+    await app.waitForText(t('accounts.login.againTitle'));
+    await capture('login-signed-out');
   },
 
   async 'second device'({ backend, openApp, capture, t }) {

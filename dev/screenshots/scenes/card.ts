@@ -8,6 +8,7 @@ import type { AppDriver } from '@/dev/browser/app-driver';
 import { fillCart } from '@/dev/seed/cart';
 import type { CardDecision } from '@/dev/simulators/card-terminal/state';
 import { matchStart } from '../match-start';
+import { openMoreRows, playUnavailableStates } from '../office-steps';
 import type { SceneContext, Scenes } from '../scene';
 
 function openCardCart({ backend, openApp }: SceneContext): Promise<AppDriver> {
@@ -176,5 +177,31 @@ export const scenes: Scenes = {
     await app.press(t('card.settings.pairSubmit'));
     await app.waitForText(t('card.settings.paired'));
     await capture('paired');
+
+    backend.cardTerminal.setBehaviour({ isOffline: true });
+    await app.press(matchStart(t('card.settings.endOfDay')));
+    await app.waitForText(t('card.reasons.terminal_unreachable'));
+    await capture('end-of-day-failed');
+    await app.getControl(t('common.close')).waitFor({ state: 'hidden' });
+    await app.press(t('card.settings.unpair'));
+    await app.waitForText(t('card.settings.unpairTitle'));
+    await capture('unpair');
   },
+
+  unavailable: (context) =>
+    playUnavailableStates(context, async ({ blockRequests, captureState }) => {
+      const { backend, openApp, t } = context;
+      const { id: registerId } = await backend.organisation.addRegister();
+      const app = await openApp({
+        registerId,
+        async beforeLoad(loadingApp) {
+          await loadingApp.page.addInitScript(
+            `localStorage.removeItem('card-settings.${registerId}')`,
+          );
+          await blockRequests(loadingApp, '/card-settings');
+        },
+      });
+      await openMoreRows(app, t('accounts.settings.title'), t('card.settings.title'));
+      await captureState(app, 'settings');
+    }),
 };

@@ -1,3 +1,4 @@
+import { pairTerminal } from '@/core/card/settings';
 import { recordOpeningFloat } from '@/core/cash-book/movements';
 import type { ApiDevice } from '@/dev/backend/api-device';
 import type { AppDriver } from '@/dev/browser/app-driver';
@@ -229,14 +230,29 @@ export const scenes: Scenes = {
     await capture('cash-book-outdated');
   },
 
-  async 'failed day close'({ openApp, capture, t }) {
-    const app = await openApp({ prepare: (store) => store.dispatch(recordOpeningFloat(20_000)) });
-    await app.failRequests('/day-closes');
+  async 'failed day close'({ backend, openApp, capture, t }) {
+    const app = await openApp({
+      async prepare(store) {
+        await store.dispatch(pairTerminal(backend.cardTerminal.settings));
+        await store.dispatch(recordOpeningFloat(20_000));
+      },
+    });
+    backend.cardTerminal.setBehaviour({ isOffline: true });
     await app.selectTab('cashBook');
     await app.press(t('cashBook.close.title'));
     await app.press(t('cashBook.close.submit'));
     await app.press(t('cashBook.close.confirm'));
+    await app.waitForText(t('cashBook.close.skipTerminal'));
+    await capture('day-close-terminal-failed');
+
+    await app.failRequests('/day-closes');
+    await app.press(t('cashBook.close.skipTerminal'));
     await app.waitForText(t('errors.internal_error'));
     await capture('day-close-failed');
+
+    backend.cardTerminal.setBehaviour({ isOffline: false });
+    await app.stallRequests('/day-closes');
+    await app.press(t('cashBook.close.confirm'));
+    await capture('day-close-busy');
   },
 };

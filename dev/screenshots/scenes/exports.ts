@@ -111,6 +111,20 @@ export const scenes: Scenes = {
       }
     }),
 
+  async 'access log unavailable'(scene) {
+    const { backend, t, isTablet } = scene;
+    const device = await backend.organisation.signInDevice();
+    const grant = await createGrant(device, 'kanzlei@steuer-hartmann.example');
+    await playUnavailableStates(scene, async ({ blockRequests, captureState }) => {
+      const app = await openArchive(scene);
+      await blockRequests(app, `/advisor-grants/${grant.id}/accesses`);
+      await pressText(app, t('advisor.title'));
+      if (!isTablet) await app.press(/^kanzlei@/);
+      await app.waitForText(t('advisor.log.title'));
+      await captureState(app, 'advisor access log');
+    });
+  },
+
   async accounting(scene) {
     const { backend, capture, t, language } = scene;
     const device = await seedClosedDay(scene);

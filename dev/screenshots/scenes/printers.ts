@@ -131,6 +131,10 @@ export const scenes: Scenes = {
     await app.press(isTablet ? /^TM-P80II/ : matchStart(printerName));
     await capture('detail');
 
+    await pressText(app, t('printing.detail.name'));
+    await app.waitForText(t('printing.detail.renameTitle'));
+    await capture('rename');
+    await app.press(t('common.cancel'));
     await app.press(t('printing.detail.remove'));
     await capture('remove');
     await app.press(t('common.cancel'));

@@ -87,6 +87,17 @@ export const scenes: Scenes = {
     await capture('personalise-discard');
   },
 
+  async 'empty plan'(context) {
+    const { backend, capture, t } = context;
+    const { planId } = addSeatedEvent(backend.shop, 'Open Air Gala', createArenaLayout(100));
+    backend.shop.replaceSeatingPlan(planId, createArenaLayout(0));
+    await backend.organisation.syncCatalogue();
+    const app = await openEvent(context, /Open Air Gala/);
+    await app.press(t('sale.tiles.seatPlan'));
+    await app.waitForText(t('seats.plan.emptyTitle'));
+    await capture('seat-plan-empty');
+  },
+
   async 'large plan and load states'(context) {
     const { backend, capture, t } = context;
     addSeatedEvent(backend.shop, 'Open Air Gala', createArenaLayout(20_000));

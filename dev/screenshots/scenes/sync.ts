@@ -36,6 +36,12 @@ export const scenes: Scenes = {
     await openMoreRows(offlineApp, t('sync.title'));
     await offlineApp.waitForText(t('sync.summary.waiting', { count: 3, formattedCount: '3' }));
     await capture('offline');
+
+    await offlineApp.failRequests('/orders');
+    backend.gateway.setNetworkState('connected');
+    await offlineApp.page.reload();
+    await offlineApp.waitForText(t('sale.banners.syncingHint'));
+    await capture('backlog-banner');
   },
 
   unavailable: (context) =>
