@@ -9,7 +9,7 @@ function calculateContrast(textColor: string, surfaceColor: string, tint = '#000
 }
 
 describe.each(Object.values(themes))('$scheme theme', ({ colors, tones }) => {
-  describe.each(['background', 'card'] as const)('on %s', (surface) => {
+  describe.each(['background', 'card', 'selectedCard'] as const)('on %s', (surface) => {
     it.each(Object.entries(tones))('has readable %s text on its tint', (_name, { text, tint }) => {
       expect(calculateContrast(text, colors[surface], tint)).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });

@@ -7,7 +7,7 @@ export interface ToneColors {
   solid: string;
   /** A translucent fill: `solid` at about 12 % opacity. */
   tint: string;
-  /** A shade of `solid` with a contrast of at least 4.5:1 on `tint`, card and background. */
+  /** A shade of `solid` with a contrast of at least 4.5:1 on `tint` over any surface. */
   text: string;
 }
 
@@ -100,7 +100,7 @@ export const themes: Record<ColorScheme, Theme> = {
       primary: createTone(darkColors.primary, '#7db6fb'),
       success: createTone(darkColors.success, darkColors.success),
       warning: createTone(darkColors.warning, darkColors.warning),
-      error: createTone(darkColors.error, '#fa8585'),
+      error: createTone(darkColors.error, '#fb9494'),
       neutral: createTone(darkColors.muted, darkColors.muted),
     },
   },
