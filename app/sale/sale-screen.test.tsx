@@ -60,24 +60,36 @@ describe('selling', () => {
     expect(screen.getByText('1 ticket')).toBeOnTheScreen();
   });
 
-  it('counts both taps of a double tap on a tile, and one of a double tap on Confirm', async () => {
-    await openSale();
-    const pressTwice = async (name: string): Promise<void> => {
+  describe('a double tap', () => {
+    async function pressTwice(name: string): Promise<void> {
       const button = screen.getByRole('button', { name });
       act(() => [button, button].forEach((element) => fireEvent.press(element)));
       await settle();
-    };
+    }
 
-    await pressTwice(ADULT_TILE);
-    await press('Cash');
-    await press('Exact amount · €25.00');
-    await pressTwice('Confirm');
+    const listPaidOrders = () =>
+      register.api.getInputs(submitOrderEndpoint).filter(({ body }) => body.payment);
 
-    const paidOrders = register.api
-      .getInputs(submitOrderEndpoint)
-      .filter(({ body }) => body.payment);
-    expect(paidOrders).toMatchObject([{ body: { tickets: { length: 2 } } }]);
-    expect(register.printer.getDrawerPulses()).toHaveLength(1);
+    it('on a tile sells two tickets', async () => {
+      await openSale();
+
+      await pressTwice(ADULT_TILE);
+      await press('Pay exactly €25.00 in cash');
+
+      expect(listPaidOrders()).toMatchObject([{ body: { tickets: { length: 2 } } }]);
+    });
+
+    it('on Confirm takes one payment', async () => {
+      await openSale();
+      await press(ADULT_TILE);
+      await press('Cash');
+      await press('Exact amount · €12.50');
+
+      await pressTwice('Confirm');
+
+      expect(listPaidOrders()).toMatchObject([{ body: { tickets: { length: 1 } } }]);
+      expect(register.printer.getDrawerPulses()).toHaveLength(1);
+    });
   });
 
   it('issues a free ticket without a tender', async () => {

@@ -12,11 +12,13 @@ import {
   type RootOperationNode,
 } from 'kysely';
 
+/** Renames the columns of results, and leaves queries to the compiler. */
 class ResultNamePlugin extends CamelCasePlugin {
   override transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {
     return node;
   }
 
+  /** Makes the protected method public, for the compiler. */
   override snakeCase(name: string): string {
     return super.snakeCase(name);
   }
@@ -24,6 +26,7 @@ class ResultNamePlugin extends CamelCasePlugin {
 
 export const resultNamePlugin = new ResultNamePlugin({ maintainNestedObjectKeys: true });
 
+/** Identifiers come from the source code, so their number is bounded. */
 const quotedNames = new Map<string, string>();
 
 class SnakeCaseCompiler extends PostgresQueryCompiler {
